@@ -1,0 +1,22 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { DiversionReviewScreen } from '../screens/diversion/DiversionReviewScreen';
+import { LossCasesScreen } from '../screens/lossCases/LossCasesScreen';
+import { ReportsHomeScreen } from '../screens/reports/ReportsHomeScreen';
+import { VerificationScreen } from '../screens/verification/VerificationScreen';
+
+import type { ReportsRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<ReportsRoutes>();
+
+export function ReportsNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="ReportsHome" component={ReportsHomeScreen} />
+      <Stack.Screen name="LossCases" component={LossCasesScreen} />
+      <Stack.Screen name="Verification" component={VerificationScreen} />
+      <Stack.Screen name="DiversionReview" component={DiversionReviewScreen} />
+    </Stack.Navigator>
+  );
+}

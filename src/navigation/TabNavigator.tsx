@@ -1,0 +1,3 @@
+export function TabNavigator(): null {
+  return null;
+}

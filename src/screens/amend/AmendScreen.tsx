@@ -1,0 +1,3 @@
+export function AmendScreen(): null {
+  return null;
+}

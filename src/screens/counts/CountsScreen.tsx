@@ -1,0 +1,3 @@
+export function CountsScreen(): null {
+  return null;
+}

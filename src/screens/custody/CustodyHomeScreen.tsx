@@ -1,0 +1,3 @@
+export function CustodyHomeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DiscrepanciesScreen(): null {
+  return null;
+}

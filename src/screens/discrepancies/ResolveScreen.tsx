@@ -1,0 +1,3 @@
+export function ResolveScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DispenseScreen(): null {
+  return null;
+}

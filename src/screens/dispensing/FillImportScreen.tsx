@@ -1,0 +1,3 @@
+export function FillImportScreen(): null {
+  return null;
+}

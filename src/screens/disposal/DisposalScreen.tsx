@@ -1,0 +1,3 @@
+export function DisposalScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DisposeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecallScreen(): null {
+  return null;
+}

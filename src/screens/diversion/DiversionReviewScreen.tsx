@@ -1,0 +1,3 @@
+export function DiversionReviewScreen(): null {
+  return null;
+}

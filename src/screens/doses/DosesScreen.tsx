@@ -1,0 +1,3 @@
+export function DosesScreen(): null {
+  return null;
+}

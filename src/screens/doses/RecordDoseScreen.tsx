@@ -1,0 +1,3 @@
+export function RecordDoseScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WasteRemainderScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DrugsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PackKitScreen(): null {
+  return null;
+}

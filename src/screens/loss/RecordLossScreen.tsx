@@ -1,0 +1,3 @@
+export function RecordLossScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LossCasesScreen(): null {
+  return null;
+}

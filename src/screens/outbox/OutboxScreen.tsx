@@ -1,0 +1,3 @@
+export function OutboxScreen(): null {
+  return null;
+}

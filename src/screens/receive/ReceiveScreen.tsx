@@ -1,0 +1,3 @@
+export function ReceiveScreen(): null {
+  return null;
+}

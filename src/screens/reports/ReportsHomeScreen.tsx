@@ -1,0 +1,3 @@
+export function ReportsHomeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReplaceSealScreen(): null {
+  return null;
+}

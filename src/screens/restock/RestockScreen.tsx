@@ -1,0 +1,3 @@
+export function RestockScreen(): null {
+  return null;
+}

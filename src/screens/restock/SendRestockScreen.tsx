@@ -1,0 +1,3 @@
+export function SendRestockScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SettingsHomeScreen(): null {
+  return null;
+}

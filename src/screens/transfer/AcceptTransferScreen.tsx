@@ -1,0 +1,3 @@
+export function AcceptTransferScreen(): null {
+  return null;
+}

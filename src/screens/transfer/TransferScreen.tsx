@@ -1,0 +1,3 @@
+export function TransferScreen(): null {
+  return null;
+}

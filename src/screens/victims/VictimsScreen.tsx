@@ -1,0 +1,3 @@
+export function VictimsScreen(): null {
+  return null;
+}
