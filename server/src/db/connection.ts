@@ -1,0 +1,44 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+/** One connection inside a transaction. The same connection is always the same object. */
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
+/** The pool or a transaction. */
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_WAIT_MS = 10_000;
+const casing = 'snake_case';
+
+export function openDatabase(url: string, poolSize = 10): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_WAIT_MS,
+    keepAlive: true,
+    application_name: 'vialtrail',
+  });
+  // A cut connection fails its query, which is reported there. Unheard, its event ends the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return drizzle(pool, { casing });
+}
+
+const connections = new WeakMap<pg.PoolClient, Transaction>();
+
+/** Use this, not `db.transaction`, which never frees a connection that was cut before BEGIN. */
+export async function inTransaction<Result>(
+  db: Database,
+  work: (tx: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  const client = await db.$client.connect();
+  const tx = connections.get(client) ?? drizzle(client, { casing });
+  connections.set(client, tx);
+  try {
+    return await tx.transaction(() => work(tx), config);
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,26 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+/** The driver's own error. Drizzle's wrapper quotes the query's parameters, secrets included. */
+export function withoutQuery(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+export function violates(error: unknown, constraint: string): boolean {
+  const cause = withoutQuery(error);
+  return cause instanceof pg.DatabaseError && cause.constraint === constraint;
+}
+
+// Lost connections, deadlocks, exhausted resources and shutdowns, then Node's socket errors.
+const PASSING_CODE = /^(08|40|53|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/;
+// pg gives these no code.
+const PASSING_MESSAGE = /^(Connection terminated|timeout exceeded when|Client .* not queryable)/;
+
+/** Whether the same request may well succeed in a moment. */
+export function isDatabaseUnavailable(error: unknown): boolean {
+  const cause = withoutQuery(error);
+  if (!(cause instanceof Error)) return false;
+  return 'code' in cause
+    ? PASSING_CODE.test(String(cause.code))
+    : PASSING_MESSAGE.test(cause.message);
+}

@@ -1,0 +1,5 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import type { Services } from '../services';
+
+export type Feature = FastifyPluginAsyncZod<Services>;

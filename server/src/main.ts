@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+
+import { buildServer } from './buildServer';
+import { openDatabase } from './db/connection';
+import { migrateDatabase } from './db/migrate';
+import { exitWithFailure } from './exit';
+import { systemClock } from './services';
+import { readSettings } from './settings';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  await migrateDatabase(db);
+
+  const app = await buildServer({
+    db,
+    clock: systemClock,
+    secret: settings.SERVER_SECRET,
+    log: { level: settings.LOG_LEVEL },
+    trustedProxies: settings.TRUSTED_PROXIES,
+  });
+  const stopRequested = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+
+  await stopRequested;
+  app.log.info('Shutting down');
+  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  await app.close();
+  await db.$client.end();
+}
+
+serve().catch(exitWithFailure);
