@@ -34,6 +34,67 @@ CREATE TABLE "companies" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "actions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sent_by" uuid NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"content_hash" text NOT NULL,
+	"answer" json NOT NULL,
+	"held" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "events_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"action_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"recorded_at" timestamp (3) with time zone NOT NULL,
+	"effective_at" timestamp (3) with time zone NOT NULL,
+	"seq" integer NOT NULL,
+	"qty" integer NOT NULL,
+	"delta" integer NOT NULL,
+	"balance" integer NOT NULL,
+	"drug_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"custodian_id" uuid NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"recorded_by" uuid NOT NULL,
+	"type" text NOT NULL,
+	"witness_id" uuid,
+	"kit_id" uuid,
+	"from_unit_id" uuid,
+	"from_staff_id" uuid,
+	"to_unit_id" uuid,
+	"to_staff_id" uuid,
+	"dose_id" uuid,
+	"victim_id" uuid,
+	"counted_qty" integer,
+	"expected_qty" integer,
+	"amount" numeric,
+	"amount_unit" text,
+	"drug_name" text NOT NULL,
+	"concentration" text NOT NULL,
+	"schedule" text NOT NULL,
+	"form" text NOT NULL,
+	"flags" text[] NOT NULL,
+	"details" jsonb NOT NULL,
+	"note" text,
+	"device_id" text NOT NULL,
+	"photo_url" text,
+	"signature_url" text NOT NULL,
+	"actor_photo_url" text,
+	"actor_statement" text,
+	"witness_signature_url" text,
+	"witness_photo_url" text,
+	"witness_statement" text,
+	"pictures_hash" text NOT NULL,
+	"hash_version" integer NOT NULL,
+	"hash" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "drug_barcodes" (
 	"company_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -79,6 +140,30 @@ CREATE TABLE "vendors" (
 	"address" text
 );
 --> statement-breakpoint
+CREATE TABLE "discrepancies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"event_id" uuid,
+	"held_action_id" uuid,
+	"reason" text,
+	"expected" integer NOT NULL,
+	"counted" integer NOT NULL,
+	"status" text NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"last_good_count_at" timestamp (3) with time zone NOT NULL,
+	"involved_ids" uuid[] NOT NULL,
+	"resolution_note" text,
+	"resolved_by" uuid,
+	"resolved_at" timestamp (3) with time zone,
+	"cause" text,
+	"adjustment" integer,
+	"held_outcome" text,
+	"self_resolved" boolean NOT NULL,
+	"changed" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -112,23 +197,156 @@ CREATE TABLE "staff" (
 	CONSTRAINT "staff_badge" UNIQUE("badge")
 );
 --> statement-breakpoint
+CREATE TABLE "doses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"action_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"drug_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"victim_id" uuid,
+	"from_dose_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	"qty" integer NOT NULL,
+	"drawn" numeric,
+	"given" numeric,
+	"redosed" numeric NOT NULL,
+	"wasted" numeric NOT NULL,
+	"lost" numeric NOT NULL,
+	"owed" numeric NOT NULL,
+	"paperwork" jsonb NOT NULL,
+	"fill_key" text,
+	"missing" text[] NOT NULL,
+	"changed" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"drug_id" uuid NOT NULL,
+	"vendor_id" uuid,
+	"gtin" text,
+	"lot_no" text NOT NULL,
+	"expiry" date NOT NULL,
+	"bag_seal" text NOT NULL,
+	"unsealed" boolean NOT NULL,
+	"qty_units" integer NOT NULL,
+	"state" text NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"custodian_id" uuid NOT NULL,
+	"kit_id" uuid,
+	"released_at" timestamp (3) with time zone,
+	"to_unit_id" uuid,
+	"to_staff_id" uuid,
+	"confirmed_expired" boolean NOT NULL,
+	"ended_as" text,
+	"open_discrepancies" integer NOT NULL,
+	"last_counted_qty" integer,
+	"last_counted_at" timestamp (3) with time zone NOT NULL,
+	"last_good_count_at" timestamp (3) with time zone NOT NULL,
+	"corrected_at" timestamp (3) with time zone,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"event_count" integer NOT NULL,
+	"last_hash" text NOT NULL,
+	"changed" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "kits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"home_unit_id" uuid NOT NULL,
+	"par" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"custodian_id" uuid,
+	"seal" text,
+	"opened" boolean DEFAULT false NOT NULL,
+	"item_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"handed_over_at" timestamp (3) with time zone,
+	"changed" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "used_seals" (
+	"company_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"item_id" uuid,
+	CONSTRAINT "used_seals_key" PRIMARY KEY("company_id","key")
+);
+--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drug_barcodes" ADD CONSTRAINT "drug_barcodes_drug_id_drugs_id_fk" FOREIGN KEY ("drug_id") REFERENCES "public"."drugs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drugs" ADD CONSTRAINT "drugs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vendors" ADD CONSTRAINT "vendors_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "discrepancies" ADD CONSTRAINT "discrepancies_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "discrepancies" ADD CONSTRAINT "discrepancies_held_action_id_actions_id_fk" FOREIGN KEY ("held_action_id") REFERENCES "public"."actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploaded_by_staff_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doses" ADD CONSTRAINT "doses_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_drug_id_drugs_id_fk" FOREIGN KEY ("drug_id") REFERENCES "public"."drugs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_vendor_id_vendors_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."vendors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_custodian_id_staff_id_fk" FOREIGN KEY ("custodian_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_kit_id_kits_id_fk" FOREIGN KEY ("kit_id") REFERENCES "public"."kits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_to_unit_id_units_id_fk" FOREIGN KEY ("to_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_to_staff_id_staff_id_fk" FOREIGN KEY ("to_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kits" ADD CONSTRAINT "kits_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kits" ADD CONSTRAINT "kits_home_unit_id_units_id_fk" FOREIGN KEY ("home_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kits" ADD CONSTRAINT "kits_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kits" ADD CONSTRAINT "kits_custodian_id_staff_id_fk" FOREIGN KEY ("custodian_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "password_guesses_expiry" ON "password_guesses" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_staff" ON "sign_ins" USING btree ("staff_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "events_chain" ON "events" USING btree ("item_id","seq");--> statement-breakpoint
+CREATE INDEX "events_by_position" ON "events" USING btree ("company_id","position");--> statement-breakpoint
+CREATE INDEX "events_by_time" ON "events" USING btree ("company_id","effective_at","position");--> statement-breakpoint
+CREATE INDEX "events_of_type" ON "events" USING btree ("company_id","type","effective_at","position");--> statement-breakpoint
+CREATE INDEX "events_of_action" ON "events" USING btree ("action_id");--> statement-breakpoint
+CREATE INDEX "events_of_actor" ON "events" USING btree ("actor_id","effective_at","position");--> statement-breakpoint
+CREATE INDEX "events_of_witness" ON "events" USING btree ("witness_id","effective_at","position") WHERE "events"."witness_id" is not null;--> statement-breakpoint
+CREATE INDEX "events_from_other" ON "events" USING btree ("from_staff_id","effective_at","position") WHERE "events"."from_staff_id" <> "events"."actor_id";--> statement-breakpoint
+CREATE INDEX "events_to_other" ON "events" USING btree ("to_staff_id","effective_at","position") WHERE "events"."to_staff_id" <> "events"."actor_id";--> statement-breakpoint
+CREATE INDEX "events_of_dose" ON "events" USING btree ("dose_id") WHERE "events"."dose_id" is not null;--> statement-breakpoint
+CREATE INDEX "events_of_victim" ON "events" USING btree ("victim_id") WHERE "events"."victim_id" is not null;--> statement-breakpoint
+CREATE INDEX "events_of_kit" ON "events" USING btree ("kit_id","effective_at","position") WHERE "events"."kit_id" is not null;--> statement-breakpoint
+CREATE INDEX "events_of_flag" ON "events" USING gin ("flags") WHERE "events"."flags" <> '{}';--> statement-breakpoint
+CREATE INDEX "events_moving_drug" ON "events" USING btree ("drug_id","effective_at","position") WHERE "events"."delta" <> 0 or "events"."from_unit_id" <> "events"."unit_id";--> statement-breakpoint
 CREATE INDEX "drug_barcodes_drug" ON "drug_barcodes" USING btree ("drug_id");--> statement-breakpoint
 CREATE INDEX "drugs_by_name" ON "drugs" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "units_by_name" ON "units" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "vendors_by_name" ON "vendors" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "discrepancies_by_time" ON "discrepancies" USING btree ("company_id","opened_at","id");--> statement-breakpoint
+CREATE INDEX "discrepancies_of_status" ON "discrepancies" USING btree ("company_id","status","opened_at","id");--> statement-breakpoint
+CREATE INDEX "discrepancies_of_item" ON "discrepancies" USING btree ("item_id","status");--> statement-breakpoint
+CREATE INDEX "discrepancies_of_held_action" ON "discrepancies" USING btree ("held_action_id") WHERE "discrepancies"."held_action_id" is not null;--> statement-breakpoint
+CREATE INDEX "discrepancies_changed" ON "discrepancies" USING btree ("company_id","changed");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_user_id" ON "staff" USING btree (lower("user_id"));--> statement-breakpoint
 CREATE INDEX "staff_by_name" ON "staff" USING btree ("company_id","name","id");--> statement-breakpoint
-CREATE INDEX "staff_changed" ON "staff" USING btree ("company_id","changed");
+CREATE INDEX "staff_changed" ON "staff" USING btree ("company_id","changed");--> statement-breakpoint
+CREATE INDEX "doses_by_time" ON "doses" USING btree ("company_id","at","id");--> statement-breakpoint
+CREATE INDEX "doses_of_item" ON "doses" USING btree ("item_id","at","id");--> statement-breakpoint
+CREATE INDEX "doses_of_victim" ON "doses" USING btree ("victim_id") WHERE "doses"."victim_id" is not null;--> statement-breakpoint
+CREATE INDEX "doses_of_fill" ON "doses" USING btree ("company_id","fill_key") WHERE "doses"."fill_key" is not null;--> statement-breakpoint
+CREATE INDEX "doses_owed" ON "doses" USING btree ("company_id","at","id") WHERE "doses"."owed" > 0;--> statement-breakpoint
+CREATE INDEX "doses_incomplete" ON "doses" USING btree ("company_id","at","id") WHERE "doses"."missing" <> '{}';--> statement-breakpoint
+CREATE INDEX "doses_changed" ON "doses" USING btree ("company_id","changed");--> statement-breakpoint
+CREATE INDEX "items_by_receipt" ON "items" USING btree ("company_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "items_by_expiry" ON "items" USING btree ("company_id","expiry","id");--> statement-breakpoint
+CREATE INDEX "items_of_state" ON "items" USING btree ("company_id","state","received_at","id");--> statement-breakpoint
+CREATE INDEX "items_of_unit" ON "items" USING btree ("unit_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "items_of_drug" ON "items" USING btree ("drug_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "items_of_custodian" ON "items" USING btree ("custodian_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "items_of_lot" ON "items" USING btree ("company_id",upper("lot_no"));--> statement-breakpoint
+CREATE INDEX "items_on_hand" ON "items" USING btree ("company_id","expiry","id") WHERE "items"."qty_units" > 0;--> statement-breakpoint
+CREATE INDEX "items_in_transit" ON "items" USING btree ("company_id","released_at") WHERE "items"."released_at" is not null;--> statement-breakpoint
+CREATE INDEX "items_changed" ON "items" USING btree ("company_id","changed");--> statement-breakpoint
+CREATE INDEX "items_search" ON "items" USING gin (("bag_seal" || ' ' || "lot_no") gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "kits_by_name" ON "kits" USING btree ("company_id","name","id");
