@@ -1,3 +1,14 @@
+CREATE TABLE "activity" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "activity_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"company_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"topic" text NOT NULL,
+	"actor_id" uuid,
+	"did" text NOT NULL,
+	"staff_id" uuid,
+	"detail" text
+);
+--> statement-breakpoint
 CREATE TABLE "credentials" (
 	"staff_id" uuid PRIMARY KEY NOT NULL,
 	"password_hash" text NOT NULL,
@@ -276,6 +287,9 @@ CREATE TABLE "used_seals" (
 	CONSTRAINT "used_seals_key" PRIMARY KEY("company_id","key")
 );
 --> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_actor_id_staff_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -303,6 +317,7 @@ ALTER TABLE "kits" ADD CONSTRAINT "kits_company_id_companies_id_fk" FOREIGN KEY 
 ALTER TABLE "kits" ADD CONSTRAINT "kits_home_unit_id_units_id_fk" FOREIGN KEY ("home_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_custodian_id_staff_id_fk" FOREIGN KEY ("custodian_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "activity_by_company" ON "activity" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "password_guesses_expiry" ON "password_guesses" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_staff" ON "sign_ins" USING btree ("staff_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "events_chain" ON "events" USING btree ("item_id","seq");--> statement-breakpoint

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
+import { NOTIFICATION_KINDS } from '../vocabulary';
 
 import { requiredText } from './common';
 import { staffSchema } from './staff';
 
-export const password = z
+const password = z
   .string('Enter your password')
   .min(1, 'Enter your password')
   .max(LIMITS.passwordMax);
@@ -28,6 +29,9 @@ export const enrolmentSchema = z.object({
   temporaryPassword: password,
   newPassword,
 });
+export type Enrolment = z.input<typeof enrolmentSchema>;
+
+export const accountDeletionSchema = z.object({ password });
 export const refreshSchema = z.object({ refreshToken: token });
 
 export const signedInSchema = z.object({
@@ -37,3 +41,8 @@ export const signedInSchema = z.object({
   staff: staffSchema,
 });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const preferencesSchema = z.object({
+  mutedNotifications: z.array(z.enum(NOTIFICATION_KINDS)).max(NOTIFICATION_KINDS.length),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;

@@ -44,9 +44,15 @@ export const companySchema = companyFields.extend({
 });
 export type Company = z.infer<typeof companySchema>;
 
+const starterKeys = z.array(code).max(LIMITS.parLines).default([]);
+const startersSchema = z
+  .object({ units: starterKeys, kits: starterKeys, drugs: starterKeys })
+  .describe("The keys of the setup's starters to create. Without them, none is.");
+export type Starters = z.infer<typeof startersSchema>;
+
 export const newCompanySchema = companyFields
   .partial({ address: true, deaNumber: true })
-  .extend({ setup: code.default('general') });
+  .extend({ setup: code.default('general'), starters: startersSchema.optional() });
 export type NewCompany = z.input<typeof newCompanySchema>;
 
 export const companyChangeSchema = companyFields

@@ -28,13 +28,12 @@ export const badgedStaffSchema = staffSchema.extend({ badge: z.string() });
 export type BadgedStaff = z.infer<typeof badgedStaffSchema>;
 
 export const staffChangeSchema = staffFields.partial();
+export type StaffChange = z.input<typeof staffChangeSchema>;
+
 export const newStaffSchema = staffFields
   .partial({ unitId: true, photoUrl: true, active: true })
   .extend({ userId: userId.optional() });
 export type NewStaff = z.input<typeof newStaffSchema>;
-
-export const credentialedStaffSchema = staffSchema.extend({ temporaryPassword: z.string() });
-export type CredentialedStaff = z.infer<typeof credentialedStaffSchema>;
 
 export const badgeSchema = z.object({
   qr: z.string().describe('The text to draw as a QR code'),
@@ -43,3 +42,10 @@ export const badgeSchema = z.object({
   enrolTokenExpires: instant.nullable(),
 });
 export type Badge = z.infer<typeof badgeSchema>;
+
+/** All that is printed for a person when their account is made or reset. It is given only once. */
+export const credentialedStaffSchema = staffSchema.extend({
+  ...badgeSchema.shape,
+  temporaryPassword: z.string(),
+});
+export type CredentialedStaff = z.infer<typeof credentialedStaffSchema>;

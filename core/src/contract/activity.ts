@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+import { id, instant } from './common';
+
+export const activitySchema = z.object({
+  id: z.int(),
+  at: instant,
+  topic: z.enum(['staff', 'access', 'company', 'unit', 'vendor', 'drug', 'stock', 'records']),
+  actorId: id.nullable().describe("Null for the server's admin command"),
+  summary: z.string().describe('A whole sentence, with names as they read today'),
+});
+export type Activity = z.infer<typeof activitySchema>;
