@@ -1,3 +1,66 @@
-export function TabNavigator(): null {
-  return null;
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { Icon, type IconName } from '../components/shared';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { InventoryScreen } from '../screens/inventory/InventoryScreen';
+import { VictimsScreen } from '../screens/victims/VictimsScreen';
+
+import { CustodyNavigator } from './CustodyNavigator';
+import { FloatingTabBar } from './FloatingTabBar';
+import { ReportsNavigator } from './ReportsNavigator';
+import type { TabRoutes } from './routes';
+import { SettingsNavigator } from './SettingsNavigator';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function icons(active: IconName, idle: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused, color, size }) => (
+      <Icon name={focused ? active : idle} color={color} size={size} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      <Tabs.Screen
+        name="Dashboard"
+        component={DashboardScreen}
+        options={icons('speedometer', 'speedometer-outline')}
+      />
+      <Tabs.Screen
+        name="Inventory"
+        component={InventoryScreen}
+        options={icons('cube', 'cube-outline')}
+      />
+      <Tabs.Screen
+        name="Custody"
+        component={CustodyNavigator}
+        options={icons('swap-horizontal', 'swap-horizontal-outline')}
+      />
+      <Tabs.Screen
+        name="Victims"
+        component={VictimsScreen}
+        options={icons('medkit', 'medkit-outline')}
+      />
+      <Tabs.Screen
+        name="Reports"
+        component={ReportsNavigator}
+        options={icons('bar-chart', 'bar-chart-outline')}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsNavigator}
+        options={icons('settings', 'settings-outline')}
+      />
+    </Tabs.Navigator>
+  );
 }

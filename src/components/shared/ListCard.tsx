@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../../theme/theme';
+
+import { Button } from './Button';
+import { Card, type CardProps } from './Card';
+import { EmptyState, type EmptyStateProps, LoadFailure, Skeleton } from './ListStates';
+import { Notice } from './Notice';
+
+// New rows arrive at the top and must be seen, not scrolled past.
+const STAY_AT_OFFSET = { disabled: true };
+
+interface Props<Entry> extends Pick<CardProps, 'heading' | 'aside' | 'style'> {
+  /** Undefined until the first load ends. */
+  rows: readonly Entry[] | undefined;
+  keyOf: (row: Entry) => string;
+  renderRow: (row: Entry, index: number) => ReactElement;
+  empty: EmptyStateProps;
+  error?: { message: string } | null;
+  onRetry?: () => void;
+  onEndReached?: () => void;
+  loadingMore?: boolean;
+  /** Scrolls with the rows, above them. */
+  header?: ReactElement;
+}
+
+/** Fills its parent and draws only the rows in view, so it does not belong in a scrolling page. */
+export function ListCard<Entry>({
+  rows,
+  keyOf,
+  renderRow,
+  empty,
+  error,
+  onRetry,
+  onEndReached,
+  loadingMore,
+  header,
+  style,
+  ...card
+}: Props<Entry>): ReactElement {
+  const whenEmpty = rows ? <EmptyState {...empty} /> : <Skeleton />;
+  return (
+    <Card flush {...card} style={[styles.card, style]}>
+      <FlashList
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        onEndReached={loadingMore || error ? undefined : () => onEndReached?.()}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <View style={(rows ?? error) && styles.empty}>
+            {error ? <LoadFailure error={error} onRetry={onRetry} /> : whenEmpty}
+          </View>
+        }
+        ListFooterComponent={loadingMore ? <Skeleton rows={1} /> : null}
+      />
+      {error && rows?.length ? (
+        <View style={styles.stale}>
+          <View style={styles.card}>
+            <Notice tone="amber" message="This list may be out of date." />
+          </View>
+          {onRetry && <Button variant="secondary" label="Retry" onPress={onRetry} />}
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  empty: { paddingVertical: space.lg },
+  stale: { alignItems: 'center', flexDirection: 'row', gap: space.sm, padding: space.gap },
+});

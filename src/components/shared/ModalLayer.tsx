@@ -1,0 +1,109 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { palette, radii, space, surfaces } from '../../theme/theme';
+
+import { dropLayer, putLayer } from './modalStore';
+
+interface Props {
+  label: string;
+  placement: 'bottom' | 'centre';
+  onRequestClose: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Draws a panel in the modal host. Of the contexts between the two, only navigation carries over. */
+export function ModalLayer(props: Props): null {
+  const id = useId();
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+
+  // A layout effect updates the host in the same frame, which keeps an input's caret in place.
+  useLayoutEffect(() => {
+    const content = (
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <Panel {...props} />
+        </NavigationRouteContext>
+      </NavigationContext>
+    );
+    putLayer(id, { label: props.label, onRequestClose: props.onRequestClose, content });
+  }, [id, navigation, route, props]);
+  useLayoutEffect(() => () => dropLayer(id), [id]);
+
+  return null;
+}
+
+function Panel({ placement, onRequestClose, style, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [rise] = useState(() => new Animated.Value(space.lg));
+  useEffect(() => {
+    Animated.timing(rise, {
+      toValue: 0,
+      duration: 160,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+  }, [rise]);
+  const atBottom = placement === 'bottom';
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View
+        style={[atBottom ? styles.bottom : styles.centre, { paddingTop: insets.top + space.lg }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onRequestClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          style={[
+            styles.panel,
+            atBottom && [styles.docked, { paddingBottom: insets.bottom }],
+            { transform: [{ translateY: rise }] },
+            style,
+          ]}
+        >
+          {children}
+        </Animated.View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: palette.scrim, flex: 1 },
+  bottom: { alignItems: 'center', flex: 1, justifyContent: 'flex-end' },
+  centre: { alignItems: 'center', flex: 1, justifyContent: 'center', padding: space.lg },
+  panel: {
+    ...surfaces.floating,
+    backgroundColor: palette.card,
+    borderRadius: radii.card,
+    flexShrink: 1,
+    overflow: 'hidden',
+    width: '100%',
+  },
+  docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+});

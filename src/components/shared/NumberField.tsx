@@ -1,0 +1,39 @@
+import { type ReactElement, useState } from 'react';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+const WHOLE = /^\d*$/;
+// Some keypads have only a comma. Three digits after one could mean thousands, so that is refused.
+const DECIMAL = /^\d*(\.\d{0,3}|,\d{0,2})?$/;
+
+interface Props extends Omit<TextFieldProps, 'value' | 'onChange'> {
+  /** Null while the field is empty or does not hold a number. */
+  value: number | null;
+  onChange: (value: number | null) => void;
+  decimal?: boolean;
+}
+
+export function NumberField({ value, onChange, decimal, error, ...rest }: Props): ReactElement {
+  const [typed, setTyped] = useState('');
+  const isWellFormed = (text: string): boolean => (decimal ? DECIMAL : WHOLE).test(text.trim());
+  const numberIn = (text: string): number | null =>
+    isWellFormed(text) && /\d/.test(text) ? Number(text.replace(',', '.')) : null;
+  const text = numberIn(typed) === value ? typed : String(value ?? '');
+  const advice = decimal
+    ? 'Enter a number such as 2.5, with at most three decimals'
+    : 'Enter a whole number';
+
+  return (
+    <TextField
+      inputMode={decimal ? 'decimal' : 'numeric'}
+      maxLength={13}
+      {...rest}
+      value={text}
+      error={isWellFormed(text) ? error : advice}
+      onChange={(next) => {
+        setTyped(next);
+        onChange(numberIn(next));
+      }}
+    />
+  );
+}

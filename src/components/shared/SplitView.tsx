@@ -1,0 +1,83 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+
+import { palette, space } from '../../theme/theme';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { EmptyState, type EmptyStateProps } from './ListStates';
+import { useIsWide } from './useIsWide';
+
+interface Props {
+  list: ReactNode;
+  /** Null while nothing is selected. */
+  detail: ReactNode;
+  /** Fills the detail's place on a tablet while nothing is selected. */
+  placeholder: EmptyStateProps;
+  /** Names the list on the button that returns to it, as in "All items". */
+  backLabel: string;
+  onBack: () => void;
+}
+
+/** Both panes keep their place in the tree at every width, so rotating loses nothing in them. */
+export function SplitView({ list, detail, placeholder, backLabel, onBack }: Props): ReactElement {
+  const wide = useIsWide();
+  const covered = !wide && Boolean(detail);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!covered || Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [covered, onBack]),
+  );
+
+  return (
+    <View style={styles.split}>
+      <View
+        aria-hidden={covered}
+        style={[wide ? styles.beside : styles.pane, covered && styles.covered]}
+      >
+        {list}
+      </View>
+      {(wide || covered) && (
+        <View style={wide ? styles.pane : styles.over}>
+          {covered && (
+            <Button
+              variant="quiet"
+              icon="chevron-back"
+              label={backLabel}
+              onPress={onBack}
+              style={styles.back}
+            />
+          )}
+          {detail || (
+            <Card style={styles.pane}>
+              <EmptyState {...placeholder} />
+            </Card>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row', gap: space.md },
+  pane: { flex: 1, gap: space.gap },
+  beside: { gap: space.gap, maxWidth: 430, minWidth: 310, width: '38%' },
+  covered: { opacity: 0, pointerEvents: 'none' },
+  over: {
+    backgroundColor: palette.page,
+    bottom: 0,
+    left: 0,
+    position: 'absolute',
+    right: 0,
+    top: -space.gap,
+  },
+  back: { alignSelf: 'flex-start', paddingLeft: 0 },
+});

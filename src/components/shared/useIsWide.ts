@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+import { sizes } from '../../theme/theme';
+
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= sizes.wide;
+}
