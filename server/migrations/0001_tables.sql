@@ -191,6 +191,17 @@ CREATE TABLE "media_files" (
 	"content" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"dedupe_key" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"subject" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "staff" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid,
@@ -287,6 +298,18 @@ CREATE TABLE "used_seals" (
 	CONSTRAINT "used_seals_key" PRIMARY KEY("company_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "victims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"tag" text NOT NULL,
+	"triage" text NOT NULL,
+	"location_text" text NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"reported_by" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"changed" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_actor_id_staff_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -302,6 +325,7 @@ ALTER TABLE "discrepancies" ADD CONSTRAINT "discrepancies_held_action_id_actions
 ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploaded_by_staff_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doses" ADD CONSTRAINT "doses_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -317,6 +341,8 @@ ALTER TABLE "kits" ADD CONSTRAINT "kits_company_id_companies_id_fk" FOREIGN KEY 
 ALTER TABLE "kits" ADD CONSTRAINT "kits_home_unit_id_units_id_fk" FOREIGN KEY ("home_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_custodian_id_staff_id_fk" FOREIGN KEY ("custodian_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "victims" ADD CONSTRAINT "victims_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "victims" ADD CONSTRAINT "victims_reported_by_staff_id_fk" FOREIGN KEY ("reported_by") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_by_company" ON "activity" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "password_guesses_expiry" ON "password_guesses" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_staff" ON "sign_ins" USING btree ("staff_id");--> statement-breakpoint
@@ -343,6 +369,8 @@ CREATE INDEX "discrepancies_of_status" ON "discrepancies" USING btree ("company_
 CREATE INDEX "discrepancies_of_item" ON "discrepancies" USING btree ("item_id","status");--> statement-breakpoint
 CREATE INDEX "discrepancies_of_held_action" ON "discrepancies" USING btree ("held_action_id") WHERE "discrepancies"."held_action_id" is not null;--> statement-breakpoint
 CREATE INDEX "discrepancies_changed" ON "discrepancies" USING btree ("company_id","changed");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("company_id","kind","dedupe_key");--> statement-breakpoint
+CREATE INDEX "notifications_by_time" ON "notifications" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_user_id" ON "staff" USING btree (lower("user_id"));--> statement-breakpoint
 CREATE INDEX "staff_by_name" ON "staff" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "staff_changed" ON "staff" USING btree ("company_id","changed");--> statement-breakpoint
@@ -364,4 +392,8 @@ CREATE INDEX "items_on_hand" ON "items" USING btree ("company_id","expiry","id")
 CREATE INDEX "items_in_transit" ON "items" USING btree ("company_id","released_at") WHERE "items"."released_at" is not null;--> statement-breakpoint
 CREATE INDEX "items_changed" ON "items" USING btree ("company_id","changed");--> statement-breakpoint
 CREATE INDEX "items_search" ON "items" USING gin (("bag_seal" || ' ' || "lot_no") gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
-CREATE INDEX "kits_by_name" ON "kits" USING btree ("company_id","name","id");
+CREATE INDEX "kits_by_name" ON "kits" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "victims_by_time" ON "victims" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "victims_by_status" ON "victims" USING btree ("company_id","status","updated_at","id");--> statement-breakpoint
+CREATE INDEX "victims_by_reporter" ON "victims" USING btree ("reported_by","updated_at","id");--> statement-breakpoint
+CREATE INDEX "victims_changed" ON "victims" USING btree ("company_id","changed");

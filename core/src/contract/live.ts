@@ -19,6 +19,14 @@ export const notificationSchema = z.object({
 });
 export type Notification = z.infer<typeof notificationSchema>;
 
+export const listedNotificationSchema = notificationSchema.extend({
+  muted: z.boolean().describe('The caller has turned alerts of this kind off'),
+});
+export type ListedNotification = z.infer<typeof listedNotificationSchema>;
+
+/** A client's first message on the socket. */
+export const liveGreetingSchema = z.object({ type: z.literal('auth'), accessToken: z.string() });
+
 export type LiveMessage =
   | { type: 'ready' }
   | { type: 'heartbeat' }
