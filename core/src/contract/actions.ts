@@ -166,10 +166,10 @@ const sentFromDevice = z.object({
   deviceId: code,
   at: instant,
   queued: z.boolean().optional().describe('True when nobody is waiting for the answer any more'),
+  madeBy: id.optional().describe('The account that was signed in, if another one sends it'),
 });
 
 export const actionSchema = sentFromDevice.extend({
-  madeBy: id.optional().describe('The account that was signed in, if another one sends it'),
   actor: signerSchema,
   witness: signerSchema.nullish(),
   entries: z.array(entrySchema).min(1).max(LIMITS.entriesPerAction),

@@ -26,7 +26,7 @@ export const itemSchema = z.object({
   confirmedExpired: z.boolean(),
   endedAs: z.enum(END_STATES).nullable(),
   openDiscrepancies: z.int(),
-  lastCountedQty: quantity.nullable(),
+  lastCountedQty: quantity,
   lastCountedAt: instant.describe('A receipt counts as the first count'),
   lastGoodCountAt: instant,
   correctedAt: instant.nullable().describe('When a resolution last set the book to a count'),
@@ -47,6 +47,7 @@ export const kitSchema = kitFields.extend({
   custodianId: id.nullable(),
   seal: code.nullable(),
   opened: z.boolean().describe('Something went in or out since it was last sealed'),
+  inTransit: z.boolean(),
   itemIds: z.array(id),
   handedOverAt: instant.nullable(),
 });
