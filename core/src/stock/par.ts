@@ -1,0 +1,40 @@
+import type { Par, Unit } from '../contract/directory';
+import type { Item } from '../contract/stock';
+
+import { groupBy, isUsable, unitsByDrug } from './balances';
+
+export interface Shortfall {
+  drugId: string;
+  par: number;
+  onHand: number;
+  /** The units that would bring it to par. */
+  qty: number;
+}
+
+export function shortfalls(par: Par, items: Item[], today: string): Shortfall[] {
+  const usable = unitsByDrug(items.filter((item) => isUsable(item, today)));
+  return par
+    .map(({ drugId, qty }) => {
+      const onHand = usable.get(drugId) ?? 0;
+      return { drugId, par: qty, onHand, qty: qty - onHand };
+    })
+    .filter((line) => line.qty > 0);
+}
+
+export interface LowUnit {
+  unit: Unit;
+  shortfalls: Shortfall[];
+}
+
+/** Stock on its way counts for where it is going, so nothing is sent twice. Kits have their own par. */
+export function unitsBelowPar(
+  units: Iterable<Unit>,
+  items: Iterable<Item>,
+  today: string,
+): LowUnit[] {
+  const byUnit = groupBy(items, (item) => (item.kitId ? null : (item.toUnitId ?? item.unitId)));
+  return [...units]
+    .filter((unit) => unit.active)
+    .map((unit) => ({ unit, shortfalls: shortfalls(unit.par, byUnit.get(unit.id) ?? [], today) }))
+    .filter((low) => low.shortfalls.length > 0);
+}

@@ -1,0 +1,58 @@
+import type { Item } from '../contract/stock';
+
+import { groupBy, isUsable } from './balances';
+
+export interface Want {
+  drugId: string;
+  qty: number;
+}
+
+export interface Picked<Line extends Want = Want> {
+  want: Line;
+  item: Item;
+  qty: number;
+  /** It takes all that is left of the item, so nothing needs splitting off. */
+  whole: boolean;
+}
+
+export interface PickList<Line extends Want = Want> {
+  picks: Picked<Line>[];
+  /** Each want that the stock cannot meet, with the `qty` that is still lacking. */
+  unmet: Line[];
+}
+
+export function byEarliestExpiry(a: Item, b: Item): number {
+  const [first, second] = [a, b].map((item) => item.expiry + item.receivedAt + item.bagSeal) as [
+    string,
+    string,
+  ];
+  return first < second ? -1 : 1;
+}
+
+/** Meets each want in turn from the loose, usable stock among `stock`, earliest expiry first. */
+export function pickList<Line extends Want>(
+  wants: Line[],
+  stock: Iterable<Item>,
+  today: string,
+): PickList<Line> {
+  const loose = [...stock].filter(
+    (item) => !item.kitId && !item.releasedAt && isUsable(item, today),
+  );
+  const shelves = groupBy(
+    loose.sort(byEarliestExpiry).map((item) => ({ item, left: item.qtyUnits })),
+    ({ item }) => item.drugId,
+  );
+  const list: PickList<Line> = { picks: [], unmet: [] };
+  for (const want of wants) {
+    let lacking = want.qty;
+    for (const source of shelves.get(want.drugId) ?? []) {
+      const qty = Math.min(lacking, source.left);
+      if (qty === 0) continue;
+      source.left -= qty;
+      lacking -= qty;
+      list.picks.push({ want, item: source.item, qty, whole: source.left === 0 });
+    }
+    if (lacking > 0) list.unmet.push({ ...want, qty: lacking });
+  }
+  return list;
+}
