@@ -4,6 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { drugMatcher } from '../src/codes/catalogue';
 import { isMistypedDeaNumber } from '../src/codes/dea';
 import { readPackCode } from '../src/codes/gs1';
+import { readScan } from '../src/codes/scan';
+import { badgeQr } from '../src/custody/badges';
 
 const GS = '\x1d';
 const GTIN = '00304099094224';
@@ -116,4 +118,31 @@ it.each([
   ['TX-EMS-300412', false],
 ])('DEA number %s mistyped: %s', (value, mistyped) => {
   expect(isMistypedDeaNumber(value)).toBe(mistyped);
+});
+
+describe('reading any scan', () => {
+  const lookup = (key: string, id: string) => (asked: string) => (asked === key ? id : undefined);
+  const lookups = {
+    itemIdBySeal: lookup('S-0001', 'bag'),
+    kitIdBySeal: lookup('036000291452', 'box'),
+    staffIdByBadge: lookup('K7PQ2M4X', 'medic'),
+    drugsFitting: drugMatcher([
+      { id: 'fentanyl', packageBarcode: '', barcodes: [{ code: GTIN, packCount: 25 }] },
+      { id: 'a', packageBarcode: '12345-678-09', barcodes: [] },
+      { id: 'b', packageBarcode: '12345-0678-9', barcodes: [] },
+    ]),
+  };
+
+  it.each([
+    [']Q1s-0001 ', { kind: 'item', id: 'bag' }],
+    ['036000291452', { kind: 'kit', id: 'box' }],
+    [badgeQr('K7PQ-2M4X', 'token'), { kind: 'badge', id: 'medic' }],
+    ['k7pq 2m4x', { kind: 'badge', id: 'medic' }],
+    [`01${GTIN}10A1`, { kind: 'package', drugId: 'fentanyl', packCount: 25, lot: 'A1' }],
+    ['5901234123457', { kind: 'package', gtin: '05901234123457', drugId: null, drugIds: [] }],
+    ['12345067809', { kind: 'package', drugId: null, drugIds: ['a', 'b'] }],
+    ['S-0002', { kind: 'unknown' }],
+  ])('%j', (scan, expected) => {
+    expect(readScan(scan, lookups)).toMatchObject(expected);
+  });
 });
