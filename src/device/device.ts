@@ -83,6 +83,7 @@ export interface SignaturePadProps {
   width: number;
   height: number;
   initialStrokes: Stroke[];
+  onStrokeStart: () => void;
   /** Called after every stroke. */
   onDrawn: (signature: Signature) => void;
 }
@@ -90,6 +91,9 @@ export interface SignaturePadProps {
 export interface DateTimeInputProps {
   mode: 'date' | 'time';
   label: string;
+  hint?: string;
+  error?: string;
+  optional?: boolean;
   /** YYYY-MM-DD or HH:mm, in no time zone; empty until one is chosen. */
   value: string;
   onChange: (value: string) => void;

@@ -1,0 +1,7 @@
+import { prepareZXingModule } from 'barcode-detector';
+import decoderAddress from 'zxing-wasm/reader/zxing_reader.wasm';
+
+/** Left alone, expo-camera fetches its decoder from a CDN in a browser. */
+export function serveBarcodeDecoderLocally(): void {
+  prepareZXingModule({ overrides: { locateFile: () => decoderAddress } });
+}
