@@ -58,7 +58,7 @@ export type RootRoutes = Routes<{
   Transfer: (StockTarget & { purpose?: 'checkOut' | 'checkIn' }) | undefined;
   AcceptTransfer: { itemIds: string[]; takeBack?: boolean };
   RecordLoss: (StockTarget & { type?: 'wasted' | 'broken' | 'expired' | 'lost' }) | undefined;
-  ReplaceSeal: StockTarget | undefined;
+  ReplaceSeal: (StockTarget & { found?: { code: string; typed: boolean } }) | undefined;
   Resolve: { discrepancyId: string; heldAction?: 'apply' | 'dismiss' };
   Count: (StockTarget & { unitId?: string }) | undefined;
   Split: StockTarget | undefined;
