@@ -108,14 +108,9 @@ export class Draft {
     };
     this.events.push(event);
 
-    if (delta > 0) item.endedAs = null;
-    if (delta < 0 && item.qtyUnits === 0) {
-      Object.assign(item, {
-        endedAs: ifEmptied,
-        releasedAt: null,
-        toUnitId: null,
-        toStaffId: null,
-      });
+    item.endedAs = item.qtyUnits === 0 ? (item.endedAs ?? ifEmptied) : null;
+    if (item.endedAs) {
+      Object.assign(item, { releasedAt: null, toUnitId: null, toStaffId: null });
       this.leaveKit(item);
     }
     return event;

@@ -35,8 +35,7 @@ export function release(hearing: Hearing, entry: Transfer): void {
   checkDestination(hearing, itemId, toUnitId, toStaffId);
   const kit = travellingKit(hearing, entry, item);
   if (kit) kit.inTransit = true;
-  if (item.qtyUnits > 0)
-    Object.assign(item, { releasedAt: hearing.signing.effectiveAt, toUnitId, toStaffId });
+  Object.assign(item, { releasedAt: hearing.signing.effectiveAt, toUnitId, toStaffId });
   record(hearing, entry, item, {
     toUnitId,
     toStaffId,
