@@ -1,0 +1,83 @@
+import { ApiError, noConnection } from '../../api/apiError';
+import type { Picture } from '../../device/device';
+
+import type { Parcel } from './parcel';
+import type { ParcelShelf } from './parcelShelf';
+import { type PictureFiles, withUploads } from './pictures';
+import { type Answer, stamped, type Work } from './work';
+
+/** Both calls reject with an `ApiError`. */
+export interface Transport {
+  upload(picture: Picture): Promise<string>;
+  post(work: Work): Promise<void>;
+}
+
+interface Delivery {
+  shelf: ParcelShelf;
+  files: PictureFiles;
+  transport: Transport;
+  /** Whether someone is still in the flow, waiting for the answer. */
+  isAwaited(): boolean;
+  isSenderSignedIn(): boolean;
+}
+
+type Verdict = Exclude<Answer, { outcome: 'pending' }>;
+
+const REFUSING_STATUSES = [400, 403, 404, 409, 413, 415, 422];
+
+/** Uploads, posts and stores the server's verdict. Rejects when there is no verdict yet. */
+export async function deliver(waiting: Parcel, delivery: Delivery): Promise<Verdict> {
+  const { shelf, files, transport } = delivery;
+  let parcel = waiting;
+
+  async function save(change: Partial<Parcel>): Promise<void> {
+    parcel = { ...parcel, ...change };
+    await shelf.put(parcel);
+  }
+
+  function checkSender(): void {
+    if (!delivery.isSenderSignedIn()) throw noConnection();
+  }
+
+  async function upload(name: string): Promise<void> {
+    const picture = await files.openPicture(name);
+    if (!picture) throw new Error('One of its pictures is missing from this device.');
+    checkSender();
+    const url = await transport.upload(picture);
+    await save({ uploads: { ...parcel.uploads, [name]: url } });
+  }
+
+  async function post(): Promise<void> {
+    const { work, uploads, maker, senderId } = parcel;
+    const queued = !delivery.isAwaited();
+    const madeBy = senderId === maker.id ? undefined : maker.id;
+    checkSender();
+    try {
+      const { deviceId } = work.body;
+      await transport.post(stamped(withUploads(work, uploads), { deviceId, queued, madeBy }));
+    } catch (error) {
+      // They left before the refusal came and cannot fix it now. Queued, it can be held instead.
+      const cameLate = !queued && !delivery.isAwaited();
+      if (cameLate && verdictOf(error, work)?.outcome === 'refused') return post();
+      throw error;
+    }
+  }
+
+  let verdict: Verdict | null = { outcome: 'recorded' };
+  try {
+    for (const name of parcel.pictures) if (!parcel.uploads[name]) await upload(name);
+    if (!parcel.posted) await save({ posted: true });
+    await post();
+  } catch (error) {
+    verdict = verdictOf(error, parcel.work);
+    if (!verdict) throw error;
+  }
+  await save({ status: verdict.outcome, reason: 'reason' in verdict ? verdict.reason : null });
+  return verdict;
+}
+
+function verdictOf(error: unknown, work: Work): Verdict | null {
+  if (!(error instanceof ApiError) || !REFUSING_STATUSES.includes(error.status)) return null;
+  const outcome = error.status === 409 && work.kind === 'action' ? 'held' : 'refused';
+  return { outcome, reason: { code: error.code, message: error.message } };
+}
