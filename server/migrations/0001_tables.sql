@@ -29,7 +29,8 @@ CREATE TABLE "sign_ins" (
 	"staff_id" uuid NOT NULL,
 	"must_change_password" boolean NOT NULL,
 	"rotation" integer DEFAULT 0 NOT NULL,
-	"expires_at" timestamp (3) with time zone NOT NULL
+	"spent_rotation" integer,
+	"rotated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "companies" (
@@ -369,6 +370,7 @@ CREATE INDEX "discrepancies_of_status" ON "discrepancies" USING btree ("company_
 CREATE INDEX "discrepancies_of_item" ON "discrepancies" USING btree ("item_id","status");--> statement-breakpoint
 CREATE INDEX "discrepancies_of_held_action" ON "discrepancies" USING btree ("held_action_id") WHERE "discrepancies"."held_action_id" is not null;--> statement-breakpoint
 CREATE INDEX "discrepancies_changed" ON "discrepancies" USING btree ("company_id","changed");--> statement-breakpoint
+CREATE INDEX "media_of_action" ON "media" USING btree ("action_id") WHERE "media"."action_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("company_id","kind","dedupe_key");--> statement-breakpoint
 CREATE INDEX "notifications_by_time" ON "notifications" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_user_id" ON "staff" USING btree (lower("user_id"));--> statement-breakpoint

@@ -18,8 +18,17 @@ const environmentSchema = z.object({
 
 export type Settings = z.infer<typeof environmentSchema>;
 
-export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  const { data, error } = environmentSchema.safeParse(environment);
-  if (data) return data;
+function read<Values>(schema: z.ZodType<Values>, environment: NodeJS.ProcessEnv): Values {
+  const { success, data, error } = schema.safeParse(environment);
+  if (success) return data;
   throw new Error(error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'));
+}
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  return read(environmentSchema, environment);
+}
+
+/** For commands that need nothing else. */
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return read(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }

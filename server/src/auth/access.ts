@@ -3,14 +3,14 @@ import type { Role } from '@vialtrail/core/vocabulary';
 import { HttpError } from '../http/errors';
 
 /**
- * Who may call a route. Each level narrows the one before:
+ * Who may call a route:
  * - `public`: anyone
  * - `signedIn`: any account, even with a temporary password
- * - `account`: with a password of its own, and perhaps no company yet
- * - `staff`: of a company, in either role
+ * - `anyAdmin`: an admin, perhaps with no company yet
+ * - `staff`: anyone of a company, in either role
  * - `admin`: an admin of a company
  */
-export type Access = 'public' | 'signedIn' | 'account' | 'staff' | 'admin';
+export type Access = 'public' | 'signedIn' | 'anyAdmin' | 'staff' | 'admin';
 export const DEFAULT_ACCESS: Access = 'admin';
 
 export interface Account {
@@ -36,8 +36,8 @@ export function requireAccess(account: Account, access: Access): void {
   if (account.mustChangePassword) {
     throw new HttpError(403, 'must_change_password', 'Change your temporary password first');
   }
-  if (access === 'account') return;
-  if (asCaller(account).role !== 'admin' && access === 'admin') {
+  const { role } = access === 'anyAdmin' ? account : asCaller(account);
+  if (role !== 'admin' && access !== 'staff') {
     throw new HttpError(403, 'admins_only', 'Only an admin can do this');
   }
 }

@@ -1,5 +1,3 @@
-import { createHmac } from 'node:crypto';
-
 import jwt from '@fastify/jwt';
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
@@ -17,6 +15,7 @@ import {
   requireAccess,
   signedOut,
 } from './access';
+import { keyedDigest } from './digest';
 import { signIns } from './tables';
 
 interface AccessClaims {
@@ -52,7 +51,7 @@ declare module 'fastify' {
 export async function guardRoutes(app: FastifyInstance, services: Services): Promise<void> {
   const { db, clock, secret } = services;
   await app.register(jwt, {
-    secret: createHmac('sha256', secret).update('access tokens').digest('hex'),
+    secret: keyedDigest(secret, 'access tokens').toString('hex'),
     // Expiry is checked below, against the server's own clock.
     verify: { algorithms: ['HS256'], ignoreExpiration: true },
   });

@@ -25,7 +25,9 @@ export const signIns = pgTable(
     mustChangePassword: boolean().notNull(),
     /** How many times the refresh token has been replaced. */
     rotation: integer().notNull().default(0),
-    expiresAt: instant().notNull(),
+    /** The token that was last presented, which stays good until its successor is used. */
+    spentRotation: integer(),
+    rotatedAt: instant().notNull(),
   },
   (table) => [index('sign_ins_staff').on(table.staffId)],
 );

@@ -4,7 +4,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isDatabaseUnavailable } from '../db/failures';
 
-import { HttpError } from './errors';
+import { HttpError, TooManyRequests } from './errors';
 
 const FIELDS_REPORTED = 50;
 
@@ -36,6 +36,7 @@ function toHttpError(error: FastifyError): HttpError {
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, fields } = toHttpError(error);
   if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (error instanceof TooManyRequests) reply.header('retry-after', error.retryAfterSeconds);
   reply
     .status(status)
     .type('application/json')

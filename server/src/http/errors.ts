@@ -24,3 +24,13 @@ export function found<Row>(rows: Row[], what: string): Row {
 export function invalidField(field: string, message: string, status = 422): HttpError {
   return new HttpError(status, 'invalid', message, { [field]: message });
 }
+
+export class TooManyRequests extends HttpError {
+  readonly retryAfterSeconds: number;
+
+  constructor(code: string, reason: string, waitMs: number) {
+    const minutes = Math.ceil(waitMs / 60_000);
+    super(429, code, `${reason}. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`);
+    this.retryAfterSeconds = Math.ceil(waitMs / 1000);
+  }
+}

@@ -21,7 +21,7 @@ export const staff = pgTable(
     photoUrl: text(),
     badge: text().notNull().unique('staff_badge'),
     active: boolean().notNull().default(true),
-    mutedNotifications: text().$type<NotificationKind>().array().notNull().default([]),
+    mutedNotifications: text().array().$type<NotificationKind[]>().notNull().default([]),
     deletedAt: instant(),
     changed: changed(),
   },
