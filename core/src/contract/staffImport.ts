@@ -40,7 +40,11 @@ export const staffImportSchema = z.object({
         userId: cell.nullish(),
       }),
     )
-    .max(LIMITS.importRows, `Send at most ${LIMITS.importRows} rows`),
+    .max(LIMITS.importRows, `Send at most ${LIMITS.importRows} rows`)
+    .refine(
+      (rows) => new Set(rows.map((row, index) => row.key ?? index)).size === rows.length,
+      'Two rows have the same key',
+    ),
 });
 export type StaffImport = z.infer<typeof staffImportSchema>;
 

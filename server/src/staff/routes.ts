@@ -6,14 +6,21 @@ import {
   staffChangeSchema,
   staffSchema,
 } from '@vialtrail/core/contract/staff';
+import {
+  staffImportedSchema,
+  staffImportSchema,
+  staffPreviewSchema,
+} from '@vialtrail/core/contract/staffImport';
 
 import { editRecords } from '../activity/log';
 import { announceAccessChange } from '../auth/signIns';
 import type { Feature } from '../http/feature';
+import { TAKES_FILE, uploadedFile } from '../http/upload';
 
 import { currentBadge, replaceBadge } from './badges';
 import { changeStaff, resetPassword } from './changes';
 import { createStaff } from './create';
+import { importStaff, previewStaffImport } from './import';
 import { lockAccount, people, requireAccount } from './queries';
 
 export const staffRoutes: Feature = async (app, services) => {
@@ -101,5 +108,31 @@ export const staffRoutes: Feature = async (app, services) => {
       announceAccessChange(services, { companyId: caller.companyId, staffId: person.id });
       return person;
     },
+  );
+
+  app.post(
+    '/staff/import/preview',
+    {
+      schema: {
+        summary: 'Check a CSV of name, role, unit and perhaps user ID',
+        ...TAKES_FILE,
+        response: { 200: staffPreviewSchema },
+      },
+    },
+    async (request) =>
+      previewStaffImport(db, request.caller.companyId, await uploadedFile(request)),
+  );
+
+  app.post(
+    '/staff/import',
+    {
+      schema: {
+        summary: 'Add the people of previewed rows',
+        body: staffImportSchema,
+        response: { 201: staffImportedSchema },
+      },
+    },
+    async ({ caller, body }, reply) =>
+      reply.status(201).send(await importStaff(services, caller, body)),
   );
 };
