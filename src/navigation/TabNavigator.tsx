@@ -5,6 +5,8 @@ import {
 import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from '../components/shared';
+import { useLedger } from '../hooks/ledger/useLedger';
+import { useActiveVictims } from '../hooks/victims/useActiveVictims';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { InventoryScreen } from '../screens/inventory/InventoryScreen';
 import { VictimsScreen } from '../screens/victims/VictimsScreen';
@@ -25,7 +27,15 @@ function icons(active: IconName, idle: IconName): BottomTabNavigationOptions {
   };
 }
 
+function badge(tab: string, count: number, counted: string): BottomTabNavigationOptions {
+  return count > 0
+    ? { tabBarBadge: count, tabBarAccessibilityLabel: `${tab}, ${count} ${counted}` }
+    : {};
+}
+
 export function TabNavigator(): ReactElement {
+  const discrepancies = useLedger().discrepancies.size;
+  const victims = useActiveVictims().total;
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -44,12 +54,15 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen
         name="Custody"
         component={CustodyNavigator}
-        options={icons('swap-horizontal', 'swap-horizontal-outline')}
+        options={{
+          ...icons('swap-horizontal', 'swap-horizontal-outline'),
+          ...badge('Custody', discrepancies, 'to resolve'),
+        }}
       />
       <Tabs.Screen
         name="Victims"
         component={VictimsScreen}
-        options={icons('medkit', 'medkit-outline')}
+        options={{ ...icons('medkit', 'medkit-outline'), ...badge('Victims', victims, 'active') }}
       />
       <Tabs.Screen
         name="Reports"

@@ -178,3 +178,17 @@ export function actionByline(events: ActionEvents): string {
   }
   return details.reference ? dotted(lead.actorName, details.reference) : eventByline(lead);
 }
+
+export interface ActionSummary {
+  lead: CustodyEvent;
+  headline: string;
+  byline: string;
+}
+
+/** `partial` says that these are only some of the action's events, so no total can be given. */
+export function summaryOf(events: ActionEvents, partial = false): ActionSummary {
+  const lead = leadEvent(events);
+  return partial
+    ? { lead, headline: `Many items ${verbOf(lead)}`, byline: eventByline(lead) }
+    : { lead, headline: actionHeadline(events), byline: actionByline(events) };
+}

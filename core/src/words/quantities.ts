@@ -1,4 +1,5 @@
 import type { Drug } from '../contract/directory';
+import type { Dose } from '../contract/stock';
 import type { DrugForm } from '../vocabulary';
 
 const FIGURES = new Intl.NumberFormat('en-US', { maximumFractionDigits: 3 });
@@ -40,4 +41,15 @@ export function amountText(
   const text = `${numberText(amount)} ${amountUnit ?? ''}`.trim();
   if (!amountPerUnit || !volumeMl || amountUnit === 'mL') return text;
   return `${text} (${numberText((amount / amountPerUnit) * volumeMl)} mL)`;
+}
+
+/** "Fentanyl 75 mcg (1.5 mL)", or "Fentanyl, 1 vial" where no amount was stated */
+export function doseText(
+  { given, qty }: Pick<Dose, 'given' | 'qty'>,
+  drug: Drug | undefined,
+): string {
+  if (!drug) return quantityText(qty, 'unit');
+  return given === null
+    ? `${drug.name}, ${quantityText(qty, drug.form)}`
+    : `${drug.name} ${amountText(given, drug)}`;
 }

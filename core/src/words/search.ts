@@ -13,3 +13,6 @@ export function matcherFor(search: string): (...texts: (string | null | undefine
     return words.every((word) => all.includes(word));
   };
 }
+
+/** Compares names as people order them: "Medic 2" before "Medic 10". */
+export const naturalOrder = new Intl.Collator('en-US', { numeric: true }).compare;

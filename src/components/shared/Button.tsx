@@ -12,6 +12,7 @@ import { palette, sizes, space, surfaces, textStyles, tones } from '../../theme/
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIsWide } from './useIsWide';
 
 const VARIANTS = {
   primary: { ink: palette.card, backgroundColor: palette.accent, borderColor: palette.accent },
@@ -29,6 +30,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** For the one action that ends a step. */
   large?: boolean;
+  /** Shows only the icon on a phone, so that a page's actions fit beside its title. */
+  compactOnPhone?: boolean;
   /** What a screen reader says when the label alone is ambiguous, as "Edit" is in a list. */
   spokenLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -42,9 +45,15 @@ export function Button({
   busy,
   disabled,
   large,
+  compactOnPhone,
   spokenLabel,
   style,
 }: ButtonProps): ReactElement {
+  const wide = useIsWide();
+  if (compactOnPhone && icon && !wide) {
+    return <IconButton {...{ label, onPress, variant, icon, style }} disabled={disabled || busy} />;
+  }
+
   const { ink, ...fill } = VARIANTS[variant];
   return (
     <Pressable

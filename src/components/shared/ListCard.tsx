@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme/theme';
@@ -13,8 +13,9 @@ import { Notice } from './Notice';
 const STAY_AT_OFFSET = { disabled: true };
 
 interface Props<Entry> extends Pick<CardProps, 'heading' | 'aside' | 'style'> {
-  /** Undefined until the first load ends. */
   rows: readonly Entry[] | undefined;
+  /** By default, while the rows are undefined. */
+  loading?: boolean;
   keyOf: (row: Entry) => string;
   renderRow: (row: Entry, index: number) => ReactElement;
   empty: EmptyStateProps;
@@ -24,11 +25,14 @@ interface Props<Entry> extends Pick<CardProps, 'heading' | 'aside' | 'style'> {
   loadingMore?: boolean;
   /** Scrolls with the rows, above them. */
   header?: ReactElement;
+  /** When this changes, as a search does, the list returns to its top. */
+  scrollKey?: string;
 }
 
 /** Fills its parent and draws only the rows in view, so it does not belong in a scrolling page. */
 export function ListCard<Entry>({
   rows,
+  loading = !rows,
   keyOf,
   renderRow,
   empty,
@@ -37,13 +41,20 @@ export function ListCard<Entry>({
   onEndReached,
   loadingMore,
   header,
+  scrollKey,
   style,
   ...card
 }: Props<Entry>): ReactElement {
-  const whenEmpty = rows ? <EmptyState {...empty} /> : <Skeleton />;
+  const list = useRef<FlashListRef<Entry>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollKey]);
+
+  const whenEmpty = loading ? <Skeleton /> : <EmptyState {...empty} />;
   return (
     <Card flush {...card} style={[styles.card, style]}>
       <FlashList
+        ref={list}
         data={rows}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderRow(item, index)}
@@ -52,7 +63,7 @@ export function ListCard<Entry>({
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <View style={(rows ?? error) && styles.empty}>
+          <View style={(error ?? !loading) && styles.empty}>
             {error ? <LoadFailure error={error} onRetry={onRetry} /> : whenEmpty}
           </View>
         }

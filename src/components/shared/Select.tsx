@@ -108,7 +108,7 @@ export function ChoiceSheet<Value>({
         <>
           <SearchField placeholder="Search" value={search} onChange={setSearch} />
           <ListCard
-            key={search}
+            scrollKey={search}
             rows={found}
             keyOf={(option) => String(option.value)}
             renderRow={(option) => renderOption(option)}

@@ -1,3 +1,103 @@
-export function DashboardScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { dateText } from '@vialtrail/core/words/dates';
+import { dotted } from '@vialtrail/core/words/phrases';
+import { type ReactElement, useMemo } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button, IconButton, Inline, Page, useIsWide } from '../../components/shared';
+import { useUnreadAlertCount } from '../../hooks/alerts/useAlerts';
+import { radii, space } from '../../theme/theme';
+
+import { ActivityCard } from './components/ActivityCard';
+import { CountTiles } from './components/CountTiles';
+import { FirstRunCard } from './components/FirstRunCard';
+import { PanelCard } from './components/PanelCard';
+import { useOutlook } from './hooks/useOutlook';
+import { panelsOf } from './panels/panelsOf';
+
+const LEAST_HEIGHT_FOR_COLUMNS = 640;
+
+export function DashboardScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const outlook = useOutlook();
+  const panels = useMemo(() => panelsOf(outlook), [outlook]);
+  const unread = useUnreadAlertCount();
+  const wide = useIsWide();
+  const { height, fontScale } = useWindowDimensions();
+  const inColumns = wide && height >= LEAST_HEIGHT_FOR_COLUMNS * fontScale;
+
+  const actions = (
+    <>
+      <Button
+        variant="secondary"
+        icon="download-outline"
+        label="Receive"
+        onPress={() => navigate('Receive')}
+        style={styles.action}
+      />
+      <Button
+        variant="secondary"
+        icon="trash-outline"
+        label="Record loss"
+        onPress={() => navigate('RecordLoss')}
+        style={styles.action}
+      />
+      <Button
+        icon="swap-horizontal"
+        label="Transfer"
+        onPress={() => navigate('Transfer')}
+        style={styles.action}
+      />
+    </>
+  );
+  const cards = (
+    <>
+      <FirstRunCard />
+      {panels.map((panel) => (
+        <PanelCard key={panel.title} panel={panel} last={inColumns && panel === panels.at(-1)} />
+      ))}
+    </>
+  );
+
+  return (
+    <Page
+      title="Dashboard"
+      subtitle={dotted(outlook.ledger.company.name, dateText(outlook.today, 'weekday'))}
+      scroll={!inColumns}
+      actions={
+        <>
+          <IconButton
+            icon="notifications-outline"
+            label={unread > 0 ? `Alerts, ${unread} new` : 'Alerts'}
+            count={unread}
+            onPress={() => navigate('Alerts')}
+          />
+          {wide && actions}
+        </>
+      }
+    >
+      {!wide && <Inline>{actions}</Inline>}
+      <CountTiles outlook={outlook} />
+      {inColumns ? (
+        <View style={styles.columns}>
+          <ScrollView style={styles.column} contentContainerStyle={styles.cards}>
+            {cards}
+          </ScrollView>
+          <ActivityCard scroll />
+        </View>
+      ) : (
+        <>
+          {cards}
+          <ActivityCard scroll={false} />
+        </>
+      )}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  columns: { flex: 1, flexDirection: 'row', gap: space.md },
+  column: { borderRadius: radii.card, flex: 1 },
+  cards: { flexGrow: 1, gap: space.md },
+});

@@ -1,3 +1,54 @@
-export function InventoryScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { Button, Page, SplitView } from '../../components/shared';
+
+import { FindByScanSheet } from './components/FindByScanSheet';
+import { ItemDetail } from './components/ItemDetail';
+import { StockListPane } from './components/StockListPane';
+import { useInventoryView } from './hooks/useInventoryView';
+import { useStockList } from './hooks/useStockList';
+
+export function InventoryScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const [view, change] = useInventoryView();
+  const list = useStockList(view.search, view.filters);
+  const [scanning, setScanning] = useState(false);
+
+  return (
+    <Page
+      title="Inventory"
+      subtitle={list.summary}
+      actions={
+        <>
+          <Button
+            compactOnPhone
+            variant="secondary"
+            icon="scan"
+            label="Scan"
+            onPress={() => setScanning(true)}
+          />
+          <Button
+            compactOnPhone
+            icon="add"
+            label="Receive stock"
+            onPress={() => navigate('Receive')}
+          />
+        </>
+      }
+    >
+      <SplitView
+        list={<StockListPane list={list} view={view} onChange={change} />}
+        detail={view.itemId ? <ItemDetail key={view.itemId} itemId={view.itemId} /> : null}
+        placeholder={{
+          icon: 'git-commit-outline',
+          title: 'Choose an item',
+          message: 'See who has held it, with every signature, photo and count.',
+        }}
+        backLabel="All items"
+        onBack={() => change({ itemId: undefined })}
+      />
+      {scanning && <FindByScanSheet onFound={change} onClose={() => setScanning(false)} />}
+    </Page>
+  );
 }

@@ -1,0 +1,23 @@
+import { dateIn } from '@vialtrail/core/time';
+import { useSyncExternalStore } from 'react';
+
+import { useLedger } from './ledger/useLedger';
+
+const CHECK_EVERY_MS = 5000;
+
+const thisMinute = (): string => `${new Date().toISOString().slice(0, 16)}:00.000Z`;
+
+function watchClock(onTick: () => void): () => void {
+  const timer = setInterval(onTick, CHECK_EVERY_MS);
+  return () => clearInterval(timer);
+}
+
+/** The present to the minute, for showing ages and deadlines. Not for dating a record. */
+export function useNow(): string {
+  return useSyncExternalStore(watchClock, thisMinute);
+}
+
+/** The company's date. */
+export function useToday(): string {
+  return dateIn(useLedger().company.timeZone, useNow());
+}

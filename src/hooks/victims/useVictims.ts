@@ -1,0 +1,34 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { TreatedVictim } from '@vialtrail/core/contract/victims';
+
+import type { ApiError } from '../../api/apiError';
+import { closeVictim, fetchVictim, fetchVictims } from '../../api/endpoints/victims';
+import { useRefreshLedger } from '../ledger/useRefreshLedger';
+import { type Paged, usePagedQuery } from '../usePagedQuery';
+
+export function useVictims(status: 'open' | 'closed'): Paged<TreatedVictim> {
+  return usePagedQuery({
+    queryKey: ['victims', 'list', status],
+    fetchPage: (cursor) => fetchVictims(status, cursor),
+  });
+}
+
+export function useVictim(id: string): UseQueryResult<TreatedVictim> {
+  return useQuery({ queryKey: ['victims', id], queryFn: () => fetchVictim(id) });
+}
+
+export function useCloseVictim(): UseMutationResult<void, ApiError, string> {
+  const queries = useQueryClient();
+  const refreshLedger = useRefreshLedger();
+  return useMutation({
+    mutationFn: closeVictim,
+    onSuccess: () =>
+      Promise.all([refreshLedger(), queries.invalidateQueries({ queryKey: ['victims'] })]),
+  });
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Card, Row, type RowProps } from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useLatestActions } from '../../../hooks/stock/useLatestActions';
+import { inSettings, useOpenPlace } from '../../../navigation/places';
+
+/** Leads a new company up to its first receipt, and to a second person who can witness. */
+export function FirstRunCard(): ReactElement | null {
+  const { units, staff, vendors, drugs, items } = useLedger();
+  const history = useLatestActions();
+  const { navigate } = useNavigation();
+  const open = useOpenPlace();
+  const hasReceived = items.size > 0 || Boolean(history.data?.length);
+  const hasWitness = staff.size > 1;
+  if (hasWitness && (hasReceived || history.isLoading)) return null;
+
+  const listed = (
+    screen: 'Units' | 'Staff' | 'Vendors' | 'Drugs',
+    done: boolean,
+  ): { done: boolean; onPress: () => void } => ({
+    done,
+    onPress: () => open(inSettings({ screen, params: { add: !done } })),
+  });
+  const steps: (RowProps & { done: boolean })[] = [
+    {
+      icon: 'business',
+      title: 'Add your units',
+      subtitle: 'The places and vehicles that hold stock',
+      ...listed('Units', units.size > 0),
+    },
+    {
+      icon: 'people',
+      title: 'Add your staff',
+      subtitle: 'Each gets a badge to sign and witness with',
+      ...listed('Staff', hasWitness),
+    },
+    {
+      icon: 'storefront',
+      title: 'Add your vendors',
+      subtitle: 'Who you order from',
+      ...listed('Vendors', vendors.size > 0),
+    },
+    {
+      icon: 'flask',
+      title: 'Add your drugs',
+      subtitle: 'Name, strength and schedule',
+      ...listed('Drugs', drugs.size > 0),
+    },
+    {
+      icon: 'download',
+      title: 'Receive your first stock',
+      subtitle: 'The chain of custody starts here',
+      done: hasReceived,
+      onPress: () => navigate('Receive'),
+    },
+  ];
+
+  return (
+    <Card
+      flush
+      heading="Get started"
+      aside={`${steps.filter((step) => step.done).length} of ${steps.length} done`}
+    >
+      {steps.map(({ done, ...step }) =>
+        done ? (
+          <Row
+            key={step.title}
+            {...step}
+            icon="checkmark"
+            tone="green"
+            pill={{ label: 'Done', tone: 'green' }}
+          />
+        ) : (
+          <Row key={step.title} {...step} chevron />
+        ),
+      )}
+      <Row
+        chevron
+        icon="options"
+        tone="neutral"
+        title="Review company settings"
+        subtitle="Registration, counts and paperwork"
+        onPress={() => open(inSettings({ screen: 'Company' }))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,103 @@
+import type { Item } from '@vialtrail/core/contract/stock';
+import { isPastExpiry } from '@vialtrail/core/custody/expiry';
+import { dateText } from '@vialtrail/core/words/dates';
+import { SCHEDULE_LABELS } from '@vialtrail/core/words/labels';
+import { dotted } from '@vialtrail/core/words/phrases';
+import { formNoun, numberText } from '@vialtrail/core/words/quantities';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  FactsStrip,
+  Inline,
+  Notice,
+  Pill,
+  SectionHeading,
+  Stack,
+  Text,
+} from '../../../components/shared';
+import { destinationOf, itemWords } from '../../../components/stock/itemWords';
+import { itemPill } from '../../../components/stock/pills';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useItemVerification } from '../../../hooks/stock/useItems';
+import { useToday } from '../../../hooks/useNow';
+import { space } from '../../../theme/theme';
+
+import { ItemActions } from './ItemActions';
+
+export function ItemSummary({ item }: { item: Item }): ReactElement {
+  const ledger = useLedger();
+  const today = useToday();
+  const verification = useItemVerification(item, !ledger.pendingItemIds.has(item.id)).data;
+  const drug = ledger.drugs.get(item.drugId);
+  const kit = ledger.kits.get(item.kitId ?? '');
+  const holder = `${ledger.staff.get(item.custodianId)?.name} at ${ledger.units.get(item.unitId)?.name}`;
+  const onHand = item.qtyUnits > 0;
+
+  return (
+    <Stack gap="gap" style={styles.summary}>
+      <View style={styles.header}>
+        <View style={styles.words}>
+          <Inline style={styles.title}>
+            <Text role="heading" aria-level={2} variant="heading" style={styles.name}>
+              {itemWords(item, ledger).title}
+            </Text>
+            <Pill {...itemPill(item, today)} />
+          </Inline>
+          <Text variant="caption">
+            {dotted(
+              drug && SCHEDULE_LABELS[drug.schedule],
+              `${onHand ? 'held' : 'last held'} by ${holder}`,
+              kit && `in ${kit.name}`,
+              item.releasedAt && `on its way to ${destinationOf(item, ledger)}`,
+            )}
+          </Text>
+        </View>
+        <Text variant="title">
+          {numberText(item.qtyUnits)}{' '}
+          <Text variant="caption" style={styles.form}>
+            {formNoun(drug?.form ?? 'unit', item.qtyUnits)}
+          </Text>
+        </Text>
+      </View>
+      <FactsStrip
+        facts={[
+          { label: item.unsealed ? 'Label' : 'Seal', value: item.bagSeal },
+          { label: 'Lot', value: item.lotNo },
+          {
+            label: 'Expires',
+            value: dateText(item.expiry),
+            tone: onHand && isPastExpiry(item.expiry, today) ? 'red' : undefined,
+          },
+          { label: 'Vendor', value: ledger.vendors.get(item.vendorId ?? '')?.name },
+        ]}
+      />
+      <ItemActions item={item} />
+      <View style={styles.chain}>
+        <SectionHeading
+          title="Chain of custody"
+          aside={verification?.sound && <Pill label="Record verified" tone="green" />}
+        />
+      </View>
+      {verification?.sound === false && (
+        <Notice
+          tone="red"
+          title="This record failed verification"
+          message={[...new Set(verification.faults.map((fault) => fault.message))]
+            .slice(0, 3)
+            .join('\n')}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: space.inset, paddingBottom: space.sm },
+  header: { alignItems: 'center', flexDirection: 'row', gap: space.gap },
+  words: { flex: 1, gap: 2 },
+  title: { rowGap: 2 },
+  name: { flexShrink: 1 },
+  form: { fontWeight: '400', letterSpacing: 0 },
+  chain: { justifyContent: 'center', minHeight: space.xl },
+});

@@ -1,0 +1,99 @@
+import { drugLabel } from '@vialtrail/core/words/phrases';
+import { naturalOrder } from '@vialtrail/core/words/search';
+import { type ReactElement, useMemo } from 'react';
+
+import {
+  Button,
+  type Choice,
+  ChoiceChips,
+  FieldRow,
+  Select,
+  Sheet,
+} from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { EXPIRY_CHOICES, isEnded, STATE_CHOICES, type StockFilters } from '../stockFilters';
+
+function orAny<Value>(label: string, choices: Choice<Value>[]): Choice<Value | undefined>[] {
+  return [{ value: undefined, label }, ...choices];
+}
+
+function byLabel<Entry extends { id: string }>(
+  rows: ReadonlyMap<string, Entry>,
+  labelOf: (row: Entry) => string,
+): Choice<string>[] {
+  return [...rows.values()]
+    .map((row) => ({ value: row.id, label: labelOf(row) }))
+    .sort((a, b) => naturalOrder(a.label, b.label));
+}
+
+interface Props {
+  filters: StockFilters;
+  onChange: (filters: StockFilters) => void;
+  onClose: () => void;
+}
+
+export function StockFilterSheet({ filters, onChange, onClose }: Props): ReactElement {
+  const { units, drugs, staff } = useLedger();
+  const options = useMemo(
+    () => ({
+      units: orAny(
+        'All units',
+        byLabel(units, (unit) => unit.name),
+      ),
+      drugs: orAny('All drugs', byLabel(drugs, drugLabel)),
+      staff: orAny(
+        'Anyone',
+        byLabel(staff, (person) => person.name),
+      ),
+    }),
+    [units, drugs, staff],
+  );
+  const change = (part: StockFilters): void => onChange({ ...filters, ...part });
+
+  return (
+    <Sheet
+      title="Filter inventory"
+      onClose={onClose}
+      footer={
+        <>
+          <Button variant="secondary" label="Clear all" onPress={() => onChange({})} />
+          <Button label="Show items" onPress={onClose} />
+        </>
+      }
+    >
+      <Select
+        label="Drug"
+        options={options.drugs}
+        value={filters.drugId}
+        onChange={(drugId) => change({ drugId })}
+      />
+      <FieldRow>
+        <Select
+          label="Unit"
+          options={options.units}
+          value={filters.unitId}
+          onChange={(unitId) => change({ unitId })}
+        />
+        <Select
+          label="Held by"
+          options={options.staff}
+          value={filters.custodianId}
+          onChange={(custodianId) => change({ custodianId })}
+        />
+      </FieldRow>
+      <ChoiceChips
+        label="State"
+        options={orAny('All on hand', STATE_CHOICES)}
+        value={filters.state}
+        onChange={(state) => change({ state, expiry: isEnded(state) ? undefined : filters.expiry })}
+      />
+      <ChoiceChips
+        label="Expiry"
+        options={orAny('Any date', EXPIRY_CHOICES)}
+        value={filters.expiry}
+        disabled={isEnded(filters.state)}
+        onChange={(expiry) => change({ expiry })}
+      />
+    </Sheet>
+  );
+}
