@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useAlertTaps } from '../hooks/alerts/useOpenSubject';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { AmendScreen } from '../screens/amend/AmendScreen';
 import { CountScreen } from '../screens/counts/CountScreen';
@@ -25,6 +26,7 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 export function SignedInNavigator(): ReactElement {
+  useAlertTaps();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />

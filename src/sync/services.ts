@@ -39,7 +39,7 @@ export const ServicesContext = createContext<Services | null>(null);
 
 function workingAdmin({ account, mustChangePassword }: Session): Sender | null {
   if (account?.role !== 'admin' || !account.companyId || mustChangePassword) return null;
-  return { id: account.id, companyId: account.companyId, name: account.name };
+  return { id: account.id, companyId: account.companyId };
 }
 
 /** Reads all that the device keeps. It needs no network. */

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { useSyncStatus } from '../../hooks/ledger/useSyncStatus';
 import { useOutbox } from '../../hooks/outbox/useOutbox';
+import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../store/session';
 import { Notice } from '../shared';
 
@@ -12,7 +13,7 @@ import { outboxSummary } from './bannerWords';
 
 export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const now = new Date().toISOString();
+  const now = useNow();
   const outbox = useOutbox();
   const accountId = useSession((session) => session.account?.id);
   const { ready, online, syncedAt } = useSyncStatus();

@@ -78,11 +78,16 @@ export class Replica {
     return this.parts.outbox.state.getState().parcels;
   }
 
+  private idsOf(status: Parcel['status']): string[] {
+    return this.parcels.filter((parcel) => parcel.status === status).map(({ id }) => id);
+  }
+
   private async pull(): Promise<void> {
     await this.disk;
     const { account, fetched: before } = this;
     if (!account) return;
-    const included = this.parcels.filter(({ status }) => status === 'recorded').map(({ id }) => id);
+    const included = this.idsOf('recorded');
+    const held = this.idsOf('held');
     const changedRows = before?.changes.reduce((sum, change) => sum + rowCount(change), 0) ?? 0;
 
     let set: WorkingSet;
@@ -118,9 +123,11 @@ export class Replica {
     const fetched = { ...rows, cursor: set.cursor, syncedAt: new Date().toISOString(), included };
     this.show(fetched, records);
     await this.onDisk(async () => {
+      // First, since a recorded parcel may leave the outbox only once a restart would find it here.
       await this.cache.write(fetched);
-      // A recorded parcel leaves the outbox only once a restart would find it in the cache.
-      await Promise.all(included.map((id) => this.parts.outbox.discard(id)));
+      const underReview = [...records.discrepancies.values()].map((open) => open.heldActionId);
+      const reviewed = held.filter((id) => !underReview.includes(id));
+      await Promise.all([...included, ...reviewed].map((id) => this.parts.outbox.discard(id)));
     });
   }
 

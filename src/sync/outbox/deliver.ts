@@ -24,6 +24,10 @@ interface Delivery {
 type Verdict = Exclude<Answer, { outcome: 'pending' }>;
 
 const REFUSING_STATUSES = [400, 403, 404, 409, 413, 415, 422];
+const PICTURE_MISSING = {
+  code: 'picture_missing',
+  message: 'One of its pictures is missing from this device',
+};
 
 /** Uploads, posts and stores the server's verdict. Rejects when there is no verdict yet. */
 export async function deliver(waiting: Parcel, delivery: Delivery): Promise<Verdict> {
@@ -41,7 +45,7 @@ export async function deliver(waiting: Parcel, delivery: Delivery): Promise<Verd
 
   async function upload(name: string): Promise<void> {
     const picture = await files.openPicture(name);
-    if (!picture) throw new Error('One of its pictures is missing from this device.');
+    if (!picture) throw new ApiError(422, PICTURE_MISSING);
     checkSender();
     const url = await transport.upload(picture);
     await save({ uploads: { ...parcel.uploads, [name]: url } });

@@ -5,7 +5,7 @@ import type { Picture } from '../../device/device';
 import { backoffMs, coalesced } from '../pacing';
 
 import { deliver, type Transport } from './deliver';
-import { canTakeOver, type Parcel, type Sender } from './parcel';
+import { type Parcel, type Sender, standingOf } from './parcel';
 import {
   type KeyValueStorage,
   type OutboxState,
@@ -82,15 +82,17 @@ export class Outbox {
     const { sender } = this;
     if (!sender) return;
     for (const parcel of this.shelf.parcels) {
-      if (canTakeOver(parcel, sender)) await this.shelf.put({ ...parcel, senderId: sender.id });
+      if (parcel.maker.companyId !== sender.companyId) continue;
+      if (standingOf(parcel, sender.id) !== 'leftBehind') continue;
+      await this.shelf.put({ ...parcel, senderId: sender.id });
     }
     await this.send();
   }
 
   async resend(id: string): Promise<void> {
     const parcel = this.shelf.find(id);
-    if (parcel?.status !== 'refused') return;
-    await this.shelf.put({ ...parcel, ...UNSENT });
+    if (parcel?.status !== 'refused' || !this.sender) return;
+    await this.shelf.put({ ...parcel, ...UNSENT, senderId: this.sender.id });
     await this.send();
   }
 

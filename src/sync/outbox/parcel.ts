@@ -2,7 +2,7 @@ import type { Staff } from '@vialtrail/core/contract/staff';
 
 import type { Reason, Work } from './work';
 
-export type Sender = Pick<Staff, 'id' | 'companyId' | 'name'>;
+export type Sender = Pick<Staff, 'id' | 'companyId'>;
 
 /** One piece of signed work, as the device stores it. A change of shape needs a new version. */
 export interface Parcel {
@@ -35,21 +35,11 @@ export function countsInBalances(parcel: Parcel, accountId: string): boolean {
   );
 }
 
-/** A resolution is its sender's own signed word, so only its maker can send it. */
-export function canTakeOver(parcel: Parcel, account: Sender): boolean {
-  return (
-    parcel.status === 'waiting' &&
-    parcel.senderId !== account.id &&
-    parcel.maker.companyId === account.companyId &&
-    parcel.work.kind === 'action'
-  );
-}
-
-/** Where a parcel that is not recorded stands, for whoever is signed in. */
-export type Standing = 'waiting' | 'stuck' | 'leftBehind' | 'held' | 'refused';
+/** Where a parcel stands, for whoever is signed in. */
+export type Standing = Parcel['status'] | 'stuck' | 'leftBehind';
 
 export function standingOf({ status, senderId, reason }: Parcel, accountId: string): Standing {
-  if (status === 'held' || status === 'refused') return status;
+  if (status !== 'waiting') return status;
   if (senderId !== accountId) return 'leftBehind';
   return reason ? 'stuck' : 'waiting';
 }

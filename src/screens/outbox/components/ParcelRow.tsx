@@ -1,0 +1,55 @@
+import { whenText } from '@vialtrail/core/words/dates';
+import { dotted } from '@vialtrail/core/words/phrases';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type PillProps, Row, Stack, Text } from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useNow } from '../../../hooks/useNow';
+import { type Parcel, type Standing, standingOf } from '../../../sync/outbox/parcel';
+import { space } from '../../../theme/theme';
+import { signersText, workHeadline } from '../parcelWords';
+
+import { RefusedChoices, ReviewButton } from './ParcelChoices';
+
+const LOOKS: Record<Standing, Required<PillProps>> = {
+  waiting: { label: 'Pending sync', tone: 'blue', icon: 'cloud-upload' },
+  stuck: { label: 'Still trying', tone: 'amber', icon: 'refresh' },
+  leftBehind: { label: 'Not sent', tone: 'amber', icon: 'person' },
+  recorded: { label: 'Sent', tone: 'green', icon: 'checkmark' },
+  held: { label: 'Held for review', tone: 'amber', icon: 'pause' },
+  refused: { label: 'Refused', tone: 'red', icon: 'close' },
+};
+
+export function ParcelRow({ parcel }: { parcel: Parcel }): ReactElement {
+  const ledger = useLedger();
+  const now = useNow();
+  const { id, work, reason } = parcel;
+  const standing = standingOf(parcel, ledger.account.id);
+  const { label, tone, icon } = LOOKS[standing];
+
+  return (
+    <Row
+      icon={icon}
+      tone={tone}
+      title={workHeadline(work, ledger)}
+      subtitle={dotted(
+        signersText(parcel, ledger),
+        whenText(work.body.at, ledger.company.timeZone, now),
+      )}
+      pill={{ label, tone }}
+    >
+      {reason && (
+        <Stack gap="sm" style={styles.trouble}>
+          <Text tone={tone}>{reason.message}</Text>
+          {standing === 'held' && <ReviewButton actionId={id} />}
+          {standing === 'refused' && <RefusedChoices actionId={id} />}
+        </Stack>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  trouble: { alignItems: 'flex-start', marginTop: space.xs },
+});
