@@ -266,7 +266,7 @@ CREATE TABLE "items" (
 	"confirmed_expired" boolean NOT NULL,
 	"ended_as" text,
 	"open_discrepancies" integer NOT NULL,
-	"last_counted_qty" integer,
+	"last_counted_qty" integer NOT NULL,
 	"last_counted_at" timestamp (3) with time zone NOT NULL,
 	"last_good_count_at" timestamp (3) with time zone NOT NULL,
 	"corrected_at" timestamp (3) with time zone,
@@ -288,6 +288,7 @@ CREATE TABLE "kits" (
 	"seal" text,
 	"opened" boolean DEFAULT false NOT NULL,
 	"item_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"in_transit" boolean DEFAULT false NOT NULL,
 	"handed_over_at" timestamp (3) with time zone,
 	"changed" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );

@@ -43,6 +43,7 @@ export const eventQuery = pageQuery.extend({
 export type EventQuery = z.infer<typeof eventQuery>;
 
 export const wasteOwedQuery = pageQuery.extend({ staffId: id.optional() });
+export type WasteOwedQuery = z.infer<typeof wasteOwedQuery>;
 
 export const doseQuery = pageQuery.extend({
   itemId: id.optional(),

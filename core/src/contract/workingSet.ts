@@ -7,6 +7,10 @@ import { badgedStaffSchema } from './staff';
 import { doseSchema, itemSchema, kitSchema } from './stock';
 import { victimSchema } from './victims';
 
+export const workingSetQuery = z.object({
+  since: z.string().optional().describe('The cursor of the last answer'),
+});
+
 /**
  * What a tablet needs to work offline. With `since`, only the rows that changed after that cursor,
  * among them rows that have left the set, such as emptied items.

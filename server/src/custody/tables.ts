@@ -88,7 +88,7 @@ export const events = pgTable(
     concentration: text().notNull(),
     schedule: text().$type<Schedule>().notNull(),
     form: text().$type<DrugForm>().notNull(),
-    flags: text().$type<EventFlag>().array().notNull(),
+    flags: text().array().$type<EventFlag[]>().notNull(),
     details: jsonb().$type<EventDetails>().notNull(),
     note: text(),
     deviceId: text().notNull(),

@@ -9,7 +9,7 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_WAIT_MS = 10_000;
-const casing = 'snake_case';
+export const casing = 'snake_case';
 
 export function openDatabase(url: string, poolSize = 10): Database {
   const pool = new pg.Pool({

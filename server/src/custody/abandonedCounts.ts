@@ -1,0 +1,106 @@
+import type { AbandonedCount } from '@vialtrail/core/contract/actions';
+import { refusal } from '@vialtrail/core/custody/refusals';
+import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
+import { and, eq, inArray } from 'drizzle-orm';
+
+import { logActivity } from '../activity/log';
+import { inTransaction, type Transaction } from '../db/connection';
+import { drugs } from '../directory/tables';
+import { found } from '../http/errors';
+import { notifyAdmins } from '../notifications/notify';
+import type { Services } from '../services';
+import { people } from '../staff/queries';
+import { items } from '../stock/tables';
+
+import type { Sender } from './facts';
+import { hashRequest } from './hashing';
+import { andOthers, countedText } from './notices';
+import { refused } from './refused';
+import { actions } from './tables';
+
+const NO_CHANGES = { eventIds: [], items: [], kits: [], doses: [], discrepancies: [] };
+
+/** False for a resend. */
+async function takeIn(
+  tx: Transaction,
+  sender: Sender,
+  now: string,
+  count: AbandonedCount,
+): Promise<boolean> {
+  const { companyId, staffId: sentBy } = sender;
+  const contentHash = hashRequest(companyId, count);
+  const { rowCount } = await tx
+    .insert(actions)
+    .values({ id: count.id, companyId, sentBy, receivedAt: now, contentHash, answer: NO_CHANGES })
+    .onConflictDoNothing();
+  if (rowCount) return true;
+  const same = await tx.$count(
+    actions,
+    and(eq(actions.id, count.id), eq(actions.contentHash, contentHash)),
+  );
+  if (!same) throw refused(refusal('id_in_use'));
+  return false;
+}
+
+async function describe(tx: Transaction, companyId: string, { counts }: AbandonedCount) {
+  const rows = await tx
+    .select({
+      id: items.id,
+      bagSeal: items.bagSeal,
+      name: drugs.name,
+      concentration: drugs.concentration,
+    })
+    .from(items)
+    .innerJoin(drugs, eq(drugs.id, items.drugId))
+    .where(
+      and(
+        eq(items.companyId, companyId),
+        inArray(
+          items.id,
+          counts.map(({ itemId }) => itemId),
+        ),
+      ),
+    );
+  const labels = new Map(rows.map((row) => [row.id, dotted(drugLabel(row), row.bagSeal)]));
+  return counts
+    .filter(({ itemId }) => labels.has(itemId))
+    .map((count) => ({
+      itemId: count.itemId,
+      text: `${labels.get(count.itemId)}: ${countedText(count)}`,
+    }));
+}
+
+/** Walking away from a wrong count must leave a trace, or a blind count could be probed for free. */
+export async function recordAbandonedCount(
+  services: Services,
+  sender: Sender,
+  count: AbandonedCount,
+): Promise<void> {
+  const { companyId } = sender;
+  const { madeBy = sender.staffId } = count;
+  const now = services.clock.now();
+  const announce = await inTransaction(services.db, async (tx) => {
+    if (!(await takeIn(tx, sender, now, count))) return undefined;
+    if (madeBy !== sender.staffId && sender.role !== 'admin')
+      throw refused(refusal('account_must_sign'));
+    await people.get(tx, companyId, madeBy);
+
+    const lines = await describe(tx, companyId, count);
+    const first = found(lines, 'item');
+    await logActivity(tx, { companyId, staffId: madeBy }, now, {
+      topic: 'stock',
+      did: 'left a count that did not match',
+      detail: lines.map(({ text }) => text).join('; '),
+    });
+    return notifyAdmins(tx, services, companyId, [
+      {
+        kind: 'count_abandoned',
+        title: 'A count was left after a mismatch',
+        body: andOthers(first.text, lines),
+        subject: { type: 'item', id: first.itemId },
+        dedupeKey: count.id,
+      },
+    ]);
+  });
+  announce?.();
+}

@@ -1,0 +1,230 @@
+import { randomUUID } from 'node:crypto';
+
+import { type Drug, drugSchema, type Unit } from '@vialtrail/core/contract/directory';
+import { type Discrepancy, discrepancySchema } from '@vialtrail/core/contract/discrepancies';
+import {
+  type Dose,
+  doseSchema,
+  type Item,
+  itemSchema,
+  type Kit,
+  kitSchema,
+} from '@vialtrail/core/contract/stock';
+import type { Facts, FactsNeeded, Person } from '@vialtrail/core/custody/facts';
+import { groupBy } from '@vialtrail/core/stock/balances';
+import { type SQL, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+
+import type { Caller } from '../auth/access';
+import { companies } from '../company/tables';
+import type { Transaction } from '../db/connection';
+import { type Columns, columnsOf, fields, jsonRows, list, prepare } from '../db/statements';
+import { drugs, units, vendors } from '../directory/tables';
+import { discrepancies } from '../discrepancies/tables';
+import { media } from '../media/tables';
+import type { Clock } from '../services';
+import { staff } from '../staff/tables';
+import { doses, items, kits, usedSeals } from '../stock/tables';
+
+import { picturesHash } from './hashing';
+import { writersLock } from './positions';
+import { actions, events, type KeptAnswer } from './tables';
+
+export type Sender = Pick<Caller, 'companyId' | 'staffId' | 'role'>;
+type Upload = Pick<typeof media.$inferSelect, 'id' | 'inkSpan' | 'actionId'>;
+
+export interface Needs extends Partial<FactsNeeded> {
+  actionId: string;
+  uploadIds: string[];
+  /** The time of a queued or held action, for `Facts.movedSince`. */
+  signedAt?: string;
+  heldActionId?: string;
+}
+
+/** The rules' facts, and what the server needs beside them to write the decision down. */
+export interface Loaded {
+  facts: Facts;
+  /** An earlier request with the same id. */
+  earlier: { contentHash: string; answer: KeptAnswer } | null;
+  uploads: Upload[];
+  /** By action id. */
+  picturesHashes: Map<string | undefined, string | null>;
+  /** By item id. */
+  lastHashes: Map<string, string>;
+}
+
+interface Locked {
+  items: (Item & { lastHash: string })[];
+  kits: Kit[];
+  doses: Dose[];
+  uploads: Upload[];
+  picturesHash: string | null;
+}
+
+interface Context extends Pick<Loaded, 'earlier'> {
+  company: Facts['company'];
+  staff: Person[];
+  units: Pick<Unit, 'id' | 'active'>[];
+  vendors: { id: string }[];
+  drugs: Drug[];
+  discrepancies: Discrepancy[];
+  fills: Dose[];
+  seals: string[];
+  moved: { itemId: string; delta: number }[];
+  heldPicturesHash: string | null;
+}
+
+const companyId = sql.placeholder('companyId');
+
+function byIds(table: PgTable, columns: Columns, ids: SQL): SQL {
+  // Unlike `=`, this test of the company cannot lure the planner away from the primary key.
+  return sql`
+    select ${fields(columns)} from ${table}
+    where id = any(${ids}) and company_id is not distinct from ${companyId}`;
+}
+
+function lock(table: PgTable, columns: Columns, ids: SQL): SQL {
+  return sql`${byIds(table, columns, ids)} order by id for no key update`;
+}
+
+const uploadColumns = {
+  id: media.id,
+  sha256: media.sha256,
+  inkSpan: media.inkSpan,
+  actionId: media.actionId,
+};
+const kitIds = sql`${list('kits')} || array(select "kitId" from locked_items)`;
+const doseIds = sql`
+  ${list('doses')} || array(select from_dose_id from ${doses} where id = any(${list('doses')}))`;
+// A new fill has no row to lock. Keys share 32 locks, so an import cannot fill the lock table.
+const lockFills = sql`
+  select count(pg_advisory_xact_lock(hashtext(${companyId}), bucket))
+  from (select distinct hashtext(unnest(${list('fills', 'text')})) & 31 as bucket order by 1) buckets`;
+
+// Every writer locks in the order of this select list, and by id within each part.
+const lockRows = prepare<Locked>(
+  'custody_lock',
+  sql`
+    with
+      locked_items as (${lock(items, { ...columnsOf(items, itemSchema), lastHash: items.lastHash }, list('items'))}),
+      locked_uploads as (${lock(media, uploadColumns, list('uploads'))})
+    select
+      pg_advisory_xact_lock_shared(${writersLock(companyId)}),
+      ${jsonRows(sql`table locked_items`)} as items,
+      ${jsonRows(lock(kits, columnsOf(kits, kitSchema), kitIds))} as kits,
+      ${jsonRows(lock(doses, columnsOf(doses, doseSchema), doseIds))} as doses,
+      (${lockFills}),
+      ${jsonRows(sql`table locked_uploads`)} as uploads,
+      (select ${picturesHash} from locked_uploads) as "picturesHash"`,
+);
+
+const { role, unitId, active, badge } = staff;
+const actionId = sql.placeholder('actionId');
+// A person's id is taken too, because their staff photo is claimed under it.
+const earlierRequest = sql`
+  select json_build_object('contentHash', content_hash, 'answer', answer)
+  from ${actions} where id = ${actionId}
+  union all select '{"contentHash": ""}' from ${staff} where id = ${actionId}`;
+const companyRules = sql`
+  select json_build_object('timeZone', time_zone, 'policy', policy)
+  from ${companies} where id = ${companyId}`;
+const openDiscrepancies = sql`
+  select ${fields(columnsOf(discrepancies, discrepancySchema))} from ${discrepancies}
+  where item_id = any(${list('items')}) and status = 'open'`;
+const recordedFills = sql`
+  select ${fields(columnsOf(doses, doseSchema))} from ${doses}
+  where company_id = ${companyId} and fill_key = any(${list('fills', 'text')})`;
+const sealsInUse = sql`
+  select key from ${usedSeals}
+  where company_id = ${companyId} and key = any(${list('seals', 'text')})`;
+const movedSince = sql`
+  select item_id as "itemId", sum(delta) as delta from ${events}
+  where item_id = any(${list('delayedItems')}) and effective_at > ${sql.placeholder('signedAt')}
+  group by item_id`;
+const heldPicturesHash = sql`
+  select ${picturesHash} from ${media} where action_id = ${sql.placeholder('heldActionId')}`;
+
+// A statement of its own, so that it sees all that was committed while the locks were awaited.
+const readContext = prepare<Context>(
+  'custody_context',
+  sql`
+    select
+      (${earlierRequest}) as earlier,
+      (${companyRules}) as company,
+      ${jsonRows(byIds(staff, { id: staff.id, role, unitId, active, badge }, list('staff')))} as staff,
+      ${jsonRows(byIds(units, { id: units.id, active: units.active }, list('units')))} as units,
+      ${jsonRows(byIds(vendors, { id: vendors.id }, list('vendors')))} as vendors,
+      ${jsonRows(byIds(drugs, columnsOf(drugs, drugSchema), list('drugs')))} as drugs,
+      ${jsonRows(openDiscrepancies)} as discrepancies,
+      ${jsonRows(recordedFills)} as fills,
+      array(${sealsInUse}) as seals,
+      ${jsonRows(movedSince)} as moved,
+      (${heldPicturesHash}) as "heldPicturesHash"`,
+);
+
+function byId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Locks all that the request may change, then reads the rest of what the rules need. */
+export async function lockAndLoad(
+  tx: Transaction,
+  clock: Clock,
+  sender: Sender,
+  needs: Needs,
+): Promise<Loaded> {
+  const { companyId } = sender;
+  const { actionId, signedAt = null, heldActionId } = needs;
+  const keys = (kind: keyof FactsNeeded): string[] => [...(needs[kind] ?? [])];
+
+  const locked = await lockRows(tx, {
+    companyId,
+    items: keys('items'),
+    kits: keys('kits'),
+    doses: keys('doses'),
+    fills: keys('fills'),
+    uploads: needs.uploadIds,
+  });
+  const itemIds = locked.items.map((item) => item.id);
+  const context = await readContext(tx, {
+    companyId,
+    actionId,
+    signedAt,
+    heldActionId,
+    items: itemIds,
+    delayedItems: signedAt ? itemIds : [],
+    staff: keys('staff'),
+    units: keys('units'),
+    vendors: keys('vendors'),
+    drugs: [...keys('drugs'), ...new Set(locked.items.map((item) => item.drugId))],
+    fills: keys('fills'),
+    seals: keys('seals'),
+  });
+
+  return {
+    facts: {
+      now: clock.now(),
+      account: { id: sender.staffId, role: sender.role },
+      company: context.company,
+      staff: byId(context.staff),
+      units: byId(context.units),
+      vendors: byId(context.vendors),
+      drugs: byId(context.drugs),
+      items: byId(locked.items.map(({ lastHash, ...item }) => item)),
+      kits: byId(locked.kits),
+      doses: byId(locked.doses),
+      openDiscrepancies: groupBy(context.discrepancies, (open) => open.itemId),
+      fills: groupBy(context.fills, (fill) => fill.fillKey),
+      usedSeals: new Set(context.seals),
+      movedSince: new Map(context.moved.map(({ itemId, delta }) => [itemId, delta])),
+      newId: randomUUID,
+    },
+    earlier: context.earlier,
+    uploads: locked.uploads,
+    picturesHashes: new Map([
+      [heldActionId, context.heldPicturesHash],
+      [actionId, locked.picturesHash],
+    ]),
+    lastHashes: new Map(locked.items.map((item) => [item.id, item.lastHash])),
+  };
+}

@@ -1,0 +1,96 @@
+import type { Page } from '@vialtrail/core/contract/common';
+import type { CustodyEvent } from '@vialtrail/core/contract/events';
+import type { EventQuery } from '@vialtrail/core/contract/history';
+import { addDays, toInstant } from '@vialtrail/core/time';
+import { and, arrayContains, eq, gte, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+
+import { companyById } from '../company/queries';
+import type { Queryable } from '../db/connection';
+import { equalIfGiven } from '../db/filters';
+import { type Keyset, keyset } from '../db/paging';
+import { found } from '../http/errors';
+
+import { withNames } from './names';
+import { events } from './tables';
+
+const newestFirst = keyset({ effectiveAt: events.effectiveAt, position: events.position }, 'desc');
+// An item's timeline follows its chain, so that each balance leads on from the one below it.
+const chainOrder = keyset({ seq: events.seq }, 'desc');
+
+async function within(db: Queryable, companyId: string, { from, to }: EventQuery): Promise<SQL[]> {
+  if (!from && !to) return [];
+  const { timeZone } = await companyById(db, companyId);
+  const startOf = (date: string): SQL => sql`(${date}::timestamp at time zone ${timeZone})`;
+  const isDate = (bound: string): boolean => !bound.includes('T');
+  const at = events.effectiveAt;
+  const bounds: SQL[] = [];
+  if (from) bounds.push(gte(at, isDate(from) ? startOf(from) : toInstant(from)));
+  if (to) bounds.push(isDate(to) ? lt(at, startOf(addDays(to, 1))) : lte(at, toInstant(to)));
+  return bounds;
+}
+
+/** Takes a page from each role's index. One condition with `or` would sort all of a person's events. */
+function involving(
+  staffId: string,
+  conditions: SQL | undefined,
+  orderBy: SQL[],
+  rows: number,
+): SQL {
+  const roles = [
+    eq(events.actorId, staffId),
+    eq(events.witnessId, staffId),
+    and(eq(events.fromStaffId, staffId), ne(events.fromStaffId, events.actorId)),
+    and(eq(events.toStaffId, staffId), ne(events.toStaffId, events.actorId)),
+  ];
+  const pages = roles.map(
+    (role) => sql`(
+      select id from ${events} where ${and(role, conditions)}
+      order by ${sql.join(orderBy, sql`, `)} limit ${rows})`,
+  );
+  return sql`${events.id} = any(array(${sql.join(pages, sql` union `)}))`;
+}
+
+export async function listEvents(
+  db: Queryable,
+  companyId: string,
+  query: EventQuery,
+): Promise<Page<CustodyEvent>> {
+  const { itemId, staffId, doseId, flag, cursor, limit } = query;
+  const order: Keyset<'seq' | 'effectiveAt' | 'position'> = itemId ? chainOrder : newestFirst;
+  const conditions = and(
+    eq(events.companyId, companyId),
+    ...equalIfGiven(events, query, [
+      'itemId',
+      'kitId',
+      'actorId',
+      'witnessId',
+      'victimId',
+      'actionId',
+      'type',
+    ]),
+    doseId ? or(eq(events.id, doseId), eq(events.doseId, doseId)) : undefined,
+    flag && and(sql`${events.flags} <> '{}'`, arrayContains(events.flags, [flag])),
+    ...(await within(db, companyId, query)),
+    order.after(cursor),
+  );
+  const rows = await db
+    .select()
+    .from(events)
+    .where(staffId ? involving(staffId, conditions, order.orderBy, limit + 1) : conditions)
+    .orderBy(...order.orderBy)
+    .limit(limit + 1);
+  const page = order.page(rows, limit);
+  return { ...page, rows: await withNames(db, page.rows) };
+}
+
+export async function eventById(
+  db: Queryable,
+  companyId: string,
+  id: string,
+): Promise<CustodyEvent> {
+  const rows = await db
+    .select()
+    .from(events)
+    .where(and(eq(events.id, id), eq(events.companyId, companyId)));
+  return found(await withNames(db, rows), 'event');
+}
