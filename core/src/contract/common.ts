@@ -49,7 +49,7 @@ export const idParams = z.object({ id });
 
 export const pageQuery = z.object({
   limit: z.coerce.number().int().min(1).max(LIMITS.pageRows).default(50),
-  cursor: text(LIMITS.scan).optional(),
+  cursor: text(LIMITS.note).optional(),
 });
 
 export interface Page<Row> {
