@@ -30,7 +30,7 @@ async function load<Content>(name: string): Promise<Content | null> {
   return (await transact<Content | undefined>('readonly', (store) => store.get(name))) ?? null;
 }
 
-async function bytesOf({ uri }: Picture): Promise<Blob> {
+async function bytesOf({ uri }: { uri: string }): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 

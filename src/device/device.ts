@@ -20,8 +20,8 @@ export interface DurableFiles {
   keepPicture(picture: Picture): Promise<string>;
   /** Null when no picture has that name. */
   openPicture(name: string): Promise<Picture | null>;
-  /** What `FormData.append` takes for this picture. */
-  uploadPart(picture: Picture): Promise<Blob>;
+  /** What `FormData.append` takes for a kept picture or a picked file. */
+  uploadPart(file: { uri: string; mimeType: string }): Promise<Blob>;
   /** Null when no file has that name. Rejects when there is one and it cannot be read. */
   readText(name: string): Promise<string | null>;
   /** After a crash, a read gives the whole old text or the whole new text. */

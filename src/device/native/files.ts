@@ -32,7 +32,7 @@ export const files: DurableFiles = {
 
   // React Native's FormData streams a file from this description, where the web's takes a Blob.
   async uploadPart({ uri, mimeType }) {
-    return { uri, name: 'picture', type: mimeType } as unknown as Blob;
+    return { uri, name: 'upload', type: mimeType } as unknown as Blob;
   },
 
   async readText(name) {
