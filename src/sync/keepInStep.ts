@@ -13,6 +13,7 @@ import { pollUnlessLive } from './polling';
 
 const RECORDS_REST_MS = 300;
 const HISTORY_REST_MS = 1000;
+const CATCH_UP_REST_MS = 5000;
 
 // Its probe asks a public address, which would make an intranet look offline.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -32,6 +33,12 @@ export function keepInStep(outbox: Outbox, replica: Replica, socket: LiveSocket)
     socket.connect();
   }
 
+  // Paced, since a link on which only some requests fail comes back over and over.
+  const catchUp = paced(async () => {
+    tryNow();
+    fetchHistory();
+  }, CATCH_UP_REST_MS);
+
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') tryNow();
   });
@@ -40,9 +47,7 @@ export function keepInStep(outbox: Outbox, replica: Replica, socket: LiveSocket)
     NetInfo.addEventListener(tryNow),
     pollUnlessLive(fetchRecords, () => replica.state.getState().error !== null),
     useConnection.subscribe(({ online }, before) => {
-      if (!online || before.online) return;
-      tryNow();
-      fetchHistory();
+      if (online && !before.online) catchUp();
     }),
     outbox.state.subscribe((state, before) => {
       if (waitingIn(state) < waitingIn(before)) fetchRecords();

@@ -7,6 +7,7 @@ import { postWork } from '../api/endpoints/signedWork';
 import { fetchWorkingSet } from '../api/endpoints/workingSet';
 import { LiveSocket } from '../api/liveSocket';
 import type { Device } from '../device/device';
+import { useConnection } from '../store/connection';
 import { loadSession, type Session, useSession } from '../store/session';
 
 import { createLiveNotifier } from './alerts/liveNotifier';
@@ -51,6 +52,7 @@ export async function loadServices(options: ServiceOptions): Promise<Services> {
       storage: AsyncStorage,
       files,
       transport: {
+        isOnline: () => useConnection.getState().online,
         upload: async (picture) => uploadPicture(await files.uploadPart(picture)),
         post: postWork,
       },

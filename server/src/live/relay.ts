@@ -60,7 +60,11 @@ export class Relay {
 
   /** Ends only by rejecting: when the connection fails, or the relay stops. */
   private async listen(): Promise<void> {
-    const client = new pg.Client({ ...this.parts.pool.options, query_timeout: PROBE_MS });
+    const client = new pg.Client({
+      ...this.parts.pool.options,
+      application_name: 'vialtrail live',
+      query_timeout: PROBE_MS,
+    });
     // A cut connection reports twice, and the second report must not end the process.
     client.on('error', () => undefined);
     const notifications = on(client, 'notification', { signal: this.stopping.signal });

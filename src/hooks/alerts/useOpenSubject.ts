@@ -1,23 +1,17 @@
-import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
 import type { AlertSubject } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
-import type { TabRoutes } from '../../navigation/routes';
+import { atItem, inCustody, type Place, useOpenPlace } from '../../navigation/places';
 
-function tabOf({ type, id }: AlertSubject): NavigatorScreenParams<TabRoutes> {
-  // `initial: false` puts the tab's first screen underneath, for Back.
-  const initial = false;
+function placeOf({ type, id }: AlertSubject): Place {
   switch (type) {
     case 'discrepancy':
-      return {
-        screen: 'Custody',
-        params: { screen: 'Discrepancies', initial, params: { discrepancyId: id } },
-      };
+      return inCustody({ screen: 'Discrepancies', params: { discrepancyId: id } });
     case 'dose':
-      return { screen: 'Custody', params: { screen: 'Doses', initial, params: { doseId: id } } };
+      return inCustody({ screen: 'Doses', params: { doseId: id } });
     case 'item':
-      return { screen: 'Inventory', params: { itemId: id } };
+      return atItem(id);
     case 'expiring':
       return { screen: 'Inventory', params: { expiringSoon: true } };
     case 'daily_report':
@@ -28,17 +22,14 @@ function tabOf({ type, id }: AlertSubject): NavigatorScreenParams<TabRoutes> {
     case 'loss_case':
       return {
         screen: 'Reports',
-        params: { screen: 'LossCases', initial, params: { caseId: id } },
+        params: { screen: 'LossCases', initial: false, params: { caseId: id } },
       };
   }
 }
 
 export function useOpenSubject(): (subject: AlertSubject) => void {
-  const navigation = useNavigation();
-  return useCallback(
-    (subject) => navigation.navigate('Tabs', tabOf(subject), { pop: true }),
-    [navigation],
-  );
+  const openPlace = useOpenPlace();
+  return useCallback((subject) => openPlace(placeOf(subject)), [openPlace]);
 }
 
 /** Opens the subject of a system alert that is tapped. */

@@ -33,7 +33,8 @@ export function AlertsScreen(): ReactElement {
   return (
     <Page narrow title="Alerts" subtitle="Sent to every administrator" onBack={navigation.goBack}>
       <ListCard
-        rows={alerts.isLoading ? undefined : alerts.rows}
+        rows={alerts.rows}
+        loading={alerts.isLoading}
         keyOf={(alert) => alert.id}
         renderRow={(alert) => (
           <Row

@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Outbox } from '../outbox/outbox';
 import { countsInBalances } from '../outbox/parcel';

@@ -6,8 +6,10 @@ import type { ParcelShelf } from './parcelShelf';
 import { type PictureFiles, withUploads } from './pictures';
 import { type Answer, stamped, type Work } from './work';
 
-/** Both calls reject with an `ApiError`. */
+/** A failed request rejects with an `ApiError`. */
 export interface Transport {
+  /** Whether the server answered last time. */
+  isOnline(): boolean;
   upload(picture: Picture): Promise<string>;
   post(work: Work): Promise<void>;
 }

@@ -143,6 +143,7 @@ export class Outbox {
       };
       const patience = setTimeout(() => answerWith({ outcome: 'pending' }), PATIENCE_MS);
       this.awaited.set(id, answerWith);
+      if (!this.parts.transport.isOnline()) answerWith({ outcome: 'pending' });
       void this.send().then(() => {
         if (this.awaited.get(id) === answerWith) answerWith({ outcome: 'pending' });
       });
