@@ -1,0 +1,85 @@
+import { packsOf } from '@vialtrail/core/codes/catalogue';
+import type { Drug } from '@vialtrail/core/contract/directory';
+import { LIMITS } from '@vialtrail/core/limits';
+import { AMOUNT_UNITS, SCHEDULES } from '@vialtrail/core/vocabulary';
+import { choicesOf, DRUG_FORM_LABELS } from '@vialtrail/core/words/labels';
+import type { ReactElement } from 'react';
+
+import { ChoiceChips, FieldRow, NumberField, Select, TextField, useFormFields } from '../shared';
+
+import { BarcodeEditor } from './BarcodeEditor';
+import { RecordSheet, type SheetEvents } from './RecordSheet';
+
+interface Props extends SheetEvents<Drug> {
+  drug?: Drug;
+  /** The code that a new drug starts with. */
+  barcode?: string;
+}
+
+export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElement {
+  const form = useFormFields({
+    name: drug?.name ?? '',
+    concentration: drug?.concentration ?? '',
+    schedule: drug?.schedule,
+    form: drug?.form ?? 'vial',
+    amountPerUnit: drug?.amountPerUnit ?? null,
+    amountUnit: drug?.amountUnit ?? null,
+    volumeMl: drug?.volumeMl ?? null,
+    barcodes: packsOf(drug ?? { packageBarcode: barcode, barcodes: [] }),
+  });
+  const { values } = form;
+
+  return (
+    <RecordSheet
+      {...events}
+      resource="drugs"
+      noun="drug"
+      id={drug?.id}
+      form={form}
+      problems={{
+        name: !values.name.trim() && 'Enter a name',
+        concentration: !values.concentration.trim() && 'Enter it as the label gives it',
+        schedule: !values.schedule && 'Choose a schedule',
+      }}
+      fields={{ ...values, packageBarcode: values.barcodes[0]?.code ?? '' }}
+    >
+      <FieldRow>
+        <TextField label="Name" maxLength={LIMITS.name} {...form.field('name')} />
+        <TextField
+          label="Concentration"
+          placeholder="Such as 100 mcg/2 mL"
+          autoCapitalize="none"
+          maxLength={LIMITS.name}
+          {...form.field('concentration')}
+        />
+      </FieldRow>
+      <FieldRow>
+        <ChoiceChips
+          label="Schedule"
+          options={SCHEDULES.map((value) => ({ value, label: value }))}
+          {...form.field('schedule')}
+        />
+        <Select label="Counted in" options={choicesOf(DRUG_FORM_LABELS)} {...form.field('form')} />
+      </FieldRow>
+      <FieldRow>
+        <NumberField
+          optional
+          decimal
+          label={`Amount in one ${values.form}`}
+          hint="Works out the waste after a part dose."
+          suffix={values.amountUnit ?? undefined}
+          {...form.field('amountPerUnit')}
+        />
+        <NumberField optional decimal label="Volume" suffix="mL" {...form.field('volumeMl')} />
+      </FieldRow>
+      {values.amountPerUnit !== null && (
+        <ChoiceChips
+          label="That amount is in"
+          options={AMOUNT_UNITS.map((value) => ({ value, label: value }))}
+          {...form.field('amountUnit')}
+        />
+      )}
+      <BarcodeEditor drugForm={values.form} {...form.field('barcodes')} />
+    </RecordSheet>
+  );
+}
