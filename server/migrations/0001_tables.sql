@@ -300,6 +300,30 @@ CREATE TABLE "used_seals" (
 	CONSTRAINT "used_seals_key" PRIMARY KEY("company_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "checkpoint_heads" (
+	"company_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"item_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"hash" text NOT NULL,
+	CONSTRAINT "checkpoint_heads_item" PRIMARY KEY("company_id","number","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "checkpoints" (
+	"company_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"position" bigint NOT NULL,
+	"mac" text NOT NULL,
+	CONSTRAINT "checkpoints_number" PRIMARY KEY("company_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "verifications" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"lease_ends" timestamp (3) with time zone,
+	"last" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "victims" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -343,6 +367,8 @@ ALTER TABLE "kits" ADD CONSTRAINT "kits_company_id_companies_id_fk" FOREIGN KEY 
 ALTER TABLE "kits" ADD CONSTRAINT "kits_home_unit_id_units_id_fk" FOREIGN KEY ("home_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_custodian_id_staff_id_fk" FOREIGN KEY ("custodian_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verifications" ADD CONSTRAINT "verifications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "victims" ADD CONSTRAINT "victims_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "victims" ADD CONSTRAINT "victims_reported_by_staff_id_fk" FOREIGN KEY ("reported_by") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_by_company" ON "activity" USING btree ("company_id","id");--> statement-breakpoint
@@ -396,6 +422,7 @@ CREATE INDEX "items_in_transit" ON "items" USING btree ("company_id","released_a
 CREATE INDEX "items_changed" ON "items" USING btree ("company_id","changed");--> statement-breakpoint
 CREATE INDEX "items_search" ON "items" USING gin (("bag_seal" || ' ' || "lot_no") gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "kits_by_name" ON "kits" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "checkpoint_heads_of_item" ON "checkpoint_heads" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "victims_by_time" ON "victims" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "victims_by_status" ON "victims" USING btree ("company_id","status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "victims_by_reporter" ON "victims" USING btree ("reported_by","updated_at","id");--> statement-breakpoint

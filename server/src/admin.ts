@@ -8,16 +8,18 @@ import { migrateDatabase } from './db/migrate';
 import { exitWithFailure } from './exit';
 import { found } from './http/errors';
 import { systemClock as clock } from './services';
-import { readDatabaseUrl } from './settings';
+import { readDatabaseUrl, readSettings } from './settings';
 import { resetPassword } from './staff/changes';
 import { createFirstAdmin } from './staff/create';
 import { hasUserId, requireAccount } from './staff/queries';
 import { staff } from './staff/tables';
+import { verifyEveryLedger } from './verification/command';
 
 const USAGE = `Usage: npm run -s admin -- COMMAND
 
   create --name NAME [--json]     Make a first admin, who then sets a company up
   reset-password USERID [--json]  Issue a new temporary password
+  verify                          Verify every ledger; exit 1 if a record fails
   migrate                         Bring the database up to this release`;
 
 interface Input {
@@ -49,6 +51,11 @@ const COMMANDS: Record<string, (db: Database, input: Input) => Promise<void>> = 
       return resetPassword(tx, requireAccount(found(rows, 'user ID')), null, clock.now());
     });
     printCredentials(account, json);
+  },
+
+  async verify(db) {
+    const secret = readSettings(process.env).SERVER_SECRET;
+    if (!(await verifyEveryLedger({ db, clock, secret }, print))) process.exitCode = 1;
   },
 
   // Every command migrates first.

@@ -11,7 +11,7 @@ export type Statement<Row> = (
   values: Record<string, unknown>,
 ) => Promise<Row>;
 
-export const dialect = new PgDialect({ casing });
+const dialect = new PgDialect({ casing });
 
 /** A statement that gives one row. Each connection parses and plans it once. */
 export function prepare<Row>(name: string, statement: SQL): Statement<Row> {
@@ -44,13 +44,17 @@ function each(columns: Columns, write: (field: SQLWrapper, column: PgColumn) => 
 
 const nameOf = (column: PgColumn): SQLWrapper => sql.identifier(toSnakeCase(column.name));
 
-/** A select list whose rows, as JSON, read as the contract's entities do. */
+function valueOf(column: PgColumn): SQLWrapper {
+  const type = column.getSQLType();
+  if (type.startsWith('timestamp')) {
+    return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  }
+  return type.startsWith('numeric') ? sql`${column}::float8` : column;
+}
+
+/** A select list that gives names, instants and amounts in the contract's form. */
 export function fields(columns: Columns): SQL {
-  return each(columns, (field, column) =>
-    column.getSQLType().startsWith('timestamp')
-      ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${field}`
-      : sql`${column} as ${field}`,
-  );
+  return each(columns, (field, column) => sql`${valueOf(column)} as ${field}`);
 }
 
 export function jsonRows(query: SQL): SQL {

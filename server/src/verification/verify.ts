@@ -1,0 +1,74 @@
+import type { Fault, Verification } from '@vialtrail/core/contract/verification';
+import { and, eq, inArray } from 'drizzle-orm';
+
+import { type Database, inTransaction, type Transaction } from '../db/connection';
+import type { Services } from '../services';
+import { items } from '../stock/tables';
+
+import { checkChains } from './checkChains';
+import { checkCheckpoints } from './checkCheckpoints';
+import { checkPictures } from './checkPictures';
+import { listCheckpoints } from './checkpoints';
+import { type Finding, Findings, type Scope } from './findings';
+
+export type Verifier = Pick<Services, 'db' | 'clock' | 'secret'>;
+
+/** One snapshot, so that work recorded meanwhile cannot look like tampering. */
+function inSnapshot(
+  db: Database,
+  stop: AbortSignal | undefined,
+  check: (tx: Transaction) => Promise<void>,
+): Promise<void> {
+  async function work(tx: Transaction): Promise<void> {
+    stop?.throwIfAborted();
+    // A statement may run for minutes, and only hanging up ends the wait for it.
+    const hangUp = (): void => void tx.$client.end();
+    stop?.addEventListener('abort', hangUp);
+    await check(tx).finally(() => stop?.removeEventListener('abort', hangUp));
+  }
+  return inTransaction(db, work, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+}
+
+async function withSeals(db: Database, companyId: string, faults: Finding[]): Promise<Fault[]> {
+  const rows = await db
+    .select({ id: items.id, bagSeal: items.bagSeal })
+    .from(items)
+    .where(
+      and(
+        eq(items.companyId, companyId),
+        inArray(
+          items.id,
+          faults.flatMap(({ itemId }) => itemId ?? []),
+        ),
+      ),
+    );
+  const seals = new Map<string | null, string>(rows.map(({ id, bagSeal }) => [id, bagSeal]));
+  return faults.map((fault) => ({ ...fault, seal: seals.get(fault.itemId) ?? null }));
+}
+
+export async function verifyLedger(
+  { db, clock, secret }: Verifier,
+  scope: Scope,
+  stop?: AbortSignal,
+): Promise<Verification> {
+  const at = clock.now();
+  const {
+    rows: [lastCheckpoint = null],
+  } = await listCheckpoints(db, scope.companyId, { limit: 1 });
+  const findings = new Findings();
+  await Promise.all([
+    inSnapshot(db, stop, (tx) => checkChains(tx, scope, findings)),
+    inSnapshot(db, stop, async (tx) => {
+      await checkCheckpoints(tx, secret, scope, findings);
+      await checkPictures(tx, scope, findings);
+    }),
+  ]);
+  const { faults, ...counts } = findings;
+  return {
+    ...counts,
+    sound: faults.length === 0,
+    at,
+    lastCheckpoint,
+    faults: await withSeals(db, scope.companyId, faults),
+  };
+}
