@@ -1,0 +1,54 @@
+import { isClash } from '@vialtrail/core/custody/refusals';
+import type { ReactElement } from 'react';
+
+import { useFacts } from '../../hooks/ledger/useFacts';
+import { useLedger } from '../../hooks/ledger/useLedger';
+
+import { countStep, sealStep, signerStep } from './components/evidenceSteps';
+import { FlowFrame } from './components/FlowFrame';
+import { Impasse } from './components/Impasse';
+import { ownSteps } from './components/ownSteps';
+import type { Flow } from './hooks/useFlow';
+import { levelsOf } from './logic/levels';
+import type { ActionPlan, FlowStep } from './logic/plan';
+import { progressOf } from './logic/progress';
+
+/** Takes any custody action through the screen's own steps, then through what the rules require. */
+export function WitnessingFlow({ flow, plan }: { flow: Flow; plan: ActionPlan }): ReactElement {
+  const facts = useFacts();
+  const progress = progressOf(plan, flow, useLedger(), facts());
+  const { refusal, changes, countsFirst } = progress;
+
+  const own = ownSteps(flow, [...plan.steps, plan.count?.step], refusal);
+  const seals = sealStep(flow, progress);
+  const count = countStep(flow, progress, plan);
+  const actor = signerStep(flow, progress, plan, progress.actor);
+  const witness = progress.witness && signerStep(flow, progress, plan, progress.witness);
+
+  const changeDetails = refusal && isClash(refusal.code) ? undefined : own.at(-1)?.reopen;
+  const impasse = <Impasse flow={flow} refusal={refusal} onChangeDetails={changeDetails} />;
+  const unlessRefused = (step: FlowStep | null): FlowStep | null =>
+    step && !changes ? { ...step, body: impasse } : step;
+
+  const sealsAt = own.findIndex(({ key }) => key === plan.sealsBefore);
+  const steps = [
+    ...(sealsAt < 0
+      ? [...own, unlessRefused(seals)]
+      : [...own.slice(0, sealsAt), seals, ...own.slice(sealsAt)]),
+    ...(countsFirst ? [count, actor, witness] : [actor, count, witness]).map(unlessRefused),
+  ].filter((step) => step !== null);
+  const counting = plan.count?.step ? own.at(-1) : count;
+
+  return (
+    <FlowFrame
+      flow={flow}
+      title={plan.title}
+      subtitle={plan.subtitle}
+      dirty={plan.dirty}
+      receipt={plan.receipt}
+      steps={steps}
+      levels={levelsOf(progress, flow, counting ? [counting.done] : [])}
+      changes={changes}
+    />
+  );
+}

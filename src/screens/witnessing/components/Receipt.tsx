@@ -1,0 +1,137 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { Changes } from '@vialtrail/core/custody/decision';
+import { countText } from '@vialtrail/core/words/quantities';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  Button,
+  Card,
+  type IconName,
+  IconNode,
+  Inline,
+  Notice,
+  Pill,
+  Row,
+  Stack,
+  Text,
+  useIsWide,
+} from '../../../components/shared';
+import { ItemRow } from '../../../components/stock/ItemRow';
+import { useOutbox } from '../../../hooks/outbox/useOutbox';
+import type { Parcel } from '../../../sync/outbox/parcel';
+import { sizes, space, type Tone } from '../../../theme/theme';
+import type { ReceiptPlan } from '../logic/plan';
+
+import { StepPane } from './StepPane';
+
+const MOST_LISTED = 4;
+
+const STANDINGS: Record<Parcel['status'], { label: string; icon: IconName; tone: Tone }> = {
+  recorded: { label: 'Saved on the server', icon: 'checkmark', tone: 'green' },
+  waiting: { label: 'Pending sync', icon: 'cloud-upload-outline', tone: 'blue' },
+  held: { label: 'Held for review', icon: 'pause', tone: 'amber' },
+  refused: { label: 'Refused by the server', icon: 'close', tone: 'red' },
+};
+
+interface Props {
+  workId: string;
+  plan: ReceiptPlan;
+  changes: Changes;
+}
+
+/** What an action changed, and where it has got to. It follows the outbox while it is on screen. */
+export function Receipt({ workId, plan, changes }: Props): ReactElement {
+  const navigation = useNavigation();
+  const wide = useIsWide();
+  const parcel = useOutbox().parcels.find(({ id }) => id === workId);
+  const status = parcel?.status ?? 'recorded';
+  const { label, icon, tone } = STANDINGS[status];
+  const stands = status === 'recorded' || status === 'waiting';
+  const opened = changes.discrepancies.filter((discrepancy) => discrepancy.status === 'open');
+  const items = [...changes.items].sort((a, b) => b.openDiscrepancies - a.openDiscrepancies);
+  const unlisted = items.length - MOST_LISTED;
+
+  const review = (discrepancyId?: string): void => {
+    const params = { screen: 'Discrepancies', params: { discrepancyId }, initial: false };
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Custody', params }));
+  };
+
+  return (
+    <StepPane>
+      <Stack style={styles.receipt}>
+        <Stack gap="sm" role="status" style={styles.head}>
+          <IconNode icon={icon} tone={tone} size={wide ? 72 : 56} />
+          <Text
+            role="heading"
+            aria-level={2}
+            variant={wide ? 'title' : 'heading'}
+            style={styles.centred}
+          >
+            {stands ? plan.title : 'This is not on the record'}
+          </Text>
+          {stands && plan.message ? (
+            <Text tone="neutral" style={styles.centred}>
+              {plan.message}
+            </Text>
+          ) : null}
+          <Pill label={label} tone={tone} />
+        </Stack>
+        {status === 'waiting' && (
+          <Notice message="It is safe on this device, and is sent as soon as the server can be reached." />
+        )}
+        {status === 'held' && (
+          <Notice
+            tone="amber"
+            title={parcel?.reason?.message}
+            message="What was signed is kept. An admin applies or dismisses it under Discrepancies."
+            onPress={() => review()}
+          />
+        )}
+        {status === 'refused' && (
+          <Notice
+            tone="red"
+            title={parcel?.reason?.message}
+            message="What was signed is kept in the outbox."
+            onPress={() => navigation.dispatch(StackActions.replace('Outbox'))}
+          />
+        )}
+        {stands && opened.length > 0 && (
+          <Notice
+            tone="amber"
+            title={`${countText(opened.length, 'discrepancy', 'discrepancies')} opened`}
+            message="The stock is quarantined until an admin resolves it."
+            onPress={() => review(opened[0]?.id)}
+          />
+        )}
+        {stands && (
+          <Card flush>
+            {items.slice(0, MOST_LISTED).map((item) => (
+              <ItemRow key={item.id} item={item} />
+            ))}
+            {unlisted > 0 && <Row title={`And ${countText(unlisted, 'more item')}`} />}
+          </Card>
+        )}
+        {/* Away from the corner that the last button had, where a double tap would land. */}
+        <Inline gap="gap" style={styles.buttons}>
+          {stands && plan.followUp?.(changes)}
+          <Button label="Done" onPress={() => navigation.goBack()} style={styles.done} />
+        </Inline>
+      </Stack>
+    </StepPane>
+  );
+}
+
+const styles = StyleSheet.create({
+  receipt: {
+    alignSelf: 'center',
+    marginVertical: 'auto',
+    maxWidth: sizes.sheet - space.xxl,
+    paddingBottom: space.md,
+    width: '100%',
+  },
+  head: { alignItems: 'center' },
+  centred: { textAlign: 'center' },
+  buttons: { justifyContent: 'center' },
+  done: { minWidth: 140 },
+});

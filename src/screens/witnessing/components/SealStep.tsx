@@ -1,0 +1,135 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { scannedText } from '@vialtrail/core/codes/gs1';
+import { refusal } from '@vialtrail/core/custody/refusals';
+import { sealKey } from '@vialtrail/core/custody/seals';
+import { LIMITS } from '@vialtrail/core/limits';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+
+import { type Scan, Scanner } from '../../../components/capture/Scanner';
+import {
+  Button,
+  Card,
+  ChoiceSheet,
+  FactsStrip,
+  Notice,
+  Row,
+} from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import type { Flow } from '../hooks/useFlow';
+import { type Stock, stockById, whereabouts } from '../logic/stock';
+
+import { StepPane } from './StepPane';
+
+const MOST_LISTED = 30;
+
+/** Checks the seal of each of the stock that is still `awaited`, in any order. */
+export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): ReactElement {
+  const ledger = useLedger();
+  const navigation = useNavigation();
+  const [choosing, setChoosing] = useState(false);
+  const resealing = useRef<Stock | null>(null);
+  const { straySeal, update } = flow;
+  const only = awaited.length === 1 ? awaited[0] : undefined;
+
+  // Back from Replace seal, the seal that was just put on before a witness needs no second scan.
+  useFocusEffect(
+    useCallback(() => {
+      const before = resealing.current;
+      const code = before && stockById(ledger, before.id)?.seal;
+      if (!code || code === before.seal) return;
+      resealing.current = null;
+      update(({ seals, straySeal: found }) => ({
+        seals: { ...seals, [before.id]: { code, typed: found?.typed ?? true } },
+        straySeal: null,
+      }));
+    }, [ledger, update]),
+  );
+
+  const reseal = (stock: Stock | undefined): void => {
+    if (!stock) return setChoosing(true);
+    resealing.current = stock;
+    const target = stock.kit ? { kitId: stock.id } : { itemId: stock.id };
+    navigation.navigate('ReplaceSeal', { ...target, found: straySeal ?? undefined });
+  };
+
+  const read = ({ code, typed }: Scan): void => {
+    const scan = { code: scannedText(code).slice(0, LIMITS.code), typed };
+    const isScanned = (seal?: string | null): boolean => sealKey(seal ?? '') === sealKey(scan.code);
+    const match = awaited.find(({ seal }) => isScanned(seal));
+    if (match) update(({ seals }) => ({ seals: { ...seals, [match.id]: scan } }));
+    else if (!Object.values(flow.seals).some((seal) => isScanned(seal?.code)))
+      update(() => ({ straySeal: scan }));
+  };
+
+  const chooser = choosing && (
+    <ChoiceSheet
+      title="Which needs a new seal?"
+      options={awaited.map((stock) => ({
+        value: stock.id,
+        label: stock.name,
+        detail: whereabouts(ledger, stock),
+      }))}
+      onChange={(id) => reseal(awaited.find((stock) => stock.id === id))}
+      onClose={() => setChoosing(false)}
+    />
+  );
+
+  if (straySeal) {
+    return (
+      <StepPane
+        title={refusal('wrong_seal').message}
+        hint={only?.name}
+        secondary={
+          <Button
+            variant="secondary"
+            icon="lock-open-outline"
+            label="Replace seal"
+            onPress={() => reseal(only)}
+          />
+        }
+        primary={{
+          label: 'Scan again',
+          icon: 'scan',
+          onPress: () => update(() => ({ straySeal: null })),
+        }}
+      >
+        <FactsStrip
+          facts={[
+            { label: 'Scanned', value: straySeal.code, tone: 'red' },
+            { label: 'On the record', value: only?.seal },
+          ]}
+        />
+        <Notice
+          tone="amber"
+          message="If that really is the seal in front of you, open it before a witness, count what is inside and put on a new seal. You then carry on from here."
+        />
+        {chooser}
+      </StepPane>
+    );
+  }
+
+  return (
+    <StepPane
+      title={only ? `Scan the ${only.sealWord}` : 'Scan each seal'}
+      hint={only ? `On ${only.name}.` : 'In any order.'}
+      secondary={
+        <Button
+          variant="secondary"
+          icon="lock-open-outline"
+          label="Seal is cut or missing"
+          onPress={() => reseal(only)}
+        />
+      }
+    >
+      <Scanner label="Seal number" compact={!only} onScan={read} />
+      {!only && (
+        <Card flush heading="Still to scan" aside={String(awaited.length)}>
+          {awaited.slice(0, MOST_LISTED).map((stock) => (
+            <Row key={stock.id} title={stock.name} subtitle={whereabouts(ledger, stock)} />
+          ))}
+        </Card>
+      )}
+      {chooser}
+    </StepPane>
+  );
+}

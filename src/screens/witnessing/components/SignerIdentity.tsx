@@ -1,0 +1,92 @@
+import type { BadgedStaff } from '@vialtrail/core/contract/staff';
+import { ROLE_LABELS } from '@vialtrail/core/words/labels';
+import { dotted } from '@vialtrail/core/words/phrases';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PhotoCapture } from '../../../components/capture/PhotoCapture';
+import type { Photo } from '../../../components/capture/usePhotoCapture';
+import { Icon, Pill, type PillProps, Stack, Text, useIsWide } from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { usePictureSource } from '../../../hooks/usePictureSource';
+import { palette, radii, space, tones } from '../../../theme/theme';
+import type { SignerDraft } from '../logic/flowState';
+
+interface Props {
+  role: string;
+  person: BadgedStaff;
+  draft: SignerDraft;
+  /** Left out where the action needs no picture ID. */
+  onPhoto?: (photo: Photo) => void;
+  photoError?: string;
+}
+
+function proofOf({ badge }: SignerDraft): PillProps {
+  if (!badge) return { label: 'Signed in', tone: 'green' };
+  return badge.typed
+    ? { label: 'Badge typed', tone: 'amber' }
+    : { label: 'Badge scanned', tone: 'green' };
+}
+
+/** Who is signing, with their staff photo beside the one taken now. */
+export function SignerIdentity({ role, person, draft, onPhoto, photoError }: Props): ReactElement {
+  const { units } = useLedger();
+  const onFile = usePictureSource(person.photoUrl);
+  const wide = useIsWide();
+  const size = wide ? 132 : 84;
+
+  return (
+    <View style={[styles.identity, { gap: wide ? space.md : space.sm }]}>
+      <Stack gap="xs" style={styles.words}>
+        <Text variant="caps">{role}</Text>
+        <Text role="heading" aria-level={2} variant={wide ? 'title' : 'heading'}>
+          {person.name}
+        </Text>
+        <Text variant="caption">
+          {dotted(ROLE_LABELS[person.role], units.get(person.unitId ?? '')?.name)}
+        </Text>
+        <Pill {...proofOf(draft)} />
+      </Stack>
+      {onPhoto && (
+        <>
+          <View style={{ width: size }}>
+            <View style={[styles.onFile, { height: size }]}>
+              <Icon name="person" size={size / 2} color={palette.outline} />
+              {onFile && (
+                <Image
+                  source={onFile}
+                  accessibilityLabel={`Staff photo of ${person.name}`}
+                  style={StyleSheet.absoluteFill}
+                />
+              )}
+            </View>
+            <Text variant="caption" style={styles.below}>
+              {person.photoUrl ? 'On file' : 'None on file'}
+            </Text>
+          </View>
+          <PhotoCapture
+            label={`Photo of ${person.name}`}
+            size={size}
+            value={draft.photo ?? null}
+            error={photoError}
+            onChange={onPhoto}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row' },
+  words: { alignSelf: 'center', flex: 1 },
+  onFile: {
+    alignItems: 'center',
+    backgroundColor: tones.neutral.tint,
+    borderRadius: radii.control,
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  below: { marginTop: space.xs, textAlign: 'center' },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  type ButtonProps,
+  Inline,
+  Notice,
+  Stack,
+  Text,
+  useIsWide,
+} from '../../../components/shared';
+import { space } from '../../../theme/theme';
+
+export interface StepPaneProps {
+  title?: string;
+  hint?: string;
+  /** Stays in view above the buttons. */
+  problem?: string | null;
+  /** The button that ends the step. */
+  primary?: ButtonProps;
+  /** Lesser buttons, at the left. */
+  secondary?: ReactNode;
+  /** Holds the page still, as under a pen. */
+  still?: boolean;
+  children?: ReactNode;
+}
+
+/** The layout of every step: a body that scrolls, over buttons that stay. */
+export function StepPane({
+  title,
+  hint,
+  problem,
+  primary,
+  secondary,
+  still,
+  children,
+}: StepPaneProps): ReactElement {
+  const wide = useIsWide();
+  const padding = wide ? space.lg : space.md;
+  return (
+    <>
+      <ScrollView
+        scrollEnabled={!still}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.body, { padding }]}
+      >
+        {title ? (
+          <Stack gap="xs">
+            <Text role="heading" aria-level={2} variant={wide ? 'title' : 'heading'}>
+              {title}
+            </Text>
+            {hint ? <Text tone="neutral">{hint}</Text> : null}
+          </Stack>
+        ) : null}
+        {children}
+      </ScrollView>
+      {primary || secondary || problem ? (
+        <View style={[styles.footer, { paddingHorizontal: padding, paddingBottom: padding }]}>
+          <Notice tone="red" message={problem} />
+          <Inline gap="gap">
+            {secondary}
+            {primary && <Button large {...primary} style={wide ? styles.atEnd : styles.filling} />}
+          </Inline>
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, gap: space.md, paddingBottom: space.sm },
+  footer: { gap: space.gap, paddingTop: space.sm },
+  atEnd: { marginLeft: 'auto', minWidth: 180 },
+  filling: { flexGrow: 1 },
+});

@@ -1,0 +1,127 @@
+import { dotted } from '@vialtrail/core/words/phrases';
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon, IconNode, SectionHeading, Text } from '../../../components/shared';
+import { palette, radii, sizes, space, surfaces } from '../../../theme/theme';
+import type { Levels } from '../logic/levels';
+import type { FlowStep } from '../logic/plan';
+
+import { LevelList } from './LevelList';
+
+interface Props {
+  steps: FlowStep[];
+  current: FlowStep | undefined;
+  levels: Levels;
+  /** A line of nodes above the step, for a phone. */
+  compact: boolean;
+}
+
+function StepNode({ step, isCurrent }: { step: FlowStep; isCurrent: boolean }): ReactElement {
+  if (isCurrent) {
+    return (
+      <View style={styles.currentNode}>
+        <Icon name={step.icon} size={18} color={palette.card} />
+      </View>
+    );
+  }
+  if (!step.done) return <IconNode icon={step.icon} tone="neutral" />;
+  return step.flagged ? (
+    <IconNode icon="alert" tone="amber" />
+  ) : (
+    <IconNode icon="checkmark" tone="green" />
+  );
+}
+
+export function StepRail({ steps, current, levels, compact }: Props): ReactElement {
+  const stops = steps.map((step) => {
+    const isCurrent = step === current;
+    const summary = step.done && step.summary;
+    return (
+      <Pressable
+        key={step.key}
+        role="button"
+        aria-label={dotted(`Step: ${step.title}`, summary)}
+        aria-current={isCurrent}
+        disabled={!step.done || !step.reopen}
+        onPress={step.reopen}
+        style={({ pressed }) => [
+          compact ? styles.dot : styles.stop,
+          isCurrent && !compact && styles.current,
+          pressed && surfaces.pressed,
+        ]}
+      >
+        <StepNode step={step} isCurrent={isCurrent} />
+        {!compact && (
+          <View style={styles.words}>
+            <Text variant="strong" tone={step.done || isCurrent ? undefined : 'neutral'}>
+              {step.title}
+            </Text>
+            {summary ? (
+              <Text variant="caption" numberOfLines={2}>
+                {summary}
+              </Text>
+            ) : null}
+          </View>
+        )}
+        {!compact && step.done && step.reopen && (
+          <Icon name="pencil" size={14} color={palette.outline} />
+        )}
+      </Pressable>
+    );
+  });
+
+  if (compact) {
+    return (
+      <View>
+        <View style={styles.dots}>{stops}</View>
+        <LevelList compact levels={levels} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.rail}>
+      <ScrollView contentContainerStyle={styles.scrolled}>
+        {stops}
+        <View style={styles.levels}>
+          <SectionHeading title="Four levels" />
+          <LevelList levels={levels} />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { ...surfaces.card, maxWidth: 320, width: '35%' },
+  scrolled: { flexGrow: 1, padding: space.gap },
+  stop: {
+    alignItems: 'center',
+    borderRadius: radii.control,
+    flexDirection: 'row',
+    gap: space.gap,
+    minHeight: 64,
+    paddingHorizontal: space.gap,
+    paddingVertical: space.sm,
+  },
+  current: { backgroundColor: palette.wash },
+  currentNode: {
+    alignItems: 'center',
+    backgroundColor: palette.accent,
+    borderRadius: radii.round,
+    height: sizes.node,
+    justifyContent: 'center',
+    width: sizes.node,
+  },
+  words: { flex: 1 },
+  levels: {
+    borderTopColor: palette.line,
+    borderTopWidth: 1,
+    gap: space.gap,
+    marginTop: 'auto',
+    paddingHorizontal: space.gap,
+    paddingTop: space.gap,
+  },
+  dots: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -space.gap },
+  dot: { alignItems: 'center', height: sizes.target, justifyContent: 'center', width: sizes.target },
+});

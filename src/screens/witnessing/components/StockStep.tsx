@@ -1,0 +1,103 @@
+import { scannedText } from '@vialtrail/core/codes/gs1';
+import { LIMITS } from '@vialtrail/core/limits';
+import { type ReactElement, useState } from 'react';
+
+import { type Scan, Scanner } from '../../../components/capture/Scanner';
+import { Button, Card, type Choice, ChoiceSheet, Row } from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import type { Flow } from '../hooks/useFlow';
+import { type Stock, stockById, whereabouts } from '../logic/stock';
+
+import { StepPane } from './StepPane';
+
+interface Props {
+  flow: Flow;
+  /** A kit from which one item is still to be chosen. */
+  openKit: Stock | null;
+  listsKits: boolean;
+  listsPacked: boolean;
+  obstacleOf: (id: string) => string | null;
+  onChoose: (id: string, scan?: Scan) => void;
+}
+
+export function StockStep({
+  flow,
+  openKit,
+  listsKits,
+  listsPacked,
+  obstacleOf,
+  onChoose,
+}: Props): ReactElement {
+  const ledger = useLedger();
+  const [problem, setProblem] = useState<string | null>(null);
+  const [listing, setListing] = useState(false);
+  const { capabilities, words } = ledger.company.policy;
+
+  const choicesAmong = (rows: { id: string }[]): Choice<string>[] =>
+    rows
+      .flatMap(({ id }) => (obstacleOf(id) ? [] : (stockById(ledger, id) ?? [])))
+      .map((stock) => ({ value: stock.id, label: stock.name, detail: whereabouts(ledger, stock) }))
+      .sort((a, b) => (a.label + a.detail < b.label + b.detail ? -1 : 1));
+
+  const read = ({ code: raw, typed }: Scan): void => {
+    const scan = { code: scannedText(raw).slice(0, LIMITS.code), typed };
+    if (ledger.staffByBadge(raw)) return setProblem('That is a badge. Scan the seal first.');
+    const found = ledger.itemBySeal(scan.code) ?? ledger.kitBySeal(scan.code);
+    const obstacle = found
+      ? obstacleOf(found.id)
+      : `No stock on hand has the seal ${scan.code}. Scan again, or choose the stock from a list.`;
+    setProblem(obstacle);
+    flow.update(() => ({ straySeal: found ? null : scan }));
+    if (found && !obstacle) onChoose(found.id, scan);
+  };
+
+  if (openKit) {
+    return (
+      <StepPane title="Which item?" hint={`Choose one from ${openKit.name}.`}>
+        <Card flush>
+          {openKit.items
+            .flatMap(({ id }) => stockById(ledger, id) ?? [])
+            .map((stock) => (
+              <Row
+                key={stock.id}
+                title={stock.name}
+                subtitle={obstacleOf(stock.id) ?? whereabouts(ledger, stock)}
+                chevron
+                disabled={obstacleOf(stock.id) !== null}
+                onPress={() => onChoose(stock.id)}
+              />
+            ))}
+        </Card>
+      </StepPane>
+    );
+  }
+
+  return (
+    <StepPane
+      title="Scan the seal"
+      hint={`The seal or label on the ${capabilities.includes('kits') ? `bag or ${words.kit}` : 'stock'} tells us what it is and who holds it.`}
+      secondary={
+        <Button
+          variant="secondary"
+          icon="list"
+          label="Choose from a list"
+          onPress={() => setListing(true)}
+        />
+      }
+    >
+      <Scanner label="Seal number" error={problem} onScan={read} />
+      {listing && (
+        <ChoiceSheet
+          title="Choose the stock"
+          options={[
+            ...choicesAmong(listsKits ? [...ledger.kits.values()] : []),
+            ...choicesAmong([...ledger.items.values()].filter((item) => listsPacked || !item.kitId)),
+          ]}
+          emptyMessage="No stock on hand can be used for this. Receive some first."
+          onChange={(id) => onChoose(id)}
+          onClose={() => setListing(false)}
+        />
+      )}
+    </StepPane>
+  );
+}

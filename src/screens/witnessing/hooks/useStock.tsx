@@ -1,0 +1,81 @@
+import { type Move, obstacleTo } from '@vialtrail/core/custody/conditions';
+import { refusal } from '@vialtrail/core/custody/refusals';
+import { useState } from 'react';
+
+import type { Scan } from '../../../components/capture/Scanner';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import type { StockTarget } from '../../../navigation/routes';
+import { StockStep } from '../components/StockStep';
+import { hasSignedOrCounted, UNTOUCHED } from '../logic/flowState';
+import type { OwnStep } from '../logic/plan';
+import { type Stock, stockById } from '../logic/stock';
+
+import type { Flow } from './useFlow';
+
+interface Wanted {
+  /** What will be done to it. Stock whose state forbids that is turned away. */
+  move: Move;
+  /** `whole`: a packed item means its kit. `items`: a kit means one item of it. `either`: as scanned. */
+  kits: 'whole' | 'items' | 'either';
+}
+
+/** The stock that a flow is about, and the step that finds it where the route named none. */
+export function useStock(
+  flow: Flow,
+  target: StockTarget | undefined,
+  { move, kits }: Wanted,
+): { stock: Stock | null; step: OwnStep | null } {
+  const ledger = useLedger();
+  const targetId = target?.itemId ?? target?.kitId;
+  const [chosenId, setChosenId] = useState(targetId);
+
+  const stockFor = (id: string): Stock | null =>
+    stockById(ledger, (kits === 'whole' && ledger.items.get(id)?.kitId) || id);
+  const chosen = chosenId ? stockFor(chosenId) : null;
+  const openKit = kits === 'items' && chosen?.kit ? chosen : null;
+  const stock = openKit ? null : chosen;
+  if (stock && chosenId === targetId) return { stock, step: null };
+
+  // A dose is recorded from any stock, but is offered only from stock that could be split.
+  const checked = move === 'administered' || move === 'dispensed' ? 'split' : move;
+  const obstacleOf = (id: string): string | null => {
+    const found = stockFor(id);
+    if (!found) return `That ${ledger.company.policy.words.kit} is empty`;
+    if (kits === 'items' && found.kit) return null;
+    const obstacle = found.items.map((item) => obstacleTo(checked, item)).find(Boolean);
+    return obstacle ? refusal(obstacle).message : null;
+  };
+  const choose = (id: string, scan?: Scan): void => {
+    setChosenId(id);
+    // A vial's label finds its kit, but does not show that the kit is still sealed.
+    if (scan && stockFor(id)?.id === id)
+      flow.update(() => ({ seals: { [id]: scan }, openedWith: id, straySeal: null }));
+  };
+  const startOver = (): void => {
+    setChosenId(targetId);
+    flow.update(() => UNTOUCHED);
+  };
+
+  const scan = flow.seals[flow.openedWith ?? ''];
+  return {
+    stock,
+    step: {
+      key: 'stock',
+      title: chosen && !scan ? 'Choose the stock' : 'Scan the seal',
+      icon: 'scan',
+      summary: scan ? `${scan.code} matches` : stock?.name,
+      done: stock !== null,
+      reopen: hasSignedOrCounted(flow) ? undefined : startOver,
+      body: (
+        <StockStep
+          flow={flow}
+          openKit={openKit}
+          listsKits={kits !== 'items'}
+          listsPacked={kits !== 'whole'}
+          obstacleOf={obstacleOf}
+          onChoose={choose}
+        />
+      ),
+    },
+  };
+}

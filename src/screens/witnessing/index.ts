@@ -1,0 +1,12 @@
+export { FlowFrame } from './components/FlowFrame';
+export { FormStep } from './components/FormStep';
+export { ownSteps } from './components/ownSteps';
+export { SignStep } from './components/SignStep';
+export { StepPane } from './components/StepPane';
+export { useAmountStep } from './hooks/useAmountStep';
+export { type Flow, useFlow } from './hooks/useFlow';
+export { useStock } from './hooks/useStock';
+export type { ActionPlan, OwnStep, SignerPlan } from './logic/plan';
+export { attest, plain, type Statement } from './logic/statement';
+export { placeOf, type Stock, stockById, whereabouts } from './logic/stock';
+export { WitnessingFlow } from './WitnessingFlow';

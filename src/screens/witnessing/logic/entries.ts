@@ -1,0 +1,56 @@
+// Puts the flow's evidence on a screen's entries.
+import type { Entry } from '@vialtrail/core/contract/actions';
+import { requirementsOf } from '@vialtrail/core/custody/requirements';
+import { LIMITS } from '@vialtrail/core/limits';
+import { dotted } from '@vialtrail/core/words/phrases';
+
+import type { Ledger } from '../../../sync/ledger/ledger';
+
+import type { FlowState } from './flowState';
+import { type Stock, stockById } from './stock';
+import type { ItemCount } from './tally';
+
+type Seals = FlowState['seals'];
+
+/** The stock whose seal stands for an item: its sealed kit, unless its own label will do and was scanned. */
+function sealBearer(ledger: Ledger, seals: Seals, { type, itemId }: Entry): string {
+  const kitId = ledger.items.get(itemId)?.kitId;
+  if (!kitId || !ledger.kits.get(kitId)?.seal) return itemId;
+  const moves = type === 'transfer_out' || type === 'transfer_in';
+  return seals[itemId] && !seals[kitId] && !moves ? itemId : kitId;
+}
+
+/** The stock whose seals the rules want scanned, whether or not they have been. */
+export function stockToScan(ledger: Ledger, seals: Seals, entries: Entry[]): Stock[] {
+  const ids = entries
+    .filter((entry) => requirementsOf([entry], ledger.company.policy).seal)
+    .map((entry) => sealBearer(ledger, seals, entry));
+  return [...new Set(ids)].flatMap((id) => stockById(ledger, id) ?? []);
+}
+
+export function withSeals(ledger: Ledger, seals: Seals, entries: Entry[]): Entry[] {
+  const splitOff = new Map(
+    entries.flatMap((entry) => (entry.type === 'split' ? [[entry.newItemId, entry.newSeal]] : [])),
+  );
+  return entries.map((entry) => {
+    if (entry.type === 'received' || entry.scannedSeal) return entry;
+    const scan = seals[sealBearer(ledger, seals, entry)];
+    return {
+      ...entry,
+      scannedSeal: scan?.code ?? splitOff.get(entry.itemId),
+      sealTyped: entry.sealTyped || scan?.typed,
+    };
+  });
+}
+
+/** An item is counted once, so each of its entries gets its own balance plus that count's difference. */
+export function withCount(entry: Entry, balanceAfter: number, count: ItemCount): Entry {
+  if (entry.type === 'received') return entry;
+  const shifted = (figure: number): number => Math.max(0, figure + balanceAfter - count.balance);
+  return {
+    ...entry,
+    countedQty: shifted(count.counted),
+    firstCountedQty: count.first === undefined ? undefined : shifted(count.first),
+    note: dotted(entry.note, count.note).slice(0, LIMITS.note) || undefined,
+  };
+}

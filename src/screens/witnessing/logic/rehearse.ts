@@ -1,0 +1,35 @@
+import type { Entry, Signer } from '@vialtrail/core/contract/actions';
+import { decideAction } from '@vialtrail/core/custody/decide';
+import type { Decision } from '@vialtrail/core/custody/decision';
+import type { Facts, Person } from '@vialtrail/core/custody/facts';
+import { requirementsOf } from '@vialtrail/core/custody/requirements';
+
+const ANY_WITNESS: Person = { id: 'witness', role: 'field', unitId: null, active: true, badge: 'W' };
+
+function asSigner({ id, badge }: Person): Signer {
+  return { staffId: id, badge, signatureUrl: `signature of ${id}`, photoUrl: `photo of ${id}` };
+}
+
+/** Asks the rules about an action before it is signed, as if the evidence still to come were there. */
+export function rehearse(
+  facts: Facts,
+  entries: Entry[],
+  actor: Person,
+  witness: Person = ANY_WITNESS,
+): Decision {
+  const { policy } = facts.company;
+  const staff = { get: (id: string) => (id === witness.id ? witness : facts.staff.get(id)) };
+  return decideAction(
+    { ...facts, staff },
+    {
+      id: 'rehearsal',
+      deviceId: 'rehearsal',
+      at: facts.now,
+      actor: asSigner(actor),
+      witness: requirementsOf(entries, policy).witness ? asSigner(witness) : null,
+      entries: entries.map((entry) =>
+        requirementsOf([entry], policy).count ? { countedQty: 0, ...entry } : entry,
+      ),
+    },
+  );
+}

@@ -1,0 +1,56 @@
+import type { Item, Kit } from '@vialtrail/core/contract/stock';
+import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
+
+import type { Ledger } from '../../../sync/ledger/ledger';
+
+type Holdings = Pick<Ledger, 'items' | 'kits' | 'drugs'>;
+
+/** What one seal stands for: an item, or a kit with all that is in it. */
+export interface Stock {
+  id: string;
+  name: string;
+  kit: Kit | null;
+  items: [Item, ...Item[]];
+  /** Null for a kit that has never been sealed. */
+  seal: string | null;
+  sealWord: 'seal' | 'label';
+}
+
+/** Takes an item's id or a kit's. An empty kit is no stock. */
+export function stockById({ items, kits, drugs }: Holdings, id: string): Stock | null {
+  const kit = kits.get(id);
+  if (kit) {
+    const [first, ...others] = kit.itemIds.flatMap((itemId) => items.get(itemId) ?? []);
+    if (!first) return null;
+    return { id, name: kit.name, kit, items: [first, ...others], seal: kit.seal, sealWord: 'seal' };
+  }
+  const item = items.get(id);
+  const drug = item && drugs.get(item.drugId);
+  if (!drug) return null;
+  return {
+    id,
+    name: drugLabel(drug),
+    kit: null,
+    items: [item],
+    seal: item.bagSeal,
+    sealWord: item.unsealed ? 'label' : 'seal',
+  };
+}
+
+/** The fields of an entry that say where this device believes the item is. */
+export function placeOf(item: Item): { itemId: string; fromUnitId: string; fromStaffId: string } {
+  return { itemId: item.id, fromUnitId: item.unitId, fromStaffId: item.custodianId };
+}
+
+/** "S-0412 · lot 39-118 · Station 1 · Captain E". It holds no figure, so it can precede a count. */
+export function whereabouts(
+  { units, staff }: Pick<Ledger, 'units' | 'staff'>,
+  { seal, kit, items: [item] }: Stock,
+): string {
+  return dotted(
+    seal,
+    !kit && `lot ${item.lotNo}`,
+    units.get(item.unitId)?.name,
+    staff.get(item.custodianId)?.name,
+  );
+}
