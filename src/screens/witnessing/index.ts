@@ -1,5 +1,7 @@
+export { BadgeScanner } from './components/BadgeScanner';
 export { FlowFrame } from './components/FlowFrame';
 export { FormStep } from './components/FormStep';
+export { NewSealScanner } from './components/NewSealScanner';
 export { ownSteps } from './components/ownSteps';
 export { SignStep } from './components/SignStep';
 export { StepPane } from './components/StepPane';
@@ -7,6 +9,8 @@ export { useAmountStep } from './hooks/useAmountStep';
 export { type Flow, useFlow } from './hooks/useFlow';
 export { useStock } from './hooks/useStock';
 export type { ActionPlan, OwnStep, SignerPlan } from './logic/plan';
+export { verdictOf } from './logic/rehearse';
+export { signerOf, standingPart } from './logic/signers';
 export { attest, plain, type Statement } from './logic/statement';
-export { placeOf, type Stock, stockById, whereabouts } from './logic/stock';
+export { asSeal, nameInSentence, placeOf, type Stock, stockById, whereabouts } from './logic/stock';
 export { WitnessingFlow } from './WitnessingFlow';

@@ -1,8 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { scannedText } from '@vialtrail/core/codes/gs1';
 import { refusal } from '@vialtrail/core/custody/refusals';
 import { sealKey } from '@vialtrail/core/custody/seals';
-import { LIMITS } from '@vialtrail/core/limits';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 
 import { type Scan, Scanner } from '../../../components/capture/Scanner';
@@ -16,7 +14,7 @@ import {
 } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import type { Flow } from '../hooks/useFlow';
-import { type Stock, stockById, whereabouts } from '../logic/stock';
+import { asSeal, type Stock, stockById, whereabouts } from '../logic/stock';
 
 import { StepPane } from './StepPane';
 
@@ -52,8 +50,8 @@ export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): R
     navigation.navigate('ReplaceSeal', { ...target, found: straySeal ?? undefined });
   };
 
-  const read = ({ code, typed }: Scan): void => {
-    const scan = { code: scannedText(code).slice(0, LIMITS.code), typed };
+  const read = (raw: Scan): void => {
+    const scan = asSeal(raw);
     const isScanned = (seal?: string | null): boolean => sealKey(seal ?? '') === sealKey(scan.code);
     const match = awaited.find(({ seal }) => isScanned(seal));
     if (match) update(({ seals }) => ({ seals: { ...seals, [match.id]: scan } }));

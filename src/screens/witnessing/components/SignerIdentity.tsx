@@ -1,16 +1,15 @@
 import type { BadgedStaff } from '@vialtrail/core/contract/staff';
 import { ROLE_LABELS } from '@vialtrail/core/words/labels';
 import { dotted } from '@vialtrail/core/words/phrases';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoCapture } from '../../../components/capture/PhotoCapture';
 import type { Photo } from '../../../components/capture/usePhotoCapture';
-import { Icon, Pill, type PillProps, Stack, Text, useIsWide } from '../../../components/shared';
+import { Pill, type PillProps, Stack, Text, useIsWide } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
-import { usePictureSource } from '../../../hooks/usePictureSource';
-import { palette, radii, space, tones } from '../../../theme/theme';
+import { EvidencePicture } from '../../../components/stock/EvidencePicture';
+import { space } from '../../../theme/theme';
 import type { SignerDraft } from '../logic/flowState';
 
 interface Props {
@@ -32,7 +31,6 @@ function proofOf({ badge }: SignerDraft): PillProps {
 /** Who is signing, with their staff photo beside the one taken now. */
 export function SignerIdentity({ role, person, draft, onPhoto, photoError }: Props): ReactElement {
   const { units } = useLedger();
-  const onFile = usePictureSource(person.photoUrl);
   const wide = useIsWide();
   const size = wide ? 132 : 84;
 
@@ -51,16 +49,7 @@ export function SignerIdentity({ role, person, draft, onPhoto, photoError }: Pro
       {onPhoto && (
         <>
           <View style={{ width: size }}>
-            <View style={[styles.onFile, { height: size }]}>
-              <Icon name="person" size={size / 2} color={palette.outline} />
-              {onFile && (
-                <Image
-                  source={onFile}
-                  accessibilityLabel={`Staff photo of ${person.name}`}
-                  style={StyleSheet.absoluteFill}
-                />
-              )}
-            </View>
+            <EvidencePicture kind="person" url={person.photoUrl} label={`Staff photo of ${person.name}`} height={size} />
             <Text variant="caption" style={styles.below}>
               {person.photoUrl ? 'On file' : 'None on file'}
             </Text>
@@ -81,12 +70,5 @@ export function SignerIdentity({ role, person, draft, onPhoto, photoError }: Pro
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row' },
   words: { alignSelf: 'center', flex: 1 },
-  onFile: {
-    alignItems: 'center',
-    backgroundColor: tones.neutral.tint,
-    borderRadius: radii.control,
-    justifyContent: 'center',
-    overflow: 'hidden',
-  },
   below: { marginTop: space.xs, textAlign: 'center' },
 });

@@ -1,12 +1,10 @@
-import { scannedText } from '@vialtrail/core/codes/gs1';
-import { LIMITS } from '@vialtrail/core/limits';
 import { type ReactElement, useState } from 'react';
 
 import { type Scan, Scanner } from '../../../components/capture/Scanner';
 import { Button, Card, type Choice, ChoiceSheet, Row } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import type { Flow } from '../hooks/useFlow';
-import { type Stock, stockById, whereabouts } from '../logic/stock';
+import { asSeal, type Stock, stockById, whereabouts } from '../logic/stock';
 
 import { StepPane } from './StepPane';
 
@@ -39,9 +37,9 @@ export function StockStep({
       .map((stock) => ({ value: stock.id, label: stock.name, detail: whereabouts(ledger, stock) }))
       .sort((a, b) => (a.label + a.detail < b.label + b.detail ? -1 : 1));
 
-  const read = ({ code: raw, typed }: Scan): void => {
-    const scan = { code: scannedText(raw).slice(0, LIMITS.code), typed };
-    if (ledger.staffByBadge(raw)) return setProblem('That is a badge. Scan the seal first.');
+  const read = (raw: Scan): void => {
+    const scan = asSeal(raw);
+    if (ledger.staffByBadge(scan.code)) return setProblem('That is a badge. Scan the seal first.');
     const found = ledger.itemBySeal(scan.code) ?? ledger.kitBySeal(scan.code);
     const obstacle = found
       ? obstacleOf(found.id)

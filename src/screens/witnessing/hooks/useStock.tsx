@@ -1,5 +1,5 @@
 import { type Move, obstacleTo } from '@vialtrail/core/custody/conditions';
-import { refusal } from '@vialtrail/core/custody/refusals';
+import { type ClashCode, refusal } from '@vialtrail/core/custody/refusals';
 import { useState } from 'react';
 
 import type { Scan } from '../../../components/capture/Scanner';
@@ -11,6 +11,11 @@ import type { OwnStep } from '../logic/plan';
 import { type Stock, stockById } from '../logic/stock';
 
 import type { Flow } from './useFlow';
+
+const ADVICE: Partial<Record<ClashCode, string>> = {
+  item_in_transit: 'Accept it or take it back from the Custody tab.',
+  item_quarantined: 'Resolve its discrepancy first.',
+};
 
 interface Wanted {
   /** What will be done to it. Stock whose state forbids that is turned away. */
@@ -43,7 +48,7 @@ export function useStock(
     if (!found) return `That ${ledger.company.policy.words.kit} is empty`;
     if (kits === 'items' && found.kit) return null;
     const obstacle = found.items.map((item) => obstacleTo(checked, item)).find(Boolean);
-    return obstacle ? refusal(obstacle).message : null;
+    return obstacle ? `${refusal(obstacle).message}. ${ADVICE[obstacle] ?? ''}`.trim() : null;
   };
   const choose = (id: string, scan?: Scan): void => {
     setChosenId(id);

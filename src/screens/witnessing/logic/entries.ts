@@ -8,7 +8,8 @@ import type { Ledger } from '../../../sync/ledger/ledger';
 
 import type { FlowState } from './flowState';
 import { type Stock, stockById } from './stock';
-import type { ItemCount } from './tally';
+import { type Expectation, type ItemCount, itemCounts, nextQuestion, type Tally } from './tally';
+import type { LedgerEvent } from '@vialtrail/core/contract/events';
 
 type Seals = FlowState['seals'];
 
@@ -44,7 +45,7 @@ export function withSeals(ledger: Ledger, seals: Seals, entries: Entry[]): Entry
 }
 
 /** An item is counted once, so each of its entries gets its own balance plus that count's difference. */
-export function withCount(entry: Entry, balanceAfter: number, count: ItemCount): Entry {
+function withCount(entry: Entry, balanceAfter: number, count: ItemCount): Entry {
   if (entry.type === 'received') return entry;
   const shifted = (figure: number): number => Math.max(0, figure + balanceAfter - count.balance);
   return {
@@ -52,5 +53,27 @@ export function withCount(entry: Entry, balanceAfter: number, count: ItemCount):
     countedQty: shifted(count.counted),
     firstCountedQty: count.first === undefined ? undefined : shifted(count.first),
     note: dotted(entry.note, count.note).slice(0, LIMITS.note) || undefined,
+  };
+}
+
+/** What a count is to find, going by the entries' `events`, and once it is over, the entries with it. */
+export function countOver(
+  entries: Entry[],
+  isCounted: (entry: Entry) => boolean,
+  events: LedgerEvent[],
+  tally: Tally,
+): { expected: Expectation[]; counts: ItemCount[]; entries: Entry[] } {
+  const countedIds = new Set(entries.filter(isCounted).map(({ id }) => id));
+  const counted = events.filter(({ id }) => countedIds.has(id));
+  const balances = new Map(counted.map(({ id, balance }) => [id, balance]));
+  const expected = [...new Map(counted.map((event) => [event.itemId, event])).values()];
+  const counts = itemCounts(nextQuestion(expected, tally) ? [] : expected, tally);
+  return {
+    expected,
+    counts: [...counts.values()],
+    entries: entries.map((entry) => {
+      const [balance, count] = [balances.get(entry.id ?? ''), counts.get(entry.itemId)];
+      return count && balance !== undefined ? withCount(entry, balance, count) : entry;
+    }),
   };
 }

@@ -39,6 +39,8 @@ export interface SignerPlan {
   expectedId?: string;
   /** An admin may sign in the expected person's absence. */
   adminMayStandIn?: boolean;
+  /** Starts at the badge, where the signed-in account is not the likely actor. */
+  asksForBadge?: boolean;
   statement: (attesting: Attesting) => Statement;
 }
 

@@ -1,26 +1,20 @@
 import type { Entry } from '@vialtrail/core/contract/actions';
 import type { BadgedStaff } from '@vialtrail/core/contract/staff';
-import type { Changes } from '@vialtrail/core/custody/decision';
+import type { Changes, Decision } from '@vialtrail/core/custody/decision';
 import type { Facts } from '@vialtrail/core/custody/facts';
 import type { Refusal } from '@vialtrail/core/custody/refusals';
 import { type Requirements, requirementsOf } from '@vialtrail/core/custody/requirements';
 
 import type { Ledger } from '../../../sync/ledger/ledger';
 
-import { stockToScan, withCount, withSeals } from './entries';
+import { countOver, stockToScan, withSeals } from './entries';
 import type { FlowState, Party } from './flowState';
 import type { ActionPlan, SignerPlan } from './plan';
-import { rehearse } from './rehearse';
-import { identifiedSigner, objectionTo, type Part, standingPart } from './signers';
+import { rehearse, verdictOf } from './rehearse';
+import { castOf, objectionTo, type Part, standingPart } from './signers';
 import { attest } from './statement';
 import type { Stock } from './stock';
-import {
-  countedWords,
-  type Expectation,
-  type ItemCount,
-  itemCounts,
-  nextQuestion,
-} from './tally';
+import { countedWords, type Expectation, type ItemCount } from './tally';
 
 const PLAIN_WITNESS: SignerPlan = {
   role: 'Witness',
@@ -56,85 +50,67 @@ export function progressOf(
   ledger: Ledger,
   facts: Facts,
 ): Progress {
-  const { account, company } = ledger;
+  const { policy } = ledger.company;
   const plans = { actor: plan.actor, witness: plan.witness ?? PLAIN_WITNESS };
-  const presumedId = plan.actor.expectedId ?? account.id;
-  const actor = identifiedSigner(ledger, plans.actor, state.signers.actor, presumedId);
-  const acting = actor ?? ledger.staff.get(presumedId) ?? account;
-  const secondId = plans.witness.expectedId === acting.id ? undefined : plans.witness.expectedId;
-  const witness = identifiedSigner(ledger, plans.witness, state.signers.witness, secondId);
-
-  const entriesBy = (person: BadgedStaff): Entry[] =>
-    (Array.isArray(plan.entries) ? plan.entries : plan.entries(person.id)).map((entry, index) => ({
+  const cast = castOf(ledger, plans, state.signers);
+  const entriesBy = (actor: BadgedStaff): Entry[] =>
+    (Array.isArray(plan.entries) ? plan.entries : plan.entries(actor.id)).map((entry, index) => ({
       ...entry,
       id: entry.id ?? state.idFor(`entry ${index}`),
     }));
-  const described = entriesBy(acting);
-  const required = requirementsOf(described.length > 0 ? described : plan.outline, company.policy);
-  const isCounted = (entry: Entry): boolean =>
-    plan.count?.always === true || requirementsOf([entry], company.policy).count;
+  const described = entriesBy(cast.acting);
+  const required = requirementsOf(described.length > 0 ? described : plan.outline, policy);
+  const alwaysCounts = plan.count?.always === true;
+  const countsFirst = plan.count?.first === true || !required.witness;
 
   const toScan = stockToScan(ledger, state.seals, described);
   const onRecord = toScan.map(({ id, seal }) => [id, { code: seal ?? '', typed: false }] as const);
-  const allSeals = { ...Object.fromEntries(onRecord), ...state.seals };
-  const hear = (entries: Entry[], first = acting, second = witness) =>
-    entries.length > 0 ? rehearse(facts, withSeals(ledger, allSeals, entries), first, second) : null;
+  const seals = { ...Object.fromEntries(onRecord), ...state.seals };
+  const hear = (entries: Entry[], actor: BadgedStaff, witness?: BadgedStaff): Decision | null =>
+    entries.length > 0 ? rehearse(facts, withSeals(ledger, seals, entries), actor, witness) : null;
 
-  const uncounted = hear(described);
-  const events = new Map(
-    uncounted?.outcome === 'recorded' ? uncounted.changes.events.map((e) => [e.id, e]) : [],
+  const uncounted = verdictOf(hear(described, cast.acting, cast.witness));
+  const { expected, counts, entries } = countOver(
+    described,
+    (entry) => alwaysCounts || requirementsOf([entry], policy).count,
+    uncounted.changes?.events ?? [],
+    state.tally,
   );
-  const countedEvent = (entry: Entry) => (isCounted(entry) ? events.get(entry.id ?? '') : undefined);
-  const countedEvents = described.flatMap((entry) => countedEvent(entry) ?? []);
-  const expected = [...new Map(countedEvents.map((event) => [event.itemId, event])).values()];
-  const counts = itemCounts(nextQuestion(expected, state.tally) ? [] : expected, state.tally);
-  const counted = described.map((entry) => {
-    const [event, count] = [countedEvent(entry), counts.get(entry.itemId)];
-    return event && count ? withCount(entry, event.balance, count) : entry;
-  });
-  const decision = counts.size > 0 ? hear(counted) : uncounted;
 
-  const countsFirst = plan.count?.first === true || !required.witness;
-  const partOf = (party: Party, person: BadgedStaff | undefined): PlannedPart => {
-    const seesCount = party === 'witness' || countsFirst;
+  const partOf = (party: Party): PlannedPart => {
+    const seesCount = counts.length > 0 && (party === 'witness' || countsFirst);
     const statement = plans[party].statement({
-      actorId: acting.id,
-      actorName: acting.name,
-      counted: seesCount && counts.size > 0 ? countedWords(counts.values()) : null,
+      actorId: cast.acting.id,
+      actorName: cast.acting.name,
+      counted: seesCount ? countedWords(counts) : null,
     });
-    const part = { party, role: plans[party].role, person, statement, draft: state.signers[party] };
+    const { role } = plans[party];
+    const part = { party, role, statement, person: cast[party], draft: state.signers[party] };
+    // A witness who is only presumed gives way if that same person takes the first part.
+    const shownWitness = state.signers.witness.staffId ? cast.witness : undefined;
+    const hearWith = (person: BadgedStaff): Decision | null =>
+      party === 'actor'
+        ? hear(entriesBy(person), person, shownWitness)
+        : hear(described, cast.acting, person);
     return {
-      ...standingPart(part, seesCount ? counted : described),
+      ...standingPart(part, seesCount ? entries : described),
       plan: plans[party],
-      objectionTo: (other) => {
-        const heard =
-          party === 'actor'
-            ? rehearseActor(other)
-            : hear(described, acting, other);
-        const refused = heard && heard.outcome !== 'recorded' ? heard.refusal.message : null;
-        return objectionTo(other, plans[party], ledger) ?? refused;
-      },
+      objectionTo: (person) =>
+        objectionTo(person, plans[party], ledger) ??
+        verdictOf(hearWith(person)).refusal?.message ??
+        null,
     };
   };
-  // A witness who is only presumed gives way when the same person takes the first part.
-  const rehearseActor = (person: BadgedStaff) =>
-    rehearse(
-      facts,
-      withSeals(ledger, allSeals, entriesBy(person)),
-      person,
-      state.signers.witness.staffId ? witness : undefined,
-    );
 
   return {
-    required: { ...required, count: required.count || plan.count?.always === true },
+    ...(counts.length > 0 ? verdictOf(hear(entries, cast.acting, cast.witness)) : uncounted),
+    required: { ...required, count: required.count || alwaysCounts },
     toScan,
     countsFirst,
     expected,
-    counts: [...counts.values()],
-    actor: partOf('actor', actor),
-    witness: required.witness ? partOf('witness', witness) : null,
-    entries: withSeals(ledger, state.seals, counted),
-    refusal: decision && decision.outcome !== 'recorded' ? decision.refusal : null,
-    changes: decision?.outcome === 'recorded' ? decision.changes : null,
+    counts,
+    actor: partOf('actor'),
+    witness: required.witness ? partOf('witness') : null,
+    entries: withSeals(ledger, state.seals, entries),
   };
 }

@@ -1,6 +1,7 @@
 import type { Entry, Signer } from '@vialtrail/core/contract/actions';
 import { decideAction } from '@vialtrail/core/custody/decide';
-import type { Decision } from '@vialtrail/core/custody/decision';
+import type { Refusal } from '@vialtrail/core/custody/refusals';
+import type { Changes, Decision } from '@vialtrail/core/custody/decision';
 import type { Facts, Person } from '@vialtrail/core/custody/facts';
 import { requirementsOf } from '@vialtrail/core/custody/requirements';
 
@@ -32,4 +33,14 @@ export function rehearse(
       ),
     },
   );
+}
+
+/** What would only be held counts as refused: nobody should sign what is known to clash. */
+export function verdictOf(decision: Decision | null): {
+  changes: Changes | null;
+  refusal: Refusal | null;
+} {
+  return decision?.outcome === 'recorded'
+    ? { changes: decision.changes, refusal: null }
+    : { changes: null, refusal: decision?.refusal ?? null };
 }

@@ -8,30 +8,45 @@ import type { Party, SignerDraft } from './flowState';
 import type { SignerPlan } from './plan';
 import { type Statement, statementText } from './statement';
 
-export const UNKNOWN_BADGE = 'No one has that badge. Scan it again, or type the code under its QR.';
-
 /** Why this person cannot take this part. The custody rules may have more to say. */
 export function objectionTo(
   person: BadgedStaff,
   { expectedId, adminMayStandIn }: Pick<SignerPlan, 'expectedId' | 'adminMayStandIn'>,
   ledger: Ledger,
 ): string | null {
-  if (!person.active) return `${person.name} is no longer active`;
   const standsIn = adminMayStandIn && person.role === 'admin';
   if (!expectedId || person.id === expectedId || standsIn) return null;
   return `That badge belongs to ${person.name}, not ${ledger.staff.get(expectedId)?.name}`;
 }
 
 /** Who has taken a part. Only the signed-in account takes one without showing a badge. */
-export function identifiedSigner(
+function identifiedSigner(
   ledger: Ledger,
   plan: SignerPlan,
   draft: SignerDraft,
   presumedId: string | undefined,
 ): BadgedStaff | undefined {
-  const isAccount = presumedId === ledger.account.id && !draft.awaitsBadge;
+  const isAccount = presumedId === ledger.account.id && !draft.awaitsBadge && !plan.asksForBadge;
   const person = draft.staffId ? ledger.staff.get(draft.staffId) : isAccount && ledger.account;
-  return person && !objectionTo(person, plan, ledger) ? person : undefined;
+  return person && person.active && !objectionTo(person, plan, ledger) ? person : undefined;
+}
+
+interface Cast extends Record<Party, BadgedStaff | undefined> {
+  /** The actor or, until one is known, the likeliest. */
+  acting: BadgedStaff;
+}
+
+export function castOf(
+  ledger: Ledger,
+  plans: Record<Party, SignerPlan>,
+  drafts: Record<Party, SignerDraft>,
+): Cast {
+  const expected = ledger.staff.get(plans.actor.expectedId ?? '');
+  const likeliest = expected?.active ? expected : ledger.account;
+  const actor = identifiedSigner(ledger, plans.actor, drafts.actor, likeliest.id);
+  const acting = actor ?? likeliest;
+  const secondId = plans.witness.expectedId === acting.id ? undefined : plans.witness.expectedId;
+  return { actor, acting, witness: identifiedSigner(ledger, plans.witness, drafts.witness, secondId) };
 }
 
 /** One signer's part, as it stands. */

@@ -1,5 +1,8 @@
 import type { Item, Kit } from '@vialtrail/core/contract/stock';
-import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
+import { scannedText } from '@vialtrail/core/codes/gs1';
+import { LIMITS } from '@vialtrail/core/limits';
+import type { Scan } from '../../../components/capture/Scanner';
+import { dotted, drugLabel, midSentence } from '@vialtrail/core/words/phrases';
 
 import type { Ledger } from '../../../sync/ledger/ledger';
 
@@ -53,4 +56,14 @@ export function whereabouts(
     units.get(item.unitId)?.name,
     staff.get(item.custodianId)?.name,
   );
+}
+
+/** A kit's name is a proper name, and a drug's is not. */
+export function nameInSentence({ kit, name }: Stock): string {
+  return kit ? name : name.replace(/^\S+/, midSentence);
+}
+
+/** A scan as a seal number. */
+export function asSeal({ code, typed }: Scan): Scan {
+  return { code: scannedText(code).slice(0, LIMITS.code), typed };
 }

@@ -1,0 +1,36 @@
+import type { Drug } from '@vialtrail/core/contract/directory';
+import type { Item } from '@vialtrail/core/contract/stock';
+import { dateText } from '@vialtrail/core/words/dates';
+import { drugLabel } from '@vialtrail/core/words/phrases';
+
+import { type Html, html } from './html';
+import { printPage } from './page';
+import { qrSvg } from './qr';
+
+// The common US Letter sheet of thirty address labels, each 2⅝ by 1 inch.
+const CSS = `
+  @page { size: letter; margin: 0.5in 0.1875in 0.4in; }
+  main { font-size: 0; }
+  .label { display: inline-flex; vertical-align: top; align-items: center; width: 2.625in; height: 1in; margin-right: 0.125in; padding-right: 0.06in; overflow: hidden; break-inside: avoid; font-size: 7.5pt; line-height: 1.25; overflow-wrap: anywhere; }
+  .label:nth-child(3n) { margin-right: 0; }
+  .qr { flex: none; width: 0.92in; height: 0.92in; }
+  .code { font-size: 10pt; font-weight: 700; }
+`;
+
+async function labelOf(item: Item, drug: Drug | undefined): Promise<Html> {
+  return html`<div class="label">
+    <div class="qr">${await qrSvg(item.bagSeal)}</div>
+    <div>
+      <div class="code">${item.bagSeal}</div>
+      <div>${drug && `${drugLabel(drug)} · C-${drug.schedule}`}</div>
+      <div>Lot ${item.lotNo}</div>
+      <div>Expires ${dateText(item.expiry)}</div>
+    </div>
+  </div>`;
+}
+
+/** A sheet with a QR label for each item. */
+export async function labelSheet(items: Item[], drugs: ReadonlyMap<string, Drug>): Promise<string> {
+  const labels = await Promise.all(items.map((item) => labelOf(item, drugs.get(item.drugId))));
+  return printPage({ title: 'Stock labels', css: CSS, body: html`<main>${labels}</main>` });
+}
