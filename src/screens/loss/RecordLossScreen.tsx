@@ -60,7 +60,9 @@ export function RecordLossScreen({
         outline: [{ type }],
         entries: item ? lossEntries(item, form.values) : [],
         pictures: photo ? [photo] : [],
-        count: { prompt: item?.kitId ? `Count what is left of ${item.bagSeal}` : 'Count what is left' },
+        count: {
+          prompt: item?.kitId ? `Count what is left of ${item.bagSeal}` : 'Count what is left',
+        },
         actor: {
           role: type === 'expired' ? 'Administrator' : 'Reporter',
           statement: () => attest`${kind.actor(what)}${reason && plain(` Reason: ${reason}`)}`,

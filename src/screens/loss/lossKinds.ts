@@ -54,7 +54,8 @@ export const LOSS_KINDS: Record<LossType, LossKind> = {
     example: 'Such as: not in the safe at the morning check',
     confirmLabel: 'Report missing',
     actor: (what) => attest`I report ${what} as missing or stolen.`,
-    witness: (what, actorName) => attest`I confirm with ${plain(actorName)} that ${what} cannot be found.`,
+    witness: (what, actorName) =>
+      attest`I confirm with ${plain(actorName)} that ${what} cannot be found.`,
   },
 };
 

@@ -51,18 +51,16 @@ export function ReplaceSealScreen({
   const sealWord = stock?.sealWord ?? 'seal';
   const sealed = attest`${plain(sealWord)} ${newSeal?.code} on ${stock && nameInSentence(stock)}`;
 
-  const entries = (stock && newSeal ? stock.items : []).map(
-    (item): Entry => ({
-      type: 'seal_replaced',
-      ...placeOf(item),
-      kitId: stock?.kit?.id,
-      scannedSeal: found?.code,
-      newSeal: newSeal?.code ?? '',
-      sealTyped: found?.typed || newSeal?.typed,
-      suspectTampering: reason === 'tampering',
-      note,
-    }),
-  );
+  const entries = (stock && newSeal ? stock.items : []).map((item): Entry => ({
+    type: 'seal_replaced',
+    ...placeOf(item),
+    kitId: stock?.kit?.id,
+    scannedSeal: found?.code,
+    newSeal: newSeal?.code ?? '',
+    sealTyped: found?.typed || newSeal?.typed,
+    suspectTampering: reason === 'tampering',
+    note,
+  }));
   const makeLabel = (): void => setNewSeal({ code: ownLabel(flow.idFor('label')), typed: false });
 
   return (
@@ -104,7 +102,12 @@ export function ReplaceSealScreen({
                 hint="Put it on once you have both counted."
                 secondary={
                   sealWord === 'label' && (
-                    <Button variant="secondary" icon="qr-code-outline" label="Make a label" onPress={makeLabel} />
+                    <Button
+                      variant="secondary"
+                      icon="qr-code-outline"
+                      label="Make a label"
+                      onPress={makeLabel}
+                    />
                   )
                 }
               >

@@ -72,7 +72,9 @@ export function TransferScreen({
             title: 'Who takes it',
             icon: 'person',
             summary: to,
-            body: <ReceiverStep flow={flow} destination={destination} custodianId={custodian?.id} />,
+            body: (
+              <ReceiverStep flow={flow} destination={destination} custodianId={custodian?.id} />
+            ),
           },
         ],
         sealsBefore: RECEIVER_STEP,

@@ -10,7 +10,11 @@ export function OldSealStep({ onFound }: { onFound: (seal: Scan | null) => void 
       title="Scan the old seal"
       hint="The number that you find is kept, even if it is not the one on the record."
       secondary={
-        <Button variant="secondary" label="It is missing or unreadable" onPress={() => onFound(null)} />
+        <Button
+          variant="secondary"
+          label="It is missing or unreadable"
+          onPress={() => onFound(null)}
+        />
       }
     >
       <Scanner label="Old seal number" onScan={(scan) => onFound(asSeal(scan))} />

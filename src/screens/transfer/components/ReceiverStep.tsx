@@ -70,7 +70,12 @@ export function ReceiverStep({ flow, destination, custodianId }: Props): ReactEl
           {...form.field('toStaffId')}
           onChange={(id) => redirect({ toStaffId: id })}
         />
-        <Select label="Receiving unit" options={units} {...form.field('toUnitId')} value={toUnitId} />
+        <Select
+          label="Receiving unit"
+          options={units}
+          {...form.field('toUnitId')}
+          value={toUnitId}
+        />
       </FieldRow>
     </FormStep>
   );

@@ -26,7 +26,8 @@ export function NewSealScanner({ taken = [], error, onSeal, ...scanner }: Props)
 
   const objectionTo = (code: string): string | null => {
     const key = sealKey(code);
-    if (taken.some((seal) => seal && sealKey(seal) === key)) return `You have scanned ${code} already`;
+    if (taken.some((seal) => seal && sealKey(seal) === key))
+      return `You have scanned ${code} already`;
     if (facts().usedSeals.has(key)) return usedSealMessage(code);
     if (staffByBadge(code)) return 'That is a badge, not a seal';
     return drugMatcher(drugs.values())(code)[0] ? 'That is the pack’s barcode, not a seal' : null;

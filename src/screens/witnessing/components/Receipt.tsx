@@ -19,6 +19,7 @@ import {
 } from '../../../components/shared';
 import { ItemRow } from '../../../components/stock/ItemRow';
 import { useOutbox } from '../../../hooks/outbox/useOutbox';
+import { inCustody, useOpenPlace } from '../../../navigation/places';
 import type { Parcel } from '../../../sync/outbox/parcel';
 import { sizes, space, type Tone } from '../../../theme/theme';
 import type { ReceiptPlan } from '../logic/plan';
@@ -43,6 +44,7 @@ interface Props {
 /** What an action changed, and where it has got to. It follows the outbox while it is on screen. */
 export function Receipt({ workId, plan, changes }: Props): ReactElement {
   const navigation = useNavigation();
+  const openPlace = useOpenPlace();
   const wide = useIsWide();
   const parcel = useOutbox().parcels.find(({ id }) => id === workId);
   const status = parcel?.status ?? 'recorded';
@@ -52,10 +54,8 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
   const items = [...changes.items].sort((a, b) => b.openDiscrepancies - a.openDiscrepancies);
   const unlisted = items.length - MOST_LISTED;
 
-  const review = (discrepancyId?: string): void => {
-    const params = { screen: 'Discrepancies', params: { discrepancyId }, initial: false };
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Custody', params }));
-  };
+  const review = (discrepancyId?: string): void =>
+    openPlace(inCustody({ screen: 'Discrepancies', params: { discrepancyId } }));
 
   return (
     <StepPane>

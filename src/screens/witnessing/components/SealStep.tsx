@@ -4,14 +4,7 @@ import { sealKey } from '@vialtrail/core/custody/seals';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 
 import { type Scan, Scanner } from '../../../components/capture/Scanner';
-import {
-  Button,
-  Card,
-  ChoiceSheet,
-  FactsStrip,
-  Notice,
-  Row,
-} from '../../../components/shared';
+import { Button, Card, ChoiceSheet, FactsStrip, Notice, Row } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import type { Flow } from '../hooks/useFlow';
 import { asSeal, type Stock, stockById, whereabouts } from '../logic/stock';

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { PhotoCapture } from '../../../components/capture/PhotoCapture';
 import type { Photo } from '../../../components/capture/usePhotoCapture';
 import { Pill, type PillProps, Stack, Text, useIsWide } from '../../../components/shared';
-import { useLedger } from '../../../hooks/ledger/useLedger';
 import { EvidencePicture } from '../../../components/stock/EvidencePicture';
+import { useLedger } from '../../../hooks/ledger/useLedger';
 import { space } from '../../../theme/theme';
 import type { SignerDraft } from '../logic/flowState';
 
@@ -49,7 +49,12 @@ export function SignerIdentity({ role, person, draft, onPhoto, photoError }: Pro
       {onPhoto && (
         <>
           <View style={{ width: size }}>
-            <EvidencePicture kind="person" url={person.photoUrl} label={`Staff photo of ${person.name}`} height={size} />
+            <EvidencePicture
+              kind="person"
+              url={person.photoUrl}
+              label={`Staff photo of ${person.name}`}
+              height={size}
+            />
             <Text variant="caption" style={styles.below}>
               {person.photoUrl ? 'On file' : 'None on file'}
             </Text>

@@ -123,5 +123,10 @@ const styles = StyleSheet.create({
     paddingTop: space.gap,
   },
   dots: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -space.gap },
-  dot: { alignItems: 'center', height: sizes.target, justifyContent: 'center', width: sizes.target },
+  dot: {
+    alignItems: 'center',
+    height: sizes.target,
+    justifyContent: 'center',
+    width: sizes.target,
+  },
 });

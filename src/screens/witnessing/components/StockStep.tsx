@@ -89,7 +89,9 @@ export function StockStep({
           title="Choose the stock"
           options={[
             ...choicesAmong(listsKits ? [...ledger.kits.values()] : []),
-            ...choicesAmong([...ledger.items.values()].filter((item) => listsPacked || !item.kitId)),
+            ...choicesAmong(
+              [...ledger.items.values()].filter((item) => listsPacked || !item.kitId),
+            ),
           ]}
           emptyMessage="No stock on hand can be used for this. Receive some first."
           onChange={(id) => onChoose(id)}

@@ -1,5 +1,6 @@
 // Puts the flow's evidence on a screen's entries.
 import type { Entry } from '@vialtrail/core/contract/actions';
+import type { LedgerEvent } from '@vialtrail/core/contract/events';
 import { requirementsOf } from '@vialtrail/core/custody/requirements';
 import { LIMITS } from '@vialtrail/core/limits';
 import { dotted } from '@vialtrail/core/words/phrases';
@@ -9,7 +10,6 @@ import type { Ledger } from '../../../sync/ledger/ledger';
 import type { FlowState } from './flowState';
 import { type Stock, stockById } from './stock';
 import { type Expectation, type ItemCount, itemCounts, nextQuestion, type Tally } from './tally';
-import type { LedgerEvent } from '@vialtrail/core/contract/events';
 
 type Seals = FlowState['seals'];
 

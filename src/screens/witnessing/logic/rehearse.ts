@@ -1,11 +1,17 @@
 import type { Entry, Signer } from '@vialtrail/core/contract/actions';
 import { decideAction } from '@vialtrail/core/custody/decide';
-import type { Refusal } from '@vialtrail/core/custody/refusals';
 import type { Changes, Decision } from '@vialtrail/core/custody/decision';
 import type { Facts, Person } from '@vialtrail/core/custody/facts';
+import type { Refusal } from '@vialtrail/core/custody/refusals';
 import { requirementsOf } from '@vialtrail/core/custody/requirements';
 
-const ANY_WITNESS: Person = { id: 'witness', role: 'field', unitId: null, active: true, badge: 'W' };
+const ANY_WITNESS: Person = {
+  id: 'witness',
+  role: 'field',
+  unitId: null,
+  active: true,
+  badge: 'W',
+};
 
 function asSigner({ id, badge }: Person): Signer {
   return { staffId: id, badge, signatureUrl: `signature of ${id}`, photoUrl: `photo of ${id}` };

@@ -46,7 +46,11 @@ export function castOf(
   const actor = identifiedSigner(ledger, plans.actor, drafts.actor, likeliest.id);
   const acting = actor ?? likeliest;
   const secondId = plans.witness.expectedId === acting.id ? undefined : plans.witness.expectedId;
-  return { actor, acting, witness: identifiedSigner(ledger, plans.witness, drafts.witness, secondId) };
+  return {
+    actor,
+    acting,
+    witness: identifiedSigner(ledger, plans.witness, drafts.witness, secondId),
+  };
 }
 
 /** One signer's part, as it stands. */

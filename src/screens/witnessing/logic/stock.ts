@@ -1,9 +1,9 @@
-import type { Item, Kit } from '@vialtrail/core/contract/stock';
 import { scannedText } from '@vialtrail/core/codes/gs1';
+import type { Item, Kit } from '@vialtrail/core/contract/stock';
 import { LIMITS } from '@vialtrail/core/limits';
-import type { Scan } from '../../../components/capture/Scanner';
 import { dotted, drugLabel, midSentence } from '@vialtrail/core/words/phrases';
 
+import type { Scan } from '../../../components/capture/Scanner';
 import type { Ledger } from '../../../sync/ledger/ledger';
 
 type Holdings = Pick<Ledger, 'items' | 'kits' | 'drugs'>;

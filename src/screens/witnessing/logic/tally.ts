@@ -2,8 +2,8 @@
 import type { AbandonedCount } from '@vialtrail/core/contract/actions';
 import type { LedgerEvent } from '@vialtrail/core/contract/events';
 import { groupBy } from '@vialtrail/core/stock/balances';
-import { countText, numberText, quantityText } from '@vialtrail/core/words/quantities';
 import { drugLabel, listText, midSentence } from '@vialtrail/core/words/phrases';
+import { countText, numberText, quantityText } from '@vialtrail/core/words/quantities';
 
 /** An item to count, with the balance that the book will give it. */
 export type Expectation = Pick<
@@ -38,7 +38,9 @@ function drugLines(expected: Expectation[]): (CountLine & { items: Expectation[]
 /** What to ask next, or null once the count is over. It follows a book that moves meanwhile. */
 export function nextQuestion(expected: Expectation[], tally: Tally): Question | null {
   const drugs = drugLines(expected);
-  const off = drugs.filter(({ key, balance }) => (tally.again[key] ?? tally.first[key]) !== balance);
+  const off = drugs.filter(
+    ({ key, balance }) => (tally.again[key] ?? tally.first[key]) !== balance,
+  );
   const offItems = off
     .flatMap(({ items }) => (items.length > 1 ? items : []))
     .map((item) => ({ ...item, key: item.itemId }));
