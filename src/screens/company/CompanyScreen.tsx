@@ -1,3 +1,123 @@
-export function CompanyScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS } from '@vialtrail/core/limits';
+import { CAPABILITIES, PANELS, PAPERWORK_FIELDS, UNIT_TYPES } from '@vialtrail/core/vocabulary';
+import {
+  CAPABILITY_LABELS,
+  panelLabels,
+  paperworkLabels,
+  UNIT_TYPE_LABELS,
+} from '@vialtrail/core/words/labels';
+import { capitalised } from '@vialtrail/core/words/phrases';
+import type { ReactElement } from 'react';
+
+import { Columns } from '../../components/directory/Columns';
+import { RhythmField } from '../../components/directory/RhythmField';
+import { toggled } from '../../components/directory/toggled';
+import { useLeaveQuestion } from '../../components/directory/useLeaveQuestion';
+import {
+  askToDiscard,
+  Card,
+  Chip,
+  Field,
+  FieldRow,
+  Inline,
+  NumberField,
+  Page,
+  Stack,
+  SwitchRow,
+  TextField,
+} from '../../components/shared';
+import { useLedger } from '../../hooks/ledger/useLedger';
+
+import { ProfileFields } from './components/ProfileFields';
+import { SaveBar } from './components/SaveBar';
+import { TickList } from './components/TickList';
+import { useCompanyForm } from './hooks/useCompanyForm';
+
+const WORD = { autoCapitalize: 'none', maxLength: LIMITS.code } as const;
+
+export function CompanyScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { words } = useLedger().company.policy;
+  const { field, change, values, dirty, failure, saving, save } = useCompanyForm();
+  useLeaveQuestion(dirty, askToDiscard);
+
+  return (
+    <Page
+      scroll
+      title="Company"
+      subtitle="Your profile, and how you work"
+      onBack={navigation.goBack}
+      footer={
+        dirty && <SaveBar label="Save changes" failure={failure} busy={saving} onPress={save} />
+      }
+    >
+      <Columns>
+        <Stack>
+          <Card heading="Profile" aside="Printed on federal records">
+            <ProfileFields field={field} />
+          </Card>
+          <Card heading="Counts">
+            <SwitchRow
+              label="A count needs a witness"
+              hint="Transfers, waste and breakage always do."
+              {...field('countNeedsWitness')}
+            />
+            <RhythmField
+              label={`${capitalised(words.kits)} are counted`}
+              hint="Each unit has its own schedule, under Units."
+              {...field('kitCountEveryHours')}
+            />
+          </Card>
+          <Card heading="Doses">
+            <NumberField
+              label="A remainder must be wasted within"
+              suffix="hours"
+              {...field('wasteDueHours')}
+            />
+            <Field label="A dose record is incomplete without">
+              <TickList
+                all={PAPERWORK_FIELDS}
+                labels={paperworkLabels(words)}
+                {...field('dosePaperwork')}
+              />
+            </Field>
+          </Card>
+          <Card heading="Your words">
+            <FieldRow>
+              <TextField {...WORD} label="One kit" {...field('kit')} />
+              <TextField {...WORD} label="Several kits" {...field('kits')} />
+            </FieldRow>
+            <TextField {...WORD} label="A dose’s reference" {...field('reference')} />
+          </Card>
+        </Stack>
+        <Stack>
+          <Card heading="What the app offers" aside="Turning one off hides no records">
+            <TickList all={CAPABILITIES} labels={CAPABILITY_LABELS} {...field('capabilities')} />
+          </Card>
+          <Card heading="Dashboard panels" aside="The first one leads">
+            <TickList ordered all={PANELS} labels={panelLabels(words)} {...field('panels')} />
+          </Card>
+          <Card heading="Unit types" aside="Offered first">
+            <Inline>
+              {UNIT_TYPES.map((type) => {
+                const selected = values.unitTypes.includes(type);
+                return (
+                  <Chip
+                    key={type}
+                    label={UNIT_TYPE_LABELS[type]}
+                    selected={selected}
+                    icon={selected ? 'checkmark' : undefined}
+                    onPress={() =>
+                      change({ unitTypes: toggled(values.unitTypes, type, !selected) })
+                    }
+                  />
+                );
+              })}
+            </Inline>
+          </Card>
+        </Stack>
+      </Columns>
+    </Page>
+  );
 }

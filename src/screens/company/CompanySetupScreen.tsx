@@ -7,10 +7,11 @@ import { askToDiscard, Button, Card, Page, useFormFields } from '../../component
 import { useCompanySetup } from '../../hooks/company/useCompany';
 import { useSignOut } from '../../hooks/session/useSignOut';
 
-import { ProfileFields, profileProblems, toProfile } from './components/ProfileFields';
+import { ProfileFields } from './components/ProfileFields';
 import { SaveBar } from './components/SaveBar';
 import { SetupChoice } from './components/SetupChoice';
 import { StarterLists } from './components/StarterLists';
+import { profileProblems, toProfile } from './profile';
 import { allStarters, hasStarters, NO_STARTERS } from './starters';
 
 const BLANK = {

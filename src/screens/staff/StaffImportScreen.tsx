@@ -1,3 +1,62 @@
-export function StaffImportScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS } from '@vialtrail/core/limits';
+import { numberText } from '@vialtrail/core/words/quantities';
+import { getDocumentAsync } from 'expo-document-picker';
+import type { ReactElement } from 'react';
+
+import { Card, EmptyState, Notice, Page, Row, showToast } from '../../components/shared';
+import { useStaffPreview } from '../../hooks/staff/useStaffImport';
+
+import { ImportReview } from './components/ImportReview';
+
+export function StaffImportScreen(): ReactElement {
+  const navigation = useNavigation();
+  const preview = useStaffPreview();
+
+  // Any type may be picked: devices label CSV files in many ways, and the server names what is wrong.
+  const choose = (): Promise<void> =>
+    getDocumentAsync().then(
+      ({ assets }) => assets?.[0] && preview.mutate(assets[0]),
+      () => showToast('That file didn’t open. Save it to this device and try again.', 'red'),
+    );
+
+  if (preview.isSuccess) {
+    return (
+      <ImportReview
+        fileName={preview.variables.name}
+        preview={preview.data}
+        onChooseAgain={choose}
+      />
+    );
+  }
+  return (
+    <Page
+      scroll
+      narrow
+      title="Import staff"
+      subtitle="From a spreadsheet saved as CSV"
+      onBack={navigation.goBack}
+    >
+      <Notice tone="red" title={preview.variables?.name} message={preview.error?.message} />
+      <Card>
+        <EmptyState
+          icon="document-text-outline"
+          title="Add everyone in one step"
+          message={`Up to ${numberText(LIMITS.importRows)} people. You see every row before anything is created.`}
+          action={{
+            variant: 'primary',
+            label: 'Choose a CSV file',
+            busy: preview.isPending,
+            onPress: choose,
+          }}
+        />
+      </Card>
+      <Card flush heading="Columns" aside="In any order">
+        <Row title="Name" subtitle="As it should read on custody records" />
+        <Row title="Role" subtitle="“Field” or “Admin”" />
+        <Row title="Unit" subtitle="The name of a unit that you have already added" />
+        <Row title="User ID" subtitle="Made for you where it is missing" meta="Optional" />
+      </Card>
+    </Page>
+  );
 }

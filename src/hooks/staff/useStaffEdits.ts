@@ -1,0 +1,33 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { CredentialedStaff, NewStaff, Staff } from '@vialtrail/core/contract/staff';
+
+import type { ApiError } from '../../api/apiError';
+import { uploadPicture } from '../../api/endpoints/media';
+import { patchStaff, postPasswordReset, postStaff } from '../../api/endpoints/staff';
+import type { Picture } from '../../device/device';
+import { useDevice } from '../../device/useDevice';
+import { useRefreshLedger } from '../ledger/useRefreshLedger';
+
+/** Without an id it adds a person. */
+interface StaffEdit {
+  id?: string;
+  fields: NewStaff;
+  newPhoto: Picture | null;
+}
+
+export function useStaffSave(): UseMutationResult<Staff | CredentialedStaff, ApiError, StaffEdit> {
+  const { files } = useDevice();
+  const refresh = useRefreshLedger();
+  return useMutation({
+    gcTime: 0,
+    mutationFn: async ({ id, fields, newPhoto }) => {
+      const photoUrl = newPhoto ? await uploadPicture(await files.uploadPart(newPhoto)) : undefined;
+      return id ? patchStaff(id, { ...fields, photoUrl }) : postStaff({ ...fields, photoUrl });
+    },
+    onSuccess: () => refresh(),
+  });
+}
+
+export function usePasswordReset(id: string): UseMutationResult<CredentialedStaff, ApiError, void> {
+  return useMutation({ gcTime: 0, mutationFn: () => postPasswordReset(id) });
+}
