@@ -83,6 +83,11 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   });
 
   await app.register(helmet);
+  // Else a tablet's own HTTP cache would keep records and badges after a sign-out.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   // Any origin may call: a request carries its own token, and no cookie is ever set.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

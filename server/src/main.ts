@@ -26,6 +26,8 @@ async function serve(): Promise<void> {
 
   await stopRequested;
   app.log.info('Shutting down');
+  // A kept-alive connection would otherwise stay open after its last answer.
+  setInterval(() => app.server.closeIdleConnections(), 100).unref();
   setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
   await app.close();
   await db.$client.end();

@@ -1,7 +1,7 @@
 import { addHours } from '@vialtrail/core/time';
 import { and, gt, inArray, like, lte, sql } from 'drizzle-orm';
 
-import type { Queryable } from '../db/connection';
+import { inTransaction, type Queryable } from '../db/connection';
 import { TooManyRequests } from '../http/errors';
 import type { Services } from '../services';
 
@@ -44,13 +44,16 @@ async function refusePastLimit(
   throw new TooManyRequests('too_many_guesses', 'Too many wrong passwords', waitMs);
 }
 
-async function countWrongGuess(db: Queryable, keys: string[], now: string): Promise<void> {
+async function dropLapsedCounts(db: Queryable, now: string): Promise<void> {
   const lapsed = db
     .select({ key: passwordGuesses.key })
     .from(passwordGuesses)
     .where(lte(passwordGuesses.expiresAt, now))
     .for('update', { skipLocked: true });
   await db.delete(passwordGuesses).where(inArray(passwordGuesses.key, lapsed));
+}
+
+async function countWrongGuess(db: Queryable, keys: string[], now: string): Promise<void> {
   await db
     .insert(passwordGuesses)
     .values(keys.map((key) => ({ key, count: 1, expiresAt: addHours(now, WINDOW_HOURS) })))
@@ -70,9 +73,13 @@ export async function isRightGuess(
   const now = clock.now();
   await refusePastLimit(db, limits, now);
   const isRight = await passwordMatches(stored, guess.password);
-  // Guesses sent all at once pass the first check together.
-  await refusePastLimit(db, limits, now);
-  if (!isRight) await countWrongGuess(db, [...limits.keys()], now);
+  if (!isRight) await dropLapsedCounts(db, now);
+  // Guesses sent all at once pass the first check together, so each is judged again in its turn.
+  await inTransaction(db, async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`guess ${guess.account}`}))`);
+    await refusePastLimit(tx, limits, now);
+    if (!isRight) await countWrongGuess(tx, [...limits.keys()], now);
+  });
   return isRight;
 }
 

@@ -12,7 +12,7 @@ export function violates(error: unknown, constraint: string): boolean {
 }
 
 // Lost connections, deadlocks, exhausted resources and shutdowns, then Node's socket errors.
-const PASSING_CODE = /^(08|40|53|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/;
+const PASSING_CODE = /^(08|40|53|55|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/;
 // pg gives these no code.
 const PASSING_MESSAGE = /^(Connection terminated|timeout exceeded when|Client .* not queryable)/;
 

@@ -18,7 +18,7 @@ function valueSchemaOf(column: PgColumn): z.ZodType {
   const type = column.getSQLType();
   if (type === 'uuid') return id;
   if (type === 'date') return calendarDate;
-  if (type.startsWith('timestamp')) return instant;
+  if (type.startsWith('timestamp')) return instant.endsWith('Z');
   if (type.startsWith('big')) return z.int();
   return column.dataType === 'number' ? z.int32() : text(LIMITS.scan);
 }

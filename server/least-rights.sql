@@ -1,0 +1,13 @@
+-- The least that the server needs. Run it as the database's owner after each `admin migrate`:
+--   psql "$OWNER_URL" -v role=vialtrail_server -f server/least-rights.sql
+BEGIN;
+
+GRANT USAGE ON SCHEMA public, drizzle TO :"role";
+GRANT SELECT ON ALL TABLES IN SCHEMA drizzle TO :"role";
+GRANT USAGE ON ALL SEQUENCES IN SCHEMA public TO :"role";
+
+GRANT SELECT, INSERT, UPDATE ON ALL TABLES IN SCHEMA public TO :"role";
+REVOKE UPDATE ON events, actions, used_seals, activity, media_files FROM :"role";
+GRANT DELETE ON credentials, sign_ins, password_guesses, drug_barcodes, media TO :"role";
+
+COMMIT;

@@ -1,0 +1,84 @@
+import { createHash } from 'node:crypto';
+
+import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { isSignature, mediaIdOf } from '../src/media/references';
+import { media } from '../src/media/tables';
+
+import { arrangeAgency, type Person } from './support/agency';
+import { fileForm } from './support/client';
+import { drawBlankPad, drawDot, drawPhoto, drawSignature } from './support/pictures';
+import { startServer, type TestServer } from './support/server';
+
+let server: TestServer;
+let admin: Person;
+
+beforeAll(async () => {
+  server = await startServer();
+  ({ admin } = await arrangeAgency(server));
+});
+afterAll(() => server.stop());
+
+const rowOf = async (url: string) =>
+  (
+    await server.db
+      .select()
+      .from(media)
+      .where(eq(media.id, mediaIdOf(url)))
+  )[0];
+
+test('a picture comes back byte for byte, and its hash is kept', async () => {
+  const photo = await drawPhoto();
+  const url = await admin.upload(photo);
+  const response = await fetch(server.url + url, {
+    headers: { authorization: `Bearer ${admin.accessToken}` },
+  });
+  expect(Buffer.from(await response.arrayBuffer())).toEqual(photo);
+  expect(response.headers.get('content-type')).toBe('image/jpeg');
+  expect(response.headers.get('cache-control')).toMatch(/^private, max-age/);
+  expect((await rowOf(url)).sha256).toBe(createHash('sha256').update(photo).digest('hex'));
+});
+
+test.each([
+  ['a stroke', drawSignature, true],
+  ['a blank pad', drawBlankPad, false],
+  ['a dot', drawDot, false],
+])('tells whether %s is a signature, on clear or tinted paper', async (_what, draw, expected) => {
+  const clear = await draw();
+  const tinted = await sharp(clear)
+    .flatten({ background: '#c8d0e0' })
+    .resize(900)
+    .jpeg({ quality: 60 })
+    .toBuffer();
+  for (const picture of [clear, tinted]) {
+    expect(isSignature(await rowOf(await admin.upload(picture)))).toBe(expected);
+  }
+});
+
+test.each([
+  ['an SVG', async () => '<svg xmlns="http://www.w3.org/2000/svg"/>', /PNG or JPEG/],
+  [
+    'a WebP',
+    async () =>
+      sharp(await drawPhoto())
+        .webp()
+        .toBuffer(),
+    /PNG or JPEG/,
+  ],
+  ['a cut-off PNG', async () => (await drawSignature()).subarray(0, 400), /damaged/],
+  ['a cut-off JPEG', async () => (await drawPhoto()).subarray(0, -300), /damaged/],
+  [
+    'a small file of 36 megapixels',
+    () =>
+      sharp({ create: { width: 6000, height: 6000, channels: 3, background: 'white' } })
+        .png()
+        .toBuffer(),
+    /megapixels/,
+  ],
+])('refuses %s', async (_what, make, message) => {
+  const { status, body } = await admin.post('/media', fileForm(await make()));
+  expect(status).toBe(422);
+  expect(body.message).toMatch(message);
+});

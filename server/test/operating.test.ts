@@ -1,0 +1,145 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import { inTransaction, openDatabase } from '../src/db/connection';
+import { migrateDatabase } from '../src/db/migrate';
+
+import { arrangeAgency, PASSWORD } from './support/agency';
+import { clientOf } from './support/client';
+import { arrangeCustody, dose, handOver } from './support/custody';
+import { createDatabase, runOnPostgres } from './support/database';
+import { runAdminCommand, spawnServer } from './support/processes';
+import { startServer } from './support/server';
+
+async function emptyDatabase() {
+  const database = await createDatabase();
+  onTestFinished(async () => void (await database.drop()));
+  return database;
+}
+
+async function ownServer(databaseUrl?: string) {
+  const server = await startServer({ databaseUrl });
+  onTestFinished(server.stop);
+  return server;
+}
+
+test('servers that start together on an empty database run each migration once', async () => {
+  const { url } = await emptyDatabase();
+  const pools = [openDatabase(url), openDatabase(url), openDatabase(url)];
+  await Promise.all(pools.map((db) => migrateDatabase(db).finally(() => db.$client.end())));
+
+  const { entries } = JSON.parse(
+    await readFile(new URL('../migrations/meta/_journal.json', import.meta.url), 'utf8'),
+  );
+  expect((await runOnPostgres('table drizzle.__drizzle_migrations', url)).rowCount).toBe(
+    entries.length,
+  );
+});
+
+test('the admin command makes a first admin on an empty database, and resets a password', async () => {
+  const { url } = await emptyDatabase();
+  const admin = (...args: string[]) =>
+    runAdminCommand({ DATABASE_URL: url, SERVER_SECRET: undefined }, ...args);
+  const { userId, temporaryPassword } = JSON.parse(
+    (await admin('create', '--name', 'Dana Reyes', '--json')).stdout,
+  );
+
+  const anonymous = clientOf((await ownServer(url)).url);
+  const signIn = async (password: string) =>
+    (await anonymous.post('/auth/signin', { userId, password })).status;
+  expect(await signIn(temporaryPassword)).toBe(200);
+
+  const [reset, unknown] = await Promise.all([
+    admin('reset-password', userId),
+    admin('reset-password', 'nobody1234'),
+  ]);
+  expect(await signIn(temporaryPassword)).toBe(401);
+  expect(await signIn(/password: (.+)/.exec(reset.stdout)[1])).toBe(200);
+  expect(unknown).toMatchObject({ code: 1, stderr: 'This user ID was not found\n' });
+});
+
+test('the server names each setting that is missing or wrong', async () => {
+  await expect(spawnServer({ DATABASE_URL: undefined, SERVER_SECRET: 'short' })).rejects.toThrow(
+    /^DATABASE_URL: set it .*\nSERVER_SECRET: set it to 32 or more/,
+  );
+});
+
+test('on SIGTERM the server finishes the request in hand, then exits', async () => {
+  const beside = await ownServer();
+  const agency = await arrangeAgency(beside);
+  const unit = await agency.addUnit();
+  const { url, stop } = await spawnServer({ DATABASE_URL: beside.databaseUrl });
+  onTestFinished(async () => void (await stop('SIGKILL')));
+  const admin = clientOf(url, agency.admin.accessToken);
+
+  const [answer, ended] = await inTransaction(beside.db, async ({ $client: blocker }) => {
+    await blocker.query('lock table units');
+    const waiting = admin.patch(`/units/${unit.id}`, { name: 'Renamed' });
+    const waiters = `select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))`;
+    await expect
+      .poll(async () => (await blocker.query(waiters)).rowCount, { timeout: 20_000 })
+      .toBeGreaterThan(0);
+    const ending = stop();
+    await expect
+      .poll(() => admin.read('/health').catch(() => 'closed'), { timeout: 20_000 })
+      .toBe('closed');
+    return [waiting, ending];
+  });
+  expect(await answer).toMatchObject({ status: 200 });
+  expect(await ended).toMatchObject({ code: 0, stderr: '' });
+});
+
+test('with its database gone the server answers 503, and recovers by itself', async () => {
+  const { name, url } = await emptyDatabase();
+  const server = await startServer({ databaseUrl: url, log: undefined });
+  onTestFinished(server.stop);
+  const { admin } = await arrangeAgency(server);
+  const addUnits = () =>
+    Promise.all(
+      Array.from({ length: 12 }, () => admin.post('/units', { name: 'Bay', type: 'station' })),
+    );
+  const statusesOf = (answers) => [...new Set(answers.map(({ status }) => status))];
+
+  await runOnPostgres(`alter database ${name} allow_connections false`);
+  await runOnPostgres(
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
+  );
+  expect(statusesOf([...(await addUnits()), await admin.get('/health')])).toEqual([503]);
+
+  await runOnPostgres(`alter database ${name} allow_connections true`);
+  expect(statusesOf(await addUnits())).toEqual([201]);
+});
+
+test('a role with the least rights runs the product, and cannot alter its history', async () => {
+  const { name: role, url: ownerUrl, drop } = await createDatabase();
+  await runOnPostgres(`create role ${role} login password '${role}'`);
+  onTestFinished(async () => {
+    await drop();
+    await runOnPostgres(`drop role ${role}`);
+  });
+  await runAdminCommand({ DATABASE_URL: ownerUrl }, 'migrate');
+  const grants = await readFile(new URL('../least-rights.sql', import.meta.url), 'utf8');
+  await runOnPostgres(grants.replaceAll(':"role"', role), ownerUrl);
+
+  const url = Object.assign(new URL(ownerUrl), { username: role, password: role }).href;
+  const custody = await arrangeCustody(await ownServer(url));
+  const { admin, medic } = custody;
+  const item = await custody.receive();
+  const short = await custody.record(handOver(item, medic, { countedQty: 9 }), { witness: medic });
+  expect((await custody.resolve(short.discrepancies[0].id)).status).toBeLessThan(300);
+  await custody.record([dose(await custody.current(item), { amount: 50 })], { actor: medic });
+  await custody.packKit([await custody.receive()]);
+  const leaver = await custody.addStaff({ photoUrl: await admin.uploadPhoto() });
+  expect((await leaver.delete('/account', { password: 'a slip' })).status).toBe(401);
+  expect((await leaver.delete('/account', { password: PASSWORD })).status).toBe(204);
+
+  for (const statement of [
+    'alter table events disable trigger user',
+    'delete from items',
+    'delete from activity',
+    `update media_files set content = ''`,
+  ]) {
+    await expect(runOnPostgres(statement, url)).rejects.toThrow(/permission denied|must be owner/);
+  }
+});

@@ -1,0 +1,45 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+import { TEST_SECRET } from './server';
+
+type Environment = Record<string, string | undefined>;
+
+function launch(entry: string, args: string[], environment: Environment) {
+  const script = fileURLToPath(new URL(`../../src/${entry}.ts`, import.meta.url));
+  const env = {
+    ...process.env,
+    SERVER_SECRET: TEST_SECRET,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    DATABASE_POOL_SIZE: '4',
+    ...environment,
+  };
+  const child = spawn(process.execPath, ['--import', 'tsx', script, ...args], { env });
+  const output = { stdout: '', stderr: '' };
+  child.stdout.on('data', (text) => (output.stdout += text));
+  child.stderr.on('data', (text) => (output.stderr += text));
+  const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
+  return { child, ended };
+}
+
+export const runAdminCommand = (environment: Environment, ...args: string[]) =>
+  launch('admin', args, environment).ended;
+
+/** The production entry point in a process of its own. Rejects with its message if it cannot start. */
+export async function spawnServer(environment: Environment) {
+  const { child, ended } = launch('main', [], environment);
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', (text) => {
+      const listening = /listening at (http:[^"]+)/.exec(text);
+      if (listening) resolve(listening[1]);
+    });
+    ended.then(({ stderr }) => reject(new Error(stderr)));
+  });
+  function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    child.kill(signal);
+    return ended;
+  }
+  return { url, stop };
+}
