@@ -56,10 +56,10 @@ export function keepInStep(outbox: Outbox, replica: Replica, socket: LiveSocket)
       if (before.records && records !== before.records) fetchHistory();
     }),
     socket.onMessage(({ type }) => {
-      if (type === 'heartbeat') return;
+      // A heartbeat too, which makes up for a server that died between a commit and its news.
       fetchRecords();
-      // An event or a victim changes the records, and history follows those.
-      if (type !== 'event.created' && type !== 'victim.updated') fetchHistory();
+      // After other messages, history is fetched if the records turn out to have changed.
+      if (['ready', 'records.changed', 'notification'].includes(type)) fetchHistory();
     }),
     socket.start(),
   ];

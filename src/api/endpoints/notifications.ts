@@ -3,7 +3,10 @@ import type { ListedNotification } from '@vialtrail/core/contract/live';
 
 import { client } from '../client';
 
-export async function fetchNotifications(cursor?: string): Promise<Page<ListedNotification>> {
-  return (await client.get<Page<ListedNotification>>('/notifications', { params: { cursor } }))
-    .data;
+export async function fetchNotifications(
+  cursor?: string,
+  limit?: number,
+): Promise<Page<ListedNotification>> {
+  const params = { cursor, limit };
+  return (await client.get<Page<ListedNotification>>('/notifications', { params })).data;
 }

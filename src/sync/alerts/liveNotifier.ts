@@ -23,21 +23,23 @@ export function createLiveNotifier(socket: LiveSocket, alerts: LocalAlerts): Not
     onMessage(handler) {
       const knownKey = `alerts-known/${useSession.getState().account?.id}`;
       let listening = true;
-      let behind = false;
+      let newsLikely = true;
 
       const look = paced(async () => {
         if (!listening) return;
+        const thorough = newsLikely;
+        newsLikely = false;
         try {
-          for (const message of await takeNew(knownKey)) if (listening) handler(message);
-          behind = false;
+          for (const message of await takeNew(knownKey, thorough)) if (listening) handler(message);
         } catch {
-          behind = true;
+          newsLikely = true;
         }
       }, REST_MS);
 
-      const stopPolling = pollUnlessLive(look, () => behind);
+      const stopPolling = pollUnlessLive(look, () => newsLikely);
       const stopListening = socket.onMessage(({ type }) => {
-        if (type === 'ready' || type === 'notification') look();
+        newsLikely ||= type === 'ready' || type === 'notification';
+        if (newsLikely || type === 'heartbeat') look();
       });
       look();
       return () => {
@@ -49,10 +51,15 @@ export function createLiveNotifier(socket: LiveSocket, alerts: LocalAlerts): Not
   };
 }
 
-async function takeNew(knownKey: string): Promise<Notification[]> {
+/** A routine look asks for only the newest row first, to spare a cellular plan. */
+async function takeNew(knownKey: string, thorough: boolean): Promise<Notification[]> {
+  const known = JSON.parse((await AsyncStorage.getItem(knownKey)) ?? 'null') as string[] | null;
+  if (known && !thorough) {
+    const newest = await fetchNotifications(undefined, 1);
+    if (newest.rows.every(({ id }) => known.includes(id))) return [];
+  }
   const { rows } = await fetchNotifications();
-  const known = await AsyncStorage.getItem(knownKey);
   await AsyncStorage.setItem(knownKey, JSON.stringify(rows.map(({ id }) => id)));
   // What came before an account's first sign-in on this device is history, not news.
-  return known ? digest(rows, JSON.parse(known) as string[]) : [];
+  return known ? digest(rows, known) : [];
 }

@@ -5,6 +5,7 @@ import type { DurableFiles } from '../../device/device';
 const VERSION = 1;
 const WHOLE_FILE = 'working-set.json';
 const CHANGES_FILE = 'working-set-changes.json';
+const AGE_PRECISION_MS = 60_000;
 
 export type TextFiles = Pick<DurableFiles, 'readText' | 'writeText' | 'remove'>;
 
@@ -21,9 +22,18 @@ export interface Fetched {
 type WholeFile = Fetched & { version: number };
 type ChangesFile = Omit<Fetched, 'whole'> & { after: string };
 
+/** A fetch that found nothing new is worth a write only now and then, for its time. */
+function addsLittle(fetched: Fetched, written: Fetched): boolean {
+  return (
+    fetched.changes === written.changes &&
+    fetched.included.length === 0 &&
+    Date.parse(fetched.syncedAt) - Date.parse(written.syncedAt) < AGE_PRECISION_MS
+  );
+}
+
 /** Two files, so that a small change never rewrites ten thousand items. */
 export class RecordsCache {
-  private written: WorkingSet | null = null;
+  private written: Fetched | null = null;
 
   constructor(private readonly files: TextFiles) {}
 
@@ -31,19 +41,20 @@ export class RecordsCache {
     const first = await this.readFile<WholeFile>(WHOLE_FILE);
     if (first?.version !== VERSION) return null;
     const later = await this.readFile<ChangesFile>(CHANGES_FILE);
-    this.written = first.whole;
-    return later?.after === first.whole.cursor ? { ...later, whole: first.whole } : first;
+    this.written = later?.after === first.whole.cursor ? { ...later, whole: first.whole } : first;
+    return this.written;
   }
 
   async write(fetched: Fetched): Promise<void> {
+    if (this.written && addsLittle(fetched, this.written)) return;
     const { whole, ...rest } = fetched;
-    if (whole === this.written) {
+    if (whole === this.written?.whole) {
       await this.writeFile(CHANGES_FILE, { ...rest, after: whole.cursor });
-      return;
+    } else {
+      await this.writeFile(WHOLE_FILE, { ...fetched, version: VERSION });
+      await this.files.remove(CHANGES_FILE);
     }
-    await this.writeFile(WHOLE_FILE, { ...fetched, version: VERSION });
-    await this.files.remove(CHANGES_FILE);
-    this.written = whole;
+    this.written = fetched;
   }
 
   async clear(): Promise<void> {

@@ -5,6 +5,8 @@ import type { Entry } from '@vialtrail/core/contract/actions';
 import type { Picture } from '../../../src/device/device';
 import type { Work } from '../../../src/sync/outbox/work';
 
+export const PAD = 'file:///pad/';
+
 interface Signer {
   id: string;
   badge?: string;
@@ -16,10 +18,10 @@ export function signed(
   actor: Signer,
   witness?: Signer,
   id: string = randomUUID(),
-): [Work, Picture[]] {
+): [Work & { kind: 'action' }, Picture[]] {
   const pictures: Picture[] = [];
   const sign = ({ id: staffId, badge }: Signer) => {
-    const uri = `file:///pad/${randomUUID()}.png`;
+    const uri = `${PAD}${randomUUID()}.png`;
     pictures.push({ uri, mimeType: 'image/png' });
     return { staffId, badge, signatureUrl: uri };
   };

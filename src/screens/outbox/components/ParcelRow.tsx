@@ -3,7 +3,7 @@ import { dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type PillProps, Row, Stack, Text } from '../../../components/shared';
+import { Pill, type PillProps, Row, Stack, Text, useIsWide } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useNow } from '../../../hooks/useNow';
 import { type Parcel, type Standing, standingOf } from '../../../sync/outbox/parcel';
@@ -24,6 +24,7 @@ const LOOKS: Record<Standing, Required<PillProps>> = {
 export function ParcelRow({ parcel }: { parcel: Parcel }): ReactElement {
   const ledger = useLedger();
   const now = useNow();
+  const wide = useIsWide();
   const { id, work, reason } = parcel;
   const standing = standingOf(parcel, ledger.account.id);
   const { label, tone, icon } = LOOKS[standing];
@@ -37,8 +38,9 @@ export function ParcelRow({ parcel }: { parcel: Parcel }): ReactElement {
         signersText(parcel, ledger),
         whenText(work.body.at, ledger.company.timeZone, now),
       )}
-      pill={{ label, tone }}
+      pill={wide ? { label, tone } : undefined}
     >
+      {!wide && <Pill label={label} tone={tone} />}
       {reason && (
         <Stack gap="sm" style={styles.trouble}>
           <Text tone={tone}>{reason.message}</Text>

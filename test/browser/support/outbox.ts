@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+
+import { drawSignature } from '../../../server/test/support/pictures';
+import type { Parcel, Sender } from '../../../src/sync/outbox/parcel';
+import { PAD, type signed } from '../../app/support/work';
+
+let lastSeq = 0;
+
+function parcelOf(maker: Sender, [work, pictures]: ReturnType<typeof signed>): Parcel {
+  return {
+    version: 1,
+    id: work.body.id,
+    seq: ++lastSeq,
+    maker,
+    senderId: maker.id,
+    work: JSON.parse(JSON.stringify(work).replaceAll(PAD, 'kept:')),
+    subjects: work.body.entries.map(({ itemId }) => itemId),
+    pictures: pictures.map(({ uri }) => uri.replace(PAD, '')),
+    uploads: {},
+    posted: false,
+    status: 'waiting',
+    reason: null,
+  };
+}
+
+/**
+ * Leaves work on a tablet as if it had been signed there offline, which is too slow to do by hand
+ * many times. The app finds it at its next start.
+ */
+export async function leaveWaiting(page: Page, maker: Sender, works: ReturnType<typeof signed>[]) {
+  const stored = {
+    parcels: works.map((work) => parcelOf(maker, work)),
+    png: [...(await drawSignature())],
+  };
+  await page.evaluate(async ({ parcels, png }) => {
+    for (const parcel of parcels)
+      localStorage.setItem(`outbox/${parcel.id}`, JSON.stringify(parcel));
+    const opening = indexedDB.open('vialtrail');
+    await new Promise((opened) => (opening.onsuccess = opened));
+    const writing = opening.result.transaction('files', 'readwrite');
+    const picture = new Blob([new Uint8Array(png)], { type: 'image/png' });
+    for (const name of parcels.flatMap(({ pictures }) => pictures))
+      writing.objectStore('files').put(picture, name);
+    await new Promise((written) => (writing.oncomplete = written));
+  }, stored);
+}
