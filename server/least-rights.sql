@@ -7,7 +7,8 @@ GRANT SELECT ON ALL TABLES IN SCHEMA drizzle TO :"role";
 GRANT USAGE ON ALL SEQUENCES IN SCHEMA public TO :"role";
 
 GRANT SELECT, INSERT, UPDATE ON ALL TABLES IN SCHEMA public TO :"role";
-REVOKE UPDATE ON events, actions, used_seals, activity, media_files FROM :"role";
+REVOKE UPDATE ON events, actions, used_seals, checkpoints, checkpoint_heads, activity, media_files
+  FROM :"role";
 GRANT DELETE ON credentials, sign_ins, password_guesses, drug_barcodes, media TO :"role";
 
 COMMIT;

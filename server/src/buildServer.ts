@@ -40,7 +40,6 @@ const FEATURES = [
   directoryRoutes,
   discrepancyRoutes,
   fillRoutes,
-  jobRoutes,
   liveRoutes,
   lossCaseRoutes,
   mediaRoutes,
@@ -62,6 +61,8 @@ export interface ServerOptions extends Omit<Services, 'announcer'> {
   log?: LogOptions;
   /** Addresses or ranges, separated by commas, whose X-Forwarded-For is believed. */
   trustedProxies?: string;
+  /** False where the caller runs the jobs itself. */
+  scheduleJobs?: boolean;
 }
 
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
@@ -111,5 +112,6 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     },
   );
   for (const feature of FEATURES) await app.register(feature, services);
+  if (options.scheduleJobs ?? true) await app.register(jobRoutes, services);
   return app;
 }

@@ -29,6 +29,7 @@ test.each(
     'stray spaces':
       ' role , name ,unit\nfield , "Núñez, José" ,Station\u00a0 1\nadmin,  Kim  Lee , ',
     'a title and empty rows': `Roster, January\n,,\n${CLEAN.replaceAll('\n', '\n\n,,\n')}`,
+    'a million empty rows': CLEAN + ',,\r\n'.repeat(1_000_000),
     'a repeated header': CLEAN.replace('Kim', 'Name,Role,Unit\nKim'),
   }),
 )('reads %s', async (_how, file) => {
@@ -49,6 +50,7 @@ test.each([
   ['UTF-16', Buffer.from('name,role,unit', 'utf16le'), /not UTF-8/],
   ['an unclosed quote', `${CLEAN}"Sam,field,\nAl,field,`, /Row 4 has a quotation mark/],
   ['an empty file', '', /empty/],
+  ['a header alone', 'name,role,unit\n', /no rows/],
   ['too many rows', CLEAN + 'Al,field,\n'.repeat(5000), /more than 5000 rows/],
 ])('names the cause for %s', async (_what, file, message) => {
   const { status, body } = await preview(file);

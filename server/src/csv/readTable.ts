@@ -20,6 +20,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED_FOR_HEADER = 50;
 const TEXT_SEARCHED_FOR_HEADER = 65_536;
 const ROWS_READ = 10 * LIMITS.importRows;
+/** A spreadsheet saves every row that was ever formatted, which can be a million. */
+const EMPTY_ROWS_AT_END = /(?<![\s,;|])[\s,;|]+$/;
 const WORKBOOK_OPENINGS = ['504b0304', 'd0cf11e0'];
 const SAVE_AS = 'In your spreadsheet, choose Save As, then "CSV UTF-8".';
 
@@ -39,7 +41,7 @@ function textOf(file: Buffer): string {
   }
   const text = new TextDecoder().decode(file);
   if (/[\0\ufffd]/.test(text)) throw unreadable(`This file is not UTF-8 text. ${SAVE_AS}`);
-  return text.replace(/\r+\n?/g, '\n');
+  return text.replace(EMPTY_ROWS_AT_END, '').replace(/\r+\n?/g, '\n');
 }
 
 function parse(text: string, delimiter: string, preview: number): Papa.ParseResult<string[]> {
@@ -94,7 +96,7 @@ export function readTable<Key extends string>(
   columns: Record<Key, Column>,
 ): Table<Key> {
   const text = textOf(file);
-  if (!text.trim()) throw unreadable('This file is empty. Choose another.');
+  if (!text) throw unreadable('This file is empty. Choose another.');
   const header = findHeader(text.slice(0, TEXT_SEARCHED_FOR_HEADER), Object.values(columns));
   checkHeader(header.keys, Object.values(columns));
 

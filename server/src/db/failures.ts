@@ -11,6 +11,11 @@ export function violates(error: unknown, constraint: string): boolean {
   return cause instanceof pg.DatabaseError && cause.constraint === constraint;
 }
 
+export function isDenied(error: unknown): boolean {
+  const cause = withoutQuery(error);
+  return cause instanceof pg.DatabaseError && cause.code === '42501';
+}
+
 // Lost connections, deadlocks, exhausted resources and shutdowns, then Node's socket errors.
 const PASSING_CODE = /^(08|40|53|55|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/;
 // pg gives these no code.

@@ -9,7 +9,7 @@ import { createDatabase } from './database';
 export const TEST_SECRET = 'a secret that only the tests ever use';
 const POOL_SIZE = 4;
 
-interface Options extends Pick<ServerOptions, 'log' | 'trustedProxies'> {
+interface Options extends Pick<ServerOptions, 'log' | 'trustedProxies' | 'scheduleJobs'> {
   now?: string;
   port?: number;
   /** Another server's database, to run beside it. */
@@ -27,7 +27,12 @@ export async function startServer({ now, port = 0, databaseUrl, ...options }: Op
   const announced: Announcement[] = [];
   services.announcer.subscribe((announcement) => announced.push(announcement));
 
-  const app = await buildServer({ ...services, log: { level: 'error' }, ...options });
+  const app = await buildServer({
+    ...services,
+    log: { level: 'error' },
+    scheduleJobs: false,
+    ...options,
+  });
   const url = await app.listen({ host: '127.0.0.1', port });
 
   async function stop() {
