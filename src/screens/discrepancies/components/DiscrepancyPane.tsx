@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { whenText } from '@vialtrail/core/words/dates';
+import { DISCREPANCY_KIND_LABELS } from '@vialtrail/core/words/labels';
+import { dotted } from '@vialtrail/core/words/phrases';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  Card,
+  Inline,
+  LoadFailure,
+  Notice,
+  Pill,
+  SectionHeading,
+  Skeleton,
+  Text,
+} from '../../../components/shared';
+import { itemWords } from '../../../components/stock/itemWords';
+import { Timeline } from '../../../components/stock/Timeline';
+import { useDiscrepancy } from '../../../hooks/discrepancies/useDiscrepancies';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useNow } from '../../../hooks/useNow';
+import { atItem, useOpenPlace } from '../../../navigation/places';
+import { discrepancyPill, RESOLVED_PILL } from '../discrepancyPill';
+
+import { Figures } from './Figures';
+import { Handlers } from './Handlers';
+import { HeldComparison } from './HeldComparison';
+
+export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): ReactElement {
+  const ledger = useLedger();
+  const now = useNow();
+  const { navigate } = useNavigation();
+  const openPlace = useOpenPlace();
+  const { open, detail, event, resolution, loading, error, retry } = useDiscrepancy(discrepancyId);
+  const discrepancy = open ?? detail;
+  const events = [resolution, event].filter((known) => known !== undefined);
+
+  if (!discrepancy) {
+    return (
+      <Card scroll>
+        <Timeline events={events} />
+        {loading && <Skeleton />}
+        {error && !resolution && <LoadFailure error={error} onRetry={retry} />}
+      </Card>
+    );
+  }
+
+  const { item, kind, reason, openedAt } = discrepancy;
+  const { title, subtitle } = itemWords(item, ledger);
+  const form = ledger.drugs.get(item.drugId)?.form ?? 'unit';
+  const resolve = (heldAction?: 'apply' | 'dismiss'): void =>
+    navigate('Resolve', { discrepancyId, heldAction });
+
+  return (
+    <Card scroll>
+      <Inline gap="gap">
+        <View style={styles.title}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          <Text variant="caption">
+            {dotted(subtitle, `opened ${whenText(openedAt, ledger.company.timeZone, now)}`)}
+          </Text>
+        </View>
+        <Pill {...(open ? discrepancyPill(open, form) : RESOLVED_PILL)} />
+      </Inline>
+      <Notice tone={open ? 'amber' : 'neutral'} title={DISCREPANCY_KIND_LABELS[kind]} message={reason} />
+      {kind !== 'held' && <Figures discrepancy={discrepancy} form={form} />}
+      {detail?.held && <HeldComparison held={detail.held} item={item} />}
+
+      <Inline>
+        {open && kind !== 'held' && (
+          <Button label="Resolve" icon="checkmark-done" onPress={resolve} style={styles.button} />
+        )}
+        {open && detail?.held && (
+          <>
+            <Button label="Apply" onPress={() => resolve('apply')} style={styles.button} />
+            <Button
+              variant="secondary"
+              label="Dismiss"
+              onPress={() => resolve('dismiss')}
+              style={styles.button}
+            />
+          </>
+        )}
+        <Button
+          variant="secondary"
+          label="Chain of custody"
+          onPress={() => openPlace(atItem(item.id))}
+          style={styles.button}
+        />
+      </Inline>
+
+      {events.length > 0 && (
+        <>
+          <SectionHeading title="Evidence" />
+          <Timeline events={events} />
+        </>
+      )}
+      {detail && <Handlers detail={detail} />}
+      {loading && <Skeleton rows={3} />}
+      {!detail && !loading && (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline-outline"
+          title={error?.message}
+          message={`${kind === 'held' ? 'The held action' : 'Who handled this stock'} shows once the server can be reached.`}
+          onPress={error ? retry : undefined}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexBasis: 200, flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,121 @@
+import type { Signer } from '@vialtrail/core/contract/actions';
+import type { DiscrepancyDetail } from '@vialtrail/core/contract/history';
+import type { Item } from '@vialtrail/core/contract/stock';
+import { stateOf } from '@vialtrail/core/custody/conditions';
+import { sealKey } from '@vialtrail/core/custody/seals';
+import { dateTimeText } from '@vialtrail/core/words/dates';
+import { ITEM_STATE_LABELS } from '@vialtrail/core/words/labels';
+import { countText, quantityText } from '@vialtrail/core/words/quantities';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Inline, SectionHeading, Stack, Text } from '../../../components/shared';
+import { EvidencePicture } from '../../../components/stock/EvidencePicture';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { space, surfaces } from '../../../theme/theme';
+import { workHeadline } from '../../outbox/parcelWords';
+import { holderWords } from '../../transfer/shipments';
+
+interface Props {
+  held: NonNullable<DiscrepancyDetail['held']>;
+  item: Item;
+}
+
+/** A held action beside what the record says of one of its items, and who signed it. */
+export function HeldComparison({ held: { action, items }, item }: Props): ReactElement {
+  const ledger = useLedger();
+  const entries = action.entries.filter(({ itemId }) => itemId === item.id);
+  const entry = entries.find((candidate) => candidate.type !== 'received');
+  const form = ledger.drugs.get(item.drugId)?.form ?? 'unit';
+  const seals = [ledger.kits.get(item.kitId ?? '')?.seal, item.bagSeal];
+  const scanned = entry?.scannedSeal;
+  const sameSeal = seals.find((seal) => seal && sealKey(seal) === sealKey(scanned ?? ''));
+  const to = entry && 'toStaffId' in entry && holderWords(ledger, entry.toStaffId, entry.toUnitId);
+  const deed = workHeadline({ kind: 'action', body: { ...action, entries } }, ledger);
+
+  const lines = [
+    { said: to ? `${deed}, to ${to}` : deed, record: ITEM_STATE_LABELS[stateAside(item)] },
+    {
+      said: `Held by ${holderWords(ledger, entry?.fromStaffId, entry?.fromUnitId)}`,
+      record: `Held by ${holderWords(ledger, item.custodianId, item.unitId)}`,
+      differs: entry?.fromStaffId !== item.custodianId || entry.fromUnitId !== item.unitId,
+    },
+    {
+      said: scanned ? `Seal ${scanned}` : 'Seal not scanned',
+      record: `Seal ${sameSeal ?? seals.find(Boolean)}`,
+      differs: scanned !== undefined && !sameSeal,
+    },
+    {
+      said: entry?.countedQty === undefined ? 'Not counted' : `Counted ${quantityText(entry.countedQty, form)}`,
+      record: `${quantityText(item.qtyUnits, form)} on hand`,
+    },
+  ];
+
+  return (
+    <>
+      <Stack gap="gap" style={surfaces.well}>
+        <View style={styles.line}>
+          <Text variant="caps" style={styles.cell}>
+            The held action
+          </Text>
+          <Text variant="caps" style={styles.cell}>
+            The record says
+          </Text>
+        </View>
+        {lines.map(({ said, record, differs }) => (
+          <View key={record} style={styles.line}>
+            {[said, record].map((words, side) => (
+              <Text
+                key={side}
+                variant={differs ? 'strong' : 'body'}
+                tone={differs ? 'red' : undefined}
+                style={styles.cell}
+              >
+                {words}
+              </Text>
+            ))}
+          </View>
+        ))}
+      </Stack>
+      {items.length > 1 && (
+        <Text variant="caption">
+          It covers {countText(items.length, 'item')}. Applying or dismissing it settles them all.
+        </Text>
+      )}
+      <SectionHeading title="Signed" aside={dateTimeText(action.at, ledger.company.timeZone)} />
+      <SignedBy signer={action.actor} />
+      {action.witness && <SignedBy signer={action.witness} />}
+    </>
+  );
+}
+
+/** The item's state but for the quarantine, which the held action itself brought on. */
+const stateAside = (item: Item): Item['state'] => stateOf({ ...item, openDiscrepancies: 0 });
+
+function SignedBy({ signer }: { signer: Signer }): ReactElement {
+  const name = useLedger().staff.get(signer.staffId)?.name;
+  return (
+    <Inline gap="gap">
+      {signer.photoUrl && (
+        <EvidencePicture kind="person" url={signer.photoUrl} label={`Photo of ${name}`} height={64} />
+      )}
+      <EvidencePicture
+        kind="signature"
+        url={signer.signatureUrl}
+        label={`Signature of ${name}`}
+        height={64}
+        width={128}
+      />
+      <View style={styles.words}>
+        <Text variant="strong">{name}</Text>
+        {signer.statement ? <Text variant="caption">{signer.statement}</Text> : null}
+      </View>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.md },
+  cell: { flex: 1 },
+  words: { flexBasis: 200, flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,44 @@
+import { isPastExpiry } from '@vialtrail/core/custody/expiry';
+import { LIMITS } from '@vialtrail/core/limits';
+import type { ReactElement } from 'react';
+
+import { DateField } from '../../../components/capture/DateField';
+import { FieldRow, type FormFields, Notice, TextField } from '../../../components/shared';
+import { useToday } from '../../../hooks/useNow';
+import { FormStep } from '../../witnessing';
+import type { Lot } from '../receiptFields';
+
+export function LotStep({ form }: { form: FormFields<Lot> }): ReactElement {
+  const today = useToday();
+  const { lotNo, expiry } = form.values;
+  const isThisCentury = /^20\d\d-/.test(expiry);
+
+  return (
+    <FormStep
+      title="Lot and expiry"
+      hint="Copy them from the pack. Where it gives only a month, use that month’s last day."
+      validate={() =>
+        form.check({
+          lotNo: !lotNo.trim() && 'Enter the lot number',
+          expiry: expiry ? !isThisCentury && 'Check the year' : 'Enter the expiry date',
+        })
+      }
+    >
+      <FieldRow>
+        <TextField
+          label="Lot number"
+          autoCapitalize="characters"
+          maxLength={LIMITS.code}
+          {...form.field('lotNo')}
+        />
+        <DateField label="Expiry date" {...form.field('expiry')} />
+      </FieldRow>
+      {isThisCentury && isPastExpiry(expiry, today) && (
+        <Notice
+          tone="amber"
+          message="This date has passed. The stock can go on the record, and is flagged as past its expiry."
+        />
+      )}
+    </FormStep>
+  );
+}
