@@ -21,13 +21,21 @@ import { FindingsStep } from './components/FindingsStep';
 import { useResolution } from './hooks/useResolution';
 
 const WORDS = {
-  resolve: { title: 'Resolve discrepancy', deed: 'resolve this discrepancy', done: 'Discrepancy resolved' },
+  resolve: {
+    title: 'Resolve discrepancy',
+    deed: 'resolve this discrepancy',
+    done: 'Discrepancy resolved',
+  },
   apply: {
     title: 'Apply held action',
     deed: 'apply the held action, with its original time and signers',
     done: 'Held action applied',
   },
-  dismiss: { title: 'Dismiss held action', deed: 'dismiss the held action', done: 'Held action dismissed' },
+  dismiss: {
+    title: 'Dismiss held action',
+    deed: 'dismiss the held action',
+    done: 'Held action dismissed',
+  },
 };
 
 export function ResolveScreen({
@@ -58,17 +66,24 @@ export function ResolveScreen({
     const signer = signerOf(part);
     if (!signer || !signature) return;
     const { signatureUrl, statement } = signer;
-    const body = { ...fields, id: flow.workId, at: new Date().toISOString(), signatureUrl, statement };
-    void flow.save({ kind: 'resolution', discrepancyId: params.discrepancyId, body, heldAction }, [signature]);
+    const body = {
+      ...fields,
+      id: flow.workId,
+      at: new Date().toISOString(),
+      signatureUrl,
+      statement,
+    };
+    void flow.save({ kind: 'resolution', discrepancyId: params.discrepancyId, body, heldAction }, [
+      signature,
+    ]);
   };
 
   const findings = {
-    key: 'findings',
+    // A balance that moves sends the reviewer back to this step.
+    key: `findings at ${fields.bookQty}`,
     title: 'Findings',
     icon: 'document-text',
     summary: cause,
-    done: flow.passed.includes('findings') && changes !== null,
-    reopen: () => flow.reopen('findings'),
     body: <FindingsStep draft={draft} />,
   } as const;
   const isOwnCase = changes?.discrepancies.some(({ selfResolved }) => selfResolved);
@@ -91,7 +106,9 @@ export function ResolveScreen({
               flow={flow}
               part={part}
               person={ledger.account}
-              warning={isOwnCase ? 'You signed for or held this stock. The record will say so.' : null}
+              warning={
+                isOwnCase ? 'You signed for or held this stock. The record will say so.' : null
+              }
               confirmLabel={words.title}
               onConfirm={save}
             />
@@ -100,7 +117,7 @@ export function ResolveScreen({
       ]}
       levels={{
         scans: [],
-        count: draft.recounts.length > 0 ? [findings.done] : [],
+        count: draft.recounts.length > 0 ? [flow.passed.includes(findings.key)] : [],
         photos: [],
         signatures: [signature !== undefined],
       }}

@@ -24,7 +24,11 @@ export function ActionTiles({ actions }: { actions: CustodyLink[] }): ReactEleme
             aria-label={title}
             accessibilityHint={subtitle}
             onPress={onPress}
-            style={({ pressed }) => [styles.tile, !wide && styles.small, pressed && surfaces.pressed]}
+            style={({ pressed }) => [
+              styles.tile,
+              !wide && styles.small,
+              pressed && surfaces.pressed,
+            ]}
           >
             <IconNode icon={icon} />
             <View>

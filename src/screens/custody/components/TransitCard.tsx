@@ -25,7 +25,9 @@ function ShipmentRow({ items }: { items: Item[] }): ReactElement | null {
 
   const itemIds = items.map(({ id }) => id);
   const to = holderWords(ledger, first.toStaffId, first.toUnitId);
-  const seals = new Set(items.map((item) => ledger.kits.get(item.kitId ?? '')?.seal ?? item.bagSeal));
+  const seals = new Set(
+    items.map((item) => ledger.kits.get(item.kitId ?? '')?.seal ?? item.bagSeal),
+  );
 
   return (
     <Row
@@ -65,7 +67,11 @@ export function TransitCard(): ReactElement {
   const [shown, setShown] = useState(AT_A_TIME);
 
   return (
-    <Card flush heading="In transit" aside={shipments.length > 0 && countText(shipments.length, 'transfer')}>
+    <Card
+      flush
+      heading="In transit"
+      aside={shipments.length > 0 && countText(shipments.length, 'transfer')}
+    >
       {shipments.slice(0, shown).map((shipment) => (
         <ShipmentRow key={shipment[0]?.id} items={shipment} />
       ))}

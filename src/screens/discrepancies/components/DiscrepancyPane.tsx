@@ -66,7 +66,11 @@ export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): R
         </View>
         <Pill {...(open ? discrepancyPill(open, form) : RESOLVED_PILL)} />
       </Inline>
-      <Notice tone={open ? 'amber' : 'neutral'} title={DISCREPANCY_KIND_LABELS[kind]} message={reason} />
+      <Notice
+        tone={open ? 'amber' : 'neutral'}
+        title={DISCREPANCY_KIND_LABELS[kind]}
+        message={reason}
+      />
       {kind !== 'held' && <Figures discrepancy={discrepancy} form={form} />}
       {detail?.held && <HeldComparison held={detail.held} item={item} />}
 

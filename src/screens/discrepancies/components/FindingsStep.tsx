@@ -27,7 +27,9 @@ export function FindingsStep({ draft }: { draft: ResolutionDraft }): ReactElemen
         })
       }
     >
-      {needsFreshCount && <Notice tone="amber" message={`${refusal('recount_required').message}.`} />}
+      {needsFreshCount && (
+        <Notice tone="amber" message={`${refusal('recount_required').message}.`} />
+      )}
       {recounts.length > 0 && (
         <FieldRow>
           {recounts.map((recount) => (
@@ -37,7 +39,9 @@ export function FindingsStep({ draft }: { draft: ResolutionDraft }): ReactElemen
               suffix={formNoun(drugs.get(recount.item.drugId)?.form ?? 'unit')}
               value={recount.qty}
               error={lacksCount(recount) ? form.errors.counts : undefined}
-              onChange={(qty) => form.change({ counts: { ...form.values.counts, [recount.key]: qty } })}
+              onChange={(qty) =>
+                form.change({ counts: { ...form.values.counts, [recount.key]: qty } })
+              }
             />
           ))}
         </FieldRow>

@@ -46,7 +46,10 @@ export function HeldComparison({ held: { action, items }, item }: Props): ReactE
       differs: scanned !== undefined && !sameSeal,
     },
     {
-      said: entry?.countedQty === undefined ? 'Not counted' : `Counted ${quantityText(entry.countedQty, form)}`,
+      said:
+        entry?.countedQty === undefined
+          ? 'Not counted'
+          : `Counted ${quantityText(entry.countedQty, form)}`,
       record: `${quantityText(item.qtyUnits, form)} on hand`,
     },
   ];
@@ -97,7 +100,12 @@ function SignedBy({ signer }: { signer: Signer }): ReactElement {
   return (
     <Inline gap="gap">
       {signer.photoUrl && (
-        <EvidencePicture kind="person" url={signer.photoUrl} label={`Photo of ${name}`} height={64} />
+        <EvidencePicture
+          kind="person"
+          url={signer.photoUrl}
+          label={`Photo of ${name}`}
+          height={64}
+        />
       )}
       <EvidencePicture
         kind="signature"

@@ -8,7 +8,10 @@ import { listText } from '@vialtrail/core/words/phrases';
 import { numberText } from '@vialtrail/core/words/quantities';
 
 import { type FormFields, useFormFields } from '../../../components/shared';
-import { type DiscrepancyOnItem, useDiscrepancy } from '../../../hooks/discrepancies/useDiscrepancies';
+import {
+  type DiscrepancyOnItem,
+  useDiscrepancy,
+} from '../../../hooks/discrepancies/useDiscrepancies';
 import { useFacts } from '../../../hooks/ledger/useFacts';
 import type { RootRoutes } from '../../../navigation/routes';
 import { verdictOf } from '../../witnessing';
@@ -57,7 +60,8 @@ export function useResolution({
     if (!held || choice !== 'apply') return [];
     return [...recountsToApply(held.action, items).keys()].flatMap((id) => items.get(id) ?? []);
   };
-  const standing = open?.kind !== 'held' && open && !needsRecount(open, open.item) ? open.counted : null;
+  const standing =
+    open?.kind !== 'held' && open && !needsRecount(open, open.item) ? open.counted : null;
   const recounts = itemsToCount().map((item) => {
     // A figure is forgotten when the balance moves under it.
     const key = `${item.id} ${item.qtyUnits}`;

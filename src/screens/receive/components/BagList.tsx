@@ -31,7 +31,9 @@ export function BagList({ value: bags, onChange, error, drugForm }: Props): Reac
             suffix={formNoun(drugForm)}
             value={bag.qty}
             error={error && quantityProblem(bag)}
-            onChange={(qty) => onChange(bags.map((other) => (other === bag ? { ...bag, qty } : other)))}
+            onChange={(qty) =>
+              onChange(bags.map((other) => (other === bag ? { ...bag, qty } : other)))
+            }
             trailing={
               (bag.seal !== undefined || bags.length > 1) && (
                 <IconButton

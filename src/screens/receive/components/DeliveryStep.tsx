@@ -73,7 +73,9 @@ export function DeliveryStep({ form, drug, received }: Props): ReactElement {
             <TextField
               label="Order number"
               optional
-              hint={drug.schedule === 'II' ? 'For Schedule II, the Form 222 or CSOS number.' : undefined}
+              hint={
+                drug.schedule === 'II' ? 'For Schedule II, the Form 222 or CSOS number.' : undefined
+              }
               autoCapitalize="characters"
               maxLength={LIMITS.name}
               {...form.field('orderNo')}

@@ -37,7 +37,9 @@ export function PackStep({ onFound }: { onFound: (lot: Lot) => void }): ReactEle
   };
 
   if (view.name === 'link')
-    return <LinkPackStep lot={view.lot} code={view.code} onLinked={onFound} onCancel={backToScan} />;
+    return (
+      <LinkPackStep lot={view.lot} code={view.code} onLinked={onFound} onCancel={backToScan} />
+    );
 
   return (
     <StepPane

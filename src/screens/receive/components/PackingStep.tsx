@@ -21,7 +21,11 @@ import { bagsOf, type Packing, totalOf } from '../receiptFields';
 import { BagList, quantityProblem } from './BagList';
 
 const WAYS: { value: Packing['way']; label: string; hint: string; needs?: Capability }[] = [
-  { value: 'sealed', label: 'Sealed bags', hint: 'Scan each bag’s seal, and say how many are in it.' },
+  {
+    value: 'sealed',
+    label: 'Sealed bags',
+    hint: 'Scan each bag’s seal, and say how many are in it.',
+  },
   {
     value: 'numbered',
     label: 'Numbered vials',
@@ -57,7 +61,10 @@ export function PackingStep({ form, drugForm, packCount }: Props): ReactElement 
   };
   const endOfPack = (first: string): string => (packCount ? numberAfter(first, packCount - 1) : '');
   const startAt = (first: string): void =>
-    form.change({ firstNo: first, lastNo: lastNo === endOfPack(firstNo) ? endOfPack(first) : lastNo });
+    form.change({
+      firstNo: first,
+      lastNo: lastNo === endOfPack(firstNo) ? endOfPack(first) : lastNo,
+    });
 
   return (
     <FormStep

@@ -16,14 +16,20 @@ interface Receiving {
   identify: (found: Lot) => void;
 }
 
-export const UNKNOWN_LOT: Lot = { drugId: null, gtin: null, packCount: null, lotNo: '', expiry: '' };
+export const UNKNOWN_LOT: Lot = {
+  drugId: null,
+  gtin: null,
+  packCount: null,
+  lotNo: '',
+  expiry: '',
+};
 
 function usualPacking({ capabilities }: Policy): Packing['way'] {
   if (capabilities.includes('numberedVials')) return 'numbered';
   return capabilities.includes('unsealedStock') ? 'unsealed' : 'sealed';
 }
 
-const theOnly = ([id = null, another]: string[]): string | null => (another ? null : id);
+const theOnly = ([id, another]: string[]): string | null => (id && !another ? id : null);
 
 export function useReceiving(flow: Flow, known: Partial<Delivery>): Receiving {
   const { account, company, vendors } = useLedger();
