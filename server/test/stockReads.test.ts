@@ -68,7 +68,9 @@ test('items are filtered, searched and paged', async () => {
     'lotNo=KX7': 'A',
     'search=keta': 'A',
     'search=b-2': 'B',
-    'search=_': 'C',
+    'search=kx': 'A',
+    'search=_30': 'C',
+    'search=_10': '',
     'search=%25': '',
   })) {
     const found = await all(`/items?${query}`);

@@ -18,7 +18,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Caller } from '../auth/access';
 import { companies } from '../company/tables';
 import type { Transaction } from '../db/connection';
-import { type Columns, columnsOf, fields, jsonRows, list, prepare } from '../db/statements';
+import { type Columns, columnsOf, fields, jsonRows, list, prepare, unseen } from '../db/statements';
 import { drugs, units, vendors } from '../directory/tables';
 import { discrepancies } from '../discrepancies/tables';
 import { media } from '../media/tables';
@@ -139,10 +139,10 @@ const sealsInUse = sql`
   where company_id = ${companyId} and key = any(${list('seals', 'text')})`;
 const movedSince = sql`
   select item_id as "itemId", sum(delta) as delta from ${events}
-  where item_id = any(${list('delayedItems')}) and effective_at > ${sql.placeholder('signedAt')}
+  where item_id = any(${list('delayedItems')}) and effective_at > ${unseen('signedAt', 'timestamptz')}
   group by item_id`;
 const heldPicturesHash = sql`
-  select ${picturesHash} from ${media} where action_id = ${sql.placeholder('heldActionId')}`;
+  select ${picturesHash} from ${media} where action_id = ${unseen('heldActionId', 'uuid')}`;
 
 // A statement of its own, so that it sees all that was committed while the locks were awaited.
 const readContext = prepare<Context>(

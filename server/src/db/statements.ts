@@ -61,9 +61,13 @@ export function jsonRows(query: SQL): SQL {
   return sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`;
 }
 
-/** An array parameter. PostgreSQL would plan anew for each call if it could see the length. */
+/** A parameter that the planner cannot see. A null or a short list would make it plan each call anew. */
+export function unseen(name: string, type: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
+}
+
 export function list(name: string, type: 'uuid' | 'text' = 'uuid'): SQL {
-  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)}[])::${sql.raw(type)}[]`;
+  return unseen(name, `${type}[]`);
 }
 
 function givenRows(name: string, columns: Columns): SQL {

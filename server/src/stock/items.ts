@@ -29,14 +29,16 @@ export function isOfLot(lotNo: string | undefined): SQL | undefined {
 }
 
 async function matches(db: Queryable, companyId: string, search: string): Promise<SQL | undefined> {
-  const pattern = `%${search.replace(/[\\%_]/g, '\\$&')}%`;
+  const start = `${search.replace(/[\\%_]/g, '\\$&')}%`;
+  // The index finds one or two characters only at the start of a word.
+  const patterns = search.length < 3 ? [start, `% ${start}`] : [`%${start}`];
   // Read first, so that the planner knows whether any drug matches at all.
   const named = await db
     .select({ id: drugs.id })
     .from(drugs)
-    .where(and(eq(drugs.companyId, companyId), ilike(drugs.name, pattern)));
+    .where(and(eq(drugs.companyId, companyId), ilike(drugs.name, `%${start}`)));
   return or(
-    sql`(${items.bagSeal} || ' ' || ${items.lotNo}) ilike ${pattern}`,
+    ...patterns.map((pattern) => sql`(${items.bagSeal} || ' ' || ${items.lotNo}) ilike ${pattern}`),
     inArray(
       items.drugId,
       named.map(({ id }) => id),

@@ -5,7 +5,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { companies } from '../company/tables';
-import { columnsOf, fields, jsonRows, prepare, type Statement } from '../db/statements';
+import { columnsOf, fields, jsonRows, prepare, type Statement, unseen } from '../db/statements';
 import { drugs, units, vendors } from '../directory/tables';
 import { discrepancies } from '../discrepancies/tables';
 import type { Services } from '../services';
@@ -27,7 +27,7 @@ const era = sql`left(md5(concat(extract(epoch from pg_postmaster_start_time()), 
 
 const companyId = sql.placeholder('companyId');
 const snapshotEnd = sql`pg_snapshot_xmax(pg_current_snapshot())`;
-const since = sql`(select ${sql.placeholder('xmin')}::xid8)`;
+const since = unseen('xmin', 'xid8');
 // The upper bound leaves out restored rows, whose ids may lie in this cluster's future.
 const hasChanged = sql`changed >= ${since} and changed < ${snapshotEnd}`;
 

@@ -10,7 +10,7 @@ import { items } from '../stock/tables';
 
 import { eventFault, type Findings, itemFault, type Scope } from './findings';
 
-const BATCH_ROWS = 1000;
+const BATCH_ROWS = 500;
 
 const REPLAYED = {
   qtyUnits: 'balance',

@@ -1,10 +1,11 @@
 import { and, sql } from 'drizzle-orm';
 
 import { picturesHash } from '../custody/hashing';
-import { actions, events } from '../custody/tables';
+import { events } from '../custody/tables';
 import type { Transaction } from '../db/connection';
 import { equalIfGiven } from '../db/filters';
 import { media, mediaFiles } from '../media/tables';
+import { staff } from '../staff/tables';
 
 import { eventFault, type Findings, type Scope } from './findings';
 
@@ -15,11 +16,12 @@ export async function checkPictures(
   findings: Findings,
 ): Promise<void> {
   const inScope = and(...equalIfGiven(events, scope, ['companyId', 'itemId']));
-  // A company's evidence includes that of held actions, which have no events yet.
-  const actionIds = scope.itemId
-    ? sql`select action_id from ${events} where ${inScope}`
-    : sql`select id from ${actions} where company_id = ${scope.companyId}`;
-  const evidence = sql`(select id, sha256, action_id from ${media} where action_id in (${actionIds})) evidence`;
+  // A company's evidence is all that is claimed, by held actions too, but for staff photos.
+  const isEvidence = scope.itemId
+    ? sql`action_id in (select action_id from ${events} where ${inScope})`
+    : sql`company_id = ${scope.companyId} and action_id is not null
+        and not exists (select from ${staff} where staff.id = action_id)`;
+  const evidence = sql`(select id, sha256, action_id from ${media} where ${isEvidence}) evidence`;
 
   findings.pictures += await tx.$count(evidence);
   await findings.addEach<{ id: string; itemId: string | null }>(
