@@ -37,7 +37,12 @@ export const amount = z
   .max(LIMITS.amount, `Enter at most ${LIMITS.amount}`)
   .refine((value) => Number(value.toFixed(3)) === value, 'Use at most three decimals');
 
-const isPlausibleYear = (value: string): boolean => value >= '1970' && value < '2200';
+// A device whose clock was reset reports 1969 or 1970, and what it signed must still get in.
+function isPlausibleYear(value: string): boolean {
+  const year = new Date(value).getUTCFullYear();
+  return year >= 1969 && year < 2200;
+}
+
 export const calendarDate = z.iso
   .date('Enter a real date')
   .refine(isPlausibleYear, 'Check the year');
