@@ -270,6 +270,7 @@ CREATE TABLE "items" (
 	"last_counted_at" timestamp (3) with time zone NOT NULL,
 	"last_good_count_at" timestamp (3) with time zone NOT NULL,
 	"corrected_at" timestamp (3) with time zone,
+	"written_off" integer DEFAULT 0 NOT NULL,
 	"received_at" timestamp (3) with time zone NOT NULL,
 	"event_count" integer NOT NULL,
 	"last_hash" text NOT NULL,

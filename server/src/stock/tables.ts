@@ -85,6 +85,7 @@ export const items = pgTable(
     lastCountedAt: instant().notNull(),
     lastGoodCountAt: instant().notNull(),
     correctedAt: instant(),
+    writtenOff: integer().notNull().default(0),
     receivedAt: instant().notNull(),
     eventCount: integer().notNull(),
     /** The hash of its last event, which the next one is chained to. */
