@@ -30,6 +30,7 @@ export const itemSchema = z.object({
   lastCountedAt: instant.describe('A receipt counts as the first count'),
   lastGoodCountAt: instant,
   correctedAt: instant.nullable().describe('When a resolution last set the book to a count'),
+  writtenOff: z.int().describe('Units that resolutions took and have not given back'),
   receivedAt: instant,
   eventCount: z.int(),
 });

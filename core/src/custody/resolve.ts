@@ -52,6 +52,7 @@ function isOwnCase({ draft, settles }: Review, itemId: string): boolean {
 function adjust(review: Review, item: Item, delta: number, countedQty?: number): void {
   const { note, cause = 'unexplained', heldAction, queued } = review.resolution;
   const discrepancy = review.settles.get(item.id);
+  item.writtenOff = Math.max(0, item.writtenOff - delta);
   review.draft.append(item, review.signing, {
     type: 'resolved',
     qty: Math.abs(delta),
@@ -76,6 +77,7 @@ function applyHeld(review: Review, action: Action): void {
     if (!recounts.has(itemId)) refuse('recount_required', { itemId });
     // Units that were written off as missing come back first, to leave as what they really were.
     const item = draft.item(itemId);
+    if (taken > item.qtyUnits + item.writtenOff) refuse('below_zero', { itemId });
     if (taken > item.qtyUnits) adjust(review, item, taken - item.qtyUnits);
   }
 

@@ -276,6 +276,17 @@ describe('queued and held actions', () => {
     );
   });
 
+  test('a late action gets back no more than was written off', () => {
+    const world = worldWithBag();
+    const dose = world.action(world.entry('administered', 'bag', { qty: 11 }), { queued: true });
+    world.act(world.entry('count', 'bag', { countedQty: 9 }));
+    world.resolve();
+    world.send(dose);
+    expect(answer(world.resolve({ heldAction: 'apply', countedQty: 0 }))).toBe(
+      'refused below_zero',
+    );
+  });
+
   test("one choice settles all of a held action's discrepancies", () => {
     const world = new World();
     world.act(['a', 'b', 'c'].map((id) => world.receipt(id, 5)));

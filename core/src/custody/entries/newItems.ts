@@ -43,6 +43,7 @@ function startItem(hearing: Hearing, origin: Origin, qty: number): Item {
     lastCountedAt: signing.effectiveAt,
     lastGoodCountAt: signing.effectiveAt,
     correctedAt: null,
+    writtenOff: 0,
     receivedAt: signing.effectiveAt,
     eventCount: 0,
   };
