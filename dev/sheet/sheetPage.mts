@@ -75,5 +75,5 @@ export function sheetPage({ organisations, shownId, labels, logins }: Sheet): st
           </table>
         </main>
       </body>
-    </html>`;
+    </html>`.markup;
 }
