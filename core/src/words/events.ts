@@ -120,6 +120,7 @@ export function byAction(events: readonly CustodyEvent[]): ActionEvents[] {
 
 // Steps that serve another entry of the same action, the least telling last.
 const SUPPORTING: readonly EventType[] = [
+  'wasted',
   'transfer_out',
   'packed',
   'split',

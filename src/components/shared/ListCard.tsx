@@ -11,6 +11,7 @@ import { Notice } from './Notice';
 
 // New rows arrive at the top and must be seen, not scrolled past.
 const STAY_AT_OFFSET = { disabled: true };
+const FIRST_ROW = [0];
 
 interface Props<Entry> extends Pick<CardProps, 'heading' | 'aside' | 'style'> {
   rows: readonly Entry[] | undefined;
@@ -27,6 +28,8 @@ interface Props<Entry> extends Pick<CardProps, 'heading' | 'aside' | 'style'> {
   header?: ReactElement;
   /** When this changes, as a search does, the list returns to its top. */
   scrollKey?: string;
+  /** Keeps the first row in view, as a table's head. */
+  stickyFirstRow?: boolean;
 }
 
 /** Fills its parent and draws only the rows in view, so it does not belong in a scrolling page. */
@@ -42,6 +45,7 @@ export function ListCard<Entry>({
   loadingMore,
   header,
   scrollKey,
+  stickyFirstRow,
   style,
   ...card
 }: Props<Entry>): ReactElement {
@@ -61,6 +65,7 @@ export function ListCard<Entry>({
         onEndReached={loadingMore || error ? undefined : () => onEndReached?.()}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_AT_OFFSET}
+        stickyHeaderIndices={stickyFirstRow && rows?.length ? FIRST_ROW : undefined}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <View style={(error ?? !loading) && styles.empty}>

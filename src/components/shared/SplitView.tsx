@@ -18,10 +18,19 @@ interface Props {
   /** Names the list on the button that returns to it, as in "All items". */
   backLabel: string;
   onBack: () => void;
+  /** Leaves the most room for the detail. */
+  slimList?: boolean;
 }
 
 /** Both panes keep their place in the tree at every width, so rotating loses nothing in them. */
-export function SplitView({ list, detail, placeholder, backLabel, onBack }: Props): ReactElement {
+export function SplitView({
+  list,
+  detail,
+  placeholder,
+  backLabel,
+  onBack,
+  slimList,
+}: Props): ReactElement {
   const wide = useIsWide();
   const covered = !wide && Boolean(detail);
 
@@ -40,7 +49,11 @@ export function SplitView({ list, detail, placeholder, backLabel, onBack }: Prop
     <View style={styles.split}>
       <View
         aria-hidden={covered}
-        style={[wide ? styles.beside : styles.pane, covered && styles.covered]}
+        style={[
+          wide ? styles.beside : styles.pane,
+          wide && slimList && styles.slim,
+          covered && styles.covered,
+        ]}
       >
         {list}
       </View>
@@ -70,6 +83,7 @@ const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row', gap: space.md },
   pane: { flex: 1, gap: space.gap },
   beside: { gap: space.gap, maxWidth: 430, minWidth: 310, width: '38%' },
+  slim: { maxWidth: 310 },
   covered: { opacity: 0, pointerEvents: 'none' },
   over: {
     backgroundColor: palette.page,
