@@ -1,0 +1,106 @@
+import { waste } from '../../server/test/support/custody';
+
+import { test } from './steps/equipped';
+import { chooseLot, enterLot, enterPack, sealBags } from './steps/receiving';
+import { button, choose, closeReceipt, field, goOn, signAs } from './steps/witnessing';
+import { printedPage, signIn } from './support/tablet';
+import { expect } from './support/test';
+
+const GTIN = '00304099094224';
+
+test('acceptance check 4: a lot of 10 under seal S-0001 is in stock, signed for', async ({
+  page,
+  custody,
+  camera,
+}) => {
+  await signIn(page, custody.admin);
+
+  await button(page, 'Receive').click();
+  await camera.show(`(01)${GTIN}(17)680331(10)A1905`, 'gs1datamatrix');
+  await choose(page, 'Drug', 'Fentanyl');
+  await button(page, 'Link pack').click();
+  await sealBags(page, { 'S-0001': 10 });
+  await choose(page, 'Unit', 'HQ vault');
+  await goOn(page);
+  await button(page, 'Receive stock').click();
+  await expect(page.getByText('Sign above the line')).toBeVisible();
+  await signAs(page, custody.admin, 'Receive stock');
+  await closeReceipt(page);
+
+  await page.getByRole('tab', { name: 'Inventory' }).click();
+  await button(page, /S-0001.*10 vials.*In stock/).click();
+  const received = page.getByRole('article', { name: '10 vials received' });
+  await expect(received.getByRole('img', { name: 'Signature of Avery Admin' })).toBeVisible();
+  expect((await custody.admin.read('/items')).rows).toMatchObject([
+    { gtin: GTIN, lotNo: 'A1905', expiry: '2068-03-31', qtyUnits: 10, state: 'in_stock' },
+  ]);
+});
+
+test('a seal that the server refuses can be changed without starting again', async ({
+  page,
+  custody,
+}) => {
+  const spent = await custody.receive({ bagSeal: 'S-0001' });
+  await custody.record([waste(spent, 10)], { witness: custody.medic });
+  await signIn(page, custody.admin);
+
+  await button(page, 'Receive').click();
+  await chooseLot(page, 'Fentanyl', 'B77', '2098-01-31');
+  await sealBags(page, { 'S-0001': 5, 'S-0002': 20 });
+  await choose(page, 'Unit', 'HQ vault');
+  await goOn(page);
+  await signAs(page, custody.admin, 'Receive stock');
+  await expect(page.getByRole('alert')).toHaveText(/Seal S-0001 has been used before/);
+  await expect(page.getByLabel('Signatures: 1 of 1')).toBeVisible();
+
+  await button(page, /^Step: Bags and seals/).click();
+  await button(page, 'Remove S-0001').click();
+  await sealBags(page, { 'S-0003': 5 });
+  await signAs(page, custody.admin, 'Receive stock');
+  await closeReceipt(page);
+  expect((await custody.admin.read('/items?lotNo=B77')).rows).toHaveLength(2);
+});
+
+test('a short tray becomes numbered vials with labels, and a lost separator guesses no lot', async ({
+  page,
+  custody,
+}) => {
+  const { admin, drug } = custody;
+  await admin.patch('/company', { policy: { capabilities: ['numberedVials', 'unsealedStock'] } });
+  await admin.patch(`/drugs/${drug.id}`, { barcodes: [{ code: '10857326005540', packCount: 25 }] });
+  await signIn(page, admin);
+
+  await button(page, 'Receive').click();
+  await enterPack(page, '01108573260055401721102910A1905221042920115956137');
+  await expect(field(page, 'Lot number')).toHaveValue('');
+  await enterLot(page, 'A19052', '2098-10-29');
+  await field(page, 'First number').fill('F-0091');
+  await expect(field(page, 'Last number')).toHaveValue('F-0115');
+  await goOn(page);
+  await field(page, 'Order number').fill('222-4471');
+  await field(page, 'Quantity ordered').fill('50');
+  await choose(page, 'Unit', 'HQ vault');
+  await goOn(page);
+  await signAs(page, admin, 'Receive stock');
+
+  const labels = await printedPage(button(page, 'Print labels'));
+  await expect(labels.locator('svg')).toHaveCount(25);
+  await expect(labels.getByText('F-0115')).toBeVisible();
+  await labels.close();
+  expect((await admin.read('/custody-events?flag=short_delivery')).rows).toMatchObject([
+    { details: { orderNo: '222-4471', shortBy: 25 } },
+  ]);
+
+  await button(page, 'Receive more').click();
+  await chooseLot(page, 'Fentanyl', 'OLD1', '2098-01-31');
+  await page.getByRole('radio', { name: 'Unsealed' }).click();
+  await field(page, 'Quantity in container 1').fill('37');
+  await goOn(page);
+  await page.getByRole('radio', { name: 'Opening balance' }).click();
+  await goOn(page);
+  await signAs(page, admin, 'Receive stock');
+  await closeReceipt(page);
+  expect((await admin.read('/items?lotNo=OLD1')).rows).toMatchObject([
+    { qtyUnits: 37, unsealed: true, vendorId: null, bagSeal: expect.stringMatching(/^VT-/) },
+  ]);
+});
