@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { settledPosition } from '../src/custody/positions';
+
 import {
   arrangeCustody,
   count,
@@ -23,23 +25,31 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-/** Holds every write back until all the requests are waiting in PostgreSQL, so they truly overlap. */
-async function race(...requests: [path: string, body: object][]) {
+/** Holds every write back until all the tasks are waiting in PostgreSQL, so they truly overlap. */
+async function overlap(tasks) {
   const gate = await server.db.$client.connect();
   const waiting = `
     select count(*)::int, pg_stat_clear_snapshot() from pg_stat_activity
     where datname = current_database() and wait_event_type = 'Lock'`;
   await gate.query('begin; lock table actions in share mode');
-  const answers = Promise.all(requests.map(([path, body]) => agency.admin.post(path, body)));
+  const started = [];
   try {
-    await expect
-      .poll(async () => (await gate.query(waiting)).rows[0].count, { timeout: 20_000 })
-      .toBe(requests.length);
+    for (const task of tasks) {
+      started.push(task());
+      await expect
+        .poll(async () => (await gate.query(waiting)).rows[0].count, { timeout: 20_000 })
+        .toBe(started.length);
+    }
   } finally {
     await gate.query('commit');
     gate.release();
   }
-  return (await answers).sort((a, b) => a.status - b.status);
+  return Promise.all(started);
+}
+
+async function race(...requests: [path: string, body: object][]) {
+  const answers = await overlap(requests.map((request) => () => agency.admin.post(...request)));
+  return answers.sort((a, b) => a.status - b.status);
 }
 
 async function raceActions(...entryLists) {
@@ -155,4 +165,14 @@ test('two resolutions of one shortage write it off once', async () => {
     'already_resolved',
   ]);
   expect(await agency.current(bag)).toMatchObject({ qtyUnits: 9, openDiscrepancies: 0 });
+});
+
+test('a settled position waits for the write that is under way', async () => {
+  const settled = () => settledPosition(server.db, agency.company.id);
+  const action = await agency.sign([agency.receipt()]);
+  const [, position] = await overlap([
+    () => agency.admin.create('/custody-events', action),
+    settled,
+  ]);
+  expect(position).toBe(await settled());
 });

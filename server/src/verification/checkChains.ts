@@ -10,7 +10,8 @@ import { items } from '../stock/tables';
 
 import { eventFault, type Findings, itemFault, type Scope } from './findings';
 
-const BATCH_ROWS = 500;
+// Small, because requests wait while a batch is hashed.
+const BATCH_ROWS = 250;
 
 const REPLAYED = {
   qtyUnits: 'balance',
