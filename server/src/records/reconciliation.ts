@@ -1,0 +1,107 @@
+import { type RecordQuery, recordQuery, type ReportRow } from '@vialtrail/core/contract/reports';
+import { dateIn } from '@vialtrail/core/time';
+import { differenceText } from '@vialtrail/core/words/quantities';
+import { and, desc, eq, gt, gte, inArray, lt, min, ne, or, sql } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+
+import { events } from '../custody/tables';
+import { periodOf } from '../reports/days';
+import { column } from '../reports/machinery/columns';
+import { defineReport } from '../reports/machinery/definition';
+import { pageOfList } from '../reports/machinery/pageOfList';
+import type { Scope } from '../reports/machinery/scope';
+import { total } from '../reports/totals/measures';
+import { items } from '../stock/tables';
+
+import { balancesOf } from './balances';
+import { BEFORE, lastCount } from './lastCount';
+import { formText } from './particulars';
+import { locationNumbered, recordHeading } from './registration';
+
+export const RECONCILIATION_TABLE = {
+  title: 'Reconciliation',
+  note: 'Opening + in − out = closing. Counted is each item’s last signed count, with what was recorded after it. The date is that of the oldest of those counts.',
+  columns: [
+    column.text('drug', 'Drug', { width: 170 }),
+    column.text('form', 'Form', { under: true }),
+    column.number('opening', 'Opening', { width: 78 }),
+    column.number('unitsIn', 'In', { width: 64 }),
+    column.number('unitsOut', 'Out', { width: 64 }),
+    column.number('closing', 'Closing', { width: 76 }),
+    column.number('counted', 'Counted', { width: 80 }),
+    column.text('result', 'Last count', { width: 120 }),
+    column.date('countedOn', 'Counted on', { under: true }),
+  ],
+};
+
+interface Counts {
+  drugId: string;
+  countedAt: string | null;
+  difference: number;
+}
+
+/** By drug, what the last counts say of the stock that the location held at the range's end. */
+function countsAtEnd(scope: Scope, query: RecordQuery): Promise<Counts[]> {
+  const { db, company } = scope;
+  const ours = eq(items.companyId, company.id);
+  const mayHaveBeenHeld = union(
+    db.select({ id: items.id }).from(items).where(and(ours, sql`${items.qtyUnits} > 0`)),
+    db.select({ id: items.id }).from(items).where(and(ours, eq(items.state, 'quarantined'))),
+    db
+      .select({ id: events.itemId })
+      .from(events)
+      .where(and(eq(events.companyId, company.id), gte(events.effectiveAt, BEFORE), eq(events.balance, 0))),
+  );
+  const lastEntry = db
+    .select({ unitId: events.unitId, balance: events.balance })
+    .from(events)
+    .where(and(eq(events.itemId, items.id), lt(events.effectiveAt, BEFORE)))
+    .orderBy(desc(events.seq))
+    .limit(1)
+    .as('last_entry');
+  return db
+    .select({ drugId: items.drugId, countedAt: min(lastCount.countedAt), difference: total(lastCount.difference) })
+    .from(items)
+    .crossJoinLateral(lastEntry)
+    .crossJoinLateral(lastCount)
+    .where(
+      and(
+        inArray(items.id, mayHaveBeenHeld),
+        lt(items.receivedAt, BEFORE),
+        inArray(lastEntry.unitId, locationNumbered(scope, query.location).unitIds),
+        or(gt(lastEntry.balance, 0), ne(lastCount.difference, 0)),
+      ),
+    )
+    .groupBy(items.drugId)
+    .execute({ before: periodOf(company.timeZone, query).endsAt });
+}
+
+export async function reconcile(scope: Scope, query: RecordQuery): Promise<ReportRow[]> {
+  const counts = new Map((await countsAtEnd(scope, query)).map((count) => [count.drugId, count]));
+  return (await balancesOf(scope, query)).map((balance) => {
+    const drug = scope.drug(balance.drugId);
+    const { countedAt, difference = 0 } = counts.get(drug.id) ?? {};
+    const counted = balance.closing + difference;
+    const agreement = countedAt ? 'Matches' : 'None on hand';
+    return {
+      ...balance,
+      id: drug.id,
+      form: formText(drug),
+      counted: countedAt ? counted : null,
+      difference,
+      result: difference === 0 ? agreement : differenceText(balance.closing, counted, drug.form),
+      countedOn: countedAt ? dateIn(scope.company.timeZone, countedAt) : null,
+      strong: difference !== 0,
+    };
+  });
+}
+
+export const reconciliation = defineReport({
+  path: '/records/reconciliation',
+  title: 'Reconciliation',
+  query: recordQuery,
+  federal: { sections: [] },
+  table: { ...RECONCILIATION_TABLE, title: 'The book against the last count', empty: 'No stock of these schedules was held in this range' },
+  summary: async (scope, query) => recordHeading(scope, query),
+  rows: async (scope, query) => pageOfList(await reconcile(scope, query), query),
+});

@@ -1,0 +1,109 @@
+import type { DayFigures, DrugLine, ReportFact } from '@vialtrail/core/contract/reports';
+import type { DateRange } from '@vialtrail/core/records/ranges';
+import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
+import { amountText, numberText } from '@vialtrail/core/words/quantities';
+import { and, between, count, eq, type SQL, sql, type WithSubquery } from 'drizzle-orm';
+
+import { discrepancies } from '../../discrepancies/tables';
+import { items } from '../../stock/tables';
+import { dateOf, during, type Period, periodOf } from '../days';
+import { sumOf } from '../machinery/charts';
+import { column } from '../machinery/columns';
+import type { Scope } from '../machinery/scope';
+import { drugTotals } from '../tables';
+
+import { total } from './measures';
+import { byDrug } from './rollups';
+import { currentTotals } from './store';
+
+export const UNIT_FIGURES = { usage: 'Used', waste: 'Wasted', breakage: 'Broken', lost: 'Lost', expired: 'Expired' };
+
+export const FIGURE_COLUMNS = [
+  ...Object.entries(UNIT_FIGURES).map(([key, label]) => column.number(key, label)),
+  column.number('discrepancies', 'Discrepancies', { width: 120 }),
+];
+
+export function figuresOf(lines: DayFigures[]): DayFigures {
+  return {
+    usage: sumOf(lines, 'usage'),
+    waste: sumOf(lines, 'waste'),
+    breakage: sumOf(lines, 'breakage'),
+    expired: sumOf(lines, 'expired'),
+    lost: sumOf(lines, 'lost'),
+    discrepancies: sumOf(lines, 'discrepancies'),
+  };
+}
+
+export function factsOf(lines: DayFigures[]): ReportFact[] {
+  const figures: Record<string, number> = figuresOf(lines);
+  return FIGURE_COLUMNS.map(({ key, label }) => ({ label, value: numberText(figures[key] ?? 0) }));
+}
+
+export type DayLine = DrugLine & { date: string };
+
+interface Days {
+  totals: WithSubquery;
+  range: DateRange;
+  period: Period;
+  /** The date that a discrepancy is counted under. */
+  openedOn: SQL<string>;
+}
+
+/** A line for each day and drug that has something to report, in order of drug. */
+export async function linesOfDays(scope: Scope, { totals, range, period, openedOn }: Days): Promise<DayLine[]> {
+  const { db, company } = scope;
+  const { date, drugId, usage, waste, breakage, expired, lost, amountWasted, amountLost } = drugTotals;
+  const moved = await db
+    .with(totals)
+    .select({
+      date,
+      drugId,
+      name: sql<string>`max(${drugTotals.drugName})`,
+      concentration: sql<string>`max(${drugTotals.concentration})`,
+      wasted: total(amountWasted),
+      missing: total(amountLost),
+      units: { usage: total(usage), waste: total(waste), breakage: total(breakage), expired: total(expired), lost: total(lost) },
+    })
+    .from(drugTotals)
+    .where(and(between(date, range.from, range.to), sql`greatest${[usage, waste, breakage, expired, lost, amountWasted, amountLost]} > 0`))
+    .groupBy(date, drugId);
+  const opened = await db
+    .select({ date: openedOn, drugId: items.drugId, discrepancies: count() })
+    .from(discrepancies)
+    .innerJoin(items, eq(items.id, discrepancies.itemId))
+    .where(and(eq(discrepancies.companyId, company.id), during(discrepancies.openedAt, period)))
+    .groupBy(sql`1, 2`);
+
+  const lines = new Map<string, DayLine>();
+  for (const row of moved) {
+    const { amountUnit } = scope.drug(row.drugId);
+    const remainders = dotted(
+      row.wasted > 0 && `${amountText(row.wasted, { amountUnit })} wasted`,
+      row.missing > 0 && `${amountText(row.missing, { amountUnit })} lost`,
+    );
+    lines.set(row.date + row.drugId, {
+      date: row.date,
+      drugId: row.drugId,
+      drug: drugLabel(row),
+      remainders: remainders || null,
+      discrepancies: 0,
+      ...row.units,
+    });
+  }
+  for (const row of opened) {
+    const key = row.date + row.drugId;
+    const line = lines.get(key) ?? { ...figuresOf([]), drug: drugLabel(scope.drug(row.drugId)), remainders: null };
+    lines.set(key, { ...line, ...row });
+  }
+  return [...lines.values()].sort((a, b) => a.drug.localeCompare(b.drug));
+}
+
+export async function linesOfRange(scope: Scope, range: DateRange): Promise<DayLine[]> {
+  const { timeZone } = scope.company;
+  return linesOfDays(scope, {
+    totals: await currentTotals(scope, byDrug(scope)),
+    range,
+    period: periodOf(timeZone, range),
+    openedOn: dateOf(discrepancies.openedAt, timeZone, range),
+  });
+}
