@@ -52,6 +52,7 @@ const columnSchema = z.object({
   kind: z.enum(['text', 'number', 'date', 'time', 'picture']),
   width: z.number().describe('The least width on a screen, in points'),
   under: z.boolean().optional().describe("Shares the previous column's cell, except in a CSV"),
+  quietZero: z.boolean().optional().describe('A zero says only that nothing happened'),
   prefix: z.string().optional().describe('Goes before the value, except in a CSV'),
 });
 export type ReportColumn = z.infer<typeof columnSchema>;
@@ -79,6 +80,7 @@ export type ReportTable = z.infer<typeof tableSchema>;
 const chartSchema = z.object({
   title: z.string(),
   series: z.array(z.string()),
+  isRanking: z.boolean().optional().describe('The bars go from the largest down, not through time'),
   bars: z.array(z.object({ label: z.string(), values: z.array(z.number()) })),
 });
 export type ReportChart = z.infer<typeof chartSchema>;

@@ -18,7 +18,10 @@ export function locationKey(company: Registrant, deaNumber: string | null): stri
 }
 
 /** The company's own location first. Another goes by the first of its units that has an address. */
-export function registeredLocations(company: Registrant, units: Iterable<Place>): RegisteredLocation[] {
+export function registeredLocations(
+  company: Registrant,
+  units: Iterable<Place>,
+): RegisteredLocation[] {
   const { name, address, deaNumber } = company;
   const own: RegisteredLocation = { key: COMPANY_LOCATION, name, address, deaNumber, unitIds: [] };
   const locations = new Map([[own.key, own]]);

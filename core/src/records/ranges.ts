@@ -21,7 +21,8 @@ export function datesOf({ from, to }: DateRange): string[] {
 
 export function rangeProblem({ from, to }: DateRange): string | undefined {
   if (to < from) return 'The last day is before the first';
-  if (to > addYears(from, LONGEST_RANGE_YEARS)) return `Choose at most ${LONGEST_RANGE_YEARS} years`;
+  if (to > addYears(from, LONGEST_RANGE_YEARS))
+    return `Choose at most ${LONGEST_RANGE_YEARS} years`;
   return undefined;
 }
 

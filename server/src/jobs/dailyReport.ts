@@ -1,3 +1,4 @@
+import { dayTotalsText } from '@vialtrail/core/records/dayTotals';
 import { datesOf } from '@vialtrail/core/records/ranges';
 import { addDays, dateIn } from '@vialtrail/core/time';
 import { instantAt } from '@vialtrail/core/wallClock';
@@ -23,17 +24,9 @@ function lastDayDue(run: Run, instant: string): string {
 }
 
 function inWords(report: StoredReport, madeUp: number): string {
-  const { usage, waste, breakage, expired, lost, discrepancies, lateEntries, selfResolved } = toDailyReport(report);
-  const totals = [
-    `${numberText(usage)} used`,
-    `${numberText(waste)} wasted`,
-    `${numberText(breakage)} broken`,
-    `${numberText(expired)} expired`,
-    `${numberText(lost)} lost`,
-    countText(discrepancies, 'discrepancy', 'discrepancies'),
-  ];
+  const { lateEntries, selfResolved } = report;
   const sentences = [
-    totals.join(', '),
+    dayTotalsText(toDailyReport(report)),
     lateEntries > 0 && `${countText(lateEntries, 'entry', 'entries')} synced late`,
     selfResolved > 0 && `${numberText(selfResolved)} resolved by someone involved`,
     madeUp > 0 && `Also made now: the ${countText(madeUp, 'report')} before it`,
@@ -56,7 +49,12 @@ export const makeDailyReports: Job = async (run, { db: pool, secret }) => {
     const throughPosition = await settledPosition(pool, company.id);
     const { code } = await addCheckpoint(pool, secret, company.id, now);
     for (const date of missing) {
-      latest = await storeDailyReport(run, latest, { date, throughPosition, checkpoint: code, createdAt: now });
+      latest = await storeDailyReport(run, latest, {
+        date,
+        throughPosition,
+        checkpoint: code,
+        createdAt: now,
+      });
     }
   }
   if (!latest) return [];

@@ -14,9 +14,19 @@ export const flagExpiry: Job = async ({ db, company, now, lastRanAt }) => {
   if (today <= lastRanOn) return [];
 
   const nearDate = await db
-    .select({ expiry: items.expiry, qtyUnits: items.qtyUnits, confirmedExpired: items.confirmedExpired })
+    .select({
+      expiry: items.expiry,
+      qtyUnits: items.qtyUnits,
+      confirmedExpired: items.confirmedExpired,
+    })
     .from(items)
-    .where(and(eq(items.companyId, company.id), sql`${items.qtyUnits} > 0`, lte(items.expiry, addDays(today, EXPIRING_SOON_DAYS))));
+    .where(
+      and(
+        eq(items.companyId, company.id),
+        sql`${items.qtyUnits} > 0`,
+        lte(items.expiry, addDays(today, EXPIRING_SOON_DAYS)),
+      ),
+    );
   const flagged = nearDate.filter((item) => isExpiringSoon(item, today));
   const past = flagged.filter((item) => isPastExpiry(item.expiry, today)).length;
   if (past === 0 && flagged.every((item) => isExpiringSoon(item, lastRanOn))) return [];

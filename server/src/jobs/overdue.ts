@@ -23,13 +23,21 @@ export const alertOverdueTransfers: Job = async (run) => {
     .where(and(eq(items.companyId, company.id), isNotNull(items.releasedAt)))
     .orderBy(items.id);
   const overdue = inTransit.filter((item) => isTransitOverdue(item, now));
-  const names = await namesOf(run, overdue.flatMap((item) => [item.unitId, item.toUnitId]));
-  const releases = groupBy(overdue, (item) => [item.releasedAt, item.unitId, item.toUnitId, item.toStaffId].join(' '));
+  const names = await namesOf(
+    run,
+    overdue.flatMap((item) => [item.unitId, item.toUnitId]),
+  );
+  const releases = groupBy(overdue, (item) =>
+    [item.releasedAt, item.unitId, item.toUnitId, item.toStaffId].join(' '),
+  );
 
   return [...releases].flatMap(([dedupeKey, [item, ...others]]) => {
     if (!item?.releasedAt) return [];
     const { name, form } = run.drug(item.drugId);
-    const stock = others.length > 0 ? countText(others.length + 1, 'item') : `${quantityText(item.qtyUnits, form)} of ${midSentence(name)}`;
+    const stock =
+      others.length > 0
+        ? countText(others.length + 1, 'item')
+        : `${quantityText(item.qtyUnits, form)} of ${midSentence(name)}`;
     const destination = item.toUnitId ? ` for ${names[item.toUnitId]}` : '';
     return {
       kind: 'transit_overdue',
@@ -46,7 +54,13 @@ export const alertOverdueWaste: Job = async (run) => {
   const alerts = db
     .select({ id: notifications.id })
     .from(notifications)
-    .where(and(eq(notifications.companyId, company.id), eq(notifications.kind, 'waste_overdue'), eq(notifications.dedupeKey, sql`${doses.id}::text`)));
+    .where(
+      and(
+        eq(notifications.companyId, company.id),
+        eq(notifications.kind, 'waste_overdue'),
+        eq(notifications.dedupeKey, sql`${doses.id}::text`),
+      ),
+    );
   const owing = await db
     .select()
     .from(doses)
@@ -54,7 +68,10 @@ export const alertOverdueWaste: Job = async (run) => {
     .orderBy(doses.at)
     .limit(WASTE_ALERTS_PER_RUN);
   const overdue = owing.filter((dose) => isWasteOverdue(dose, company.policy, now));
-  const names = await namesOf(run, overdue.map((dose) => dose.unitId));
+  const names = await namesOf(
+    run,
+    overdue.map((dose) => dose.unitId),
+  );
 
   return overdue.map((dose) => {
     const drug = run.drug(dose.drugId);

@@ -17,12 +17,19 @@ const JOBS = [makeDailyReports, flagExpiry, alertOverdueTransfers, alertOverdueW
 /** Does all that is due for one company by the server's clock, unless another server is doing it. */
 export async function runCompanyJobs(services: Services, companyId: string): Promise<void> {
   const { db, clock } = services;
-  const firstRun = db.select({ companyId: companies.id, ranAt: companies.createdAt }).from(companies).where(eq(companies.id, companyId));
+  const firstRun = db
+    .select({ companyId: companies.id, ranAt: companies.createdAt })
+    .from(companies)
+    .where(eq(companies.id, companyId));
   await db.insert(jobRuns).select(firstRun).onConflictDoNothing();
 
   const announce = await inTransaction(db, async (tx) => {
     const isOurs = eq(jobRuns.companyId, companyId);
-    const [last] = await tx.select().from(jobRuns).where(isOurs).for('update', { skipLocked: true });
+    const [last] = await tx
+      .select()
+      .from(jobRuns)
+      .where(isOurs)
+      .for('update', { skipLocked: true });
     if (!last) return undefined;
 
     const run = { ...(await openScope(tx, companyId)), now: clock.now(), lastRanAt: last.ranAt };

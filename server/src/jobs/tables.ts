@@ -5,6 +5,8 @@ import { instant } from '../db/columns';
 
 /** When each company's jobs last ran. A server holds the row's lock while it runs them. */
 export const jobRuns = pgTable('job_runs', {
-  companyId: uuid().primaryKey().references(() => companies.id),
+  companyId: uuid()
+    .primaryKey()
+    .references(() => companies.id),
   ranAt: instant().notNull(),
 });

@@ -20,7 +20,10 @@ import { eventsInRecord, recordHeading } from './registration';
 
 const MISSING = 'Not recorded';
 
-async function wastesByDose(scope: Scope, doseIds: string[]): Promise<Map<string | null, CustodyEvent[]>> {
+async function wastesByDose(
+  scope: Scope,
+  doseIds: string[],
+): Promise<Map<string | null, CustodyEvent[]>> {
   const rows = await scope.db
     .select({ event: events })
     .from(events)
@@ -68,7 +71,10 @@ export const doseLog = defineReport({
     const records = await scope.db
       .select({ dose: doses, tag: victims.tag })
       .from(doses)
-      .leftJoin(victims, and(eq(victims.id, doses.victimId), eq(victims.companyId, doses.companyId)))
+      .leftJoin(
+        victims,
+        and(eq(victims.id, doses.victimId), eq(victims.companyId, doses.companyId)),
+      )
       .where(inArray(doses.id, ids));
     const recordsOf = groupBy(records, (record) => record.dose.id);
 

@@ -1,6 +1,10 @@
 import { inventoryRecordQuery, type ReportTable } from '@vialtrail/core/contract/reports';
 import { INVENTORY_MOMENT_LABELS, nextInventoryDue } from '@vialtrail/core/records/inventory';
-import { SCHEDULE_GROUP_LABELS, type ScheduleGroup, SCHEDULES_IN } from '@vialtrail/core/records/schedules';
+import {
+  SCHEDULE_GROUP_LABELS,
+  type ScheduleGroup,
+  SCHEDULES_IN,
+} from '@vialtrail/core/records/schedules';
 import { dateText, timeText } from '@vialtrail/core/words/dates';
 import { capitalised, dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { and, count, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
@@ -20,9 +24,16 @@ import { inventories, inventoryLines } from './tables';
 
 const IN_ORDER = keyset({ line: inventoryLines.line });
 const ITS_COUNT = eq(events.id, inventoryLines.eventId);
-const PRODUCT = { drugId: events.drugId, drugName: events.drugName, concentration: events.concentration };
+const PRODUCT = {
+  drugId: events.drugId,
+  drugName: events.drugName,
+  concentration: events.concentration,
+};
 
-function linesOf({ company }: Scope, query: { inventoryId: string; schedule: ScheduleGroup }): SQL | undefined {
+function linesOf(
+  { company }: Scope,
+  query: { inventoryId: string; schedule: ScheduleGroup },
+): SQL | undefined {
   return and(
     eq(inventoryLines.inventoryId, query.inventoryId),
     eq(events.companyId, company.id),
@@ -50,10 +61,15 @@ async function totalsByDrug(scope: Scope, lines: SQL | undefined): Promise<Repor
       column.text('drug', 'Drug', { width: 200 }),
       column.text('form', 'Form'),
       column.number('items', 'Items'),
-      column.number('awaitingDisposal', 'Awaiting disposal', { width: 100 }),
+      column.tally('awaitingDisposal', 'Awaiting disposal', { width: 100 }),
       column.number('onHand', 'On hand', { width: 84 }),
     ],
-    rows: totals.map((row) => ({ ...row, id: `${row.drugId} ${drugLabel(row)}`, drug: drugLabel(row), form: formText(scope.drug(row.drugId)) })),
+    rows: totals.map((row) => ({
+      ...row,
+      id: `${row.drugId} ${drugLabel(row)}`,
+      drug: drugLabel(row),
+      form: formText(scope.drug(row.drugId)),
+    })),
   };
 }
 
@@ -103,15 +119,28 @@ export const inventoryRecord = defineReport({
   async summary(scope, query) {
     const { db, company } = scope;
     const { kind, moment, date, location, takenAt, takenBy } = found(
-      await db.select().from(inventories).where(and(eq(inventories.id, query.inventoryId), eq(inventories.companyId, company.id))),
+      await db
+        .select()
+        .from(inventories)
+        .where(and(eq(inventories.id, query.inventoryId), eq(inventories.companyId, company.id))),
       'inventory',
     );
     const names = await namesOf(scope, [takenBy]);
     const lines = linesOf(scope, query);
-    const formerLocation = { key: location, name: company.name, address: null, deaNumber: location, unitIds: [] };
+    const formerLocation = {
+      key: location,
+      name: company.name,
+      address: null,
+      deaNumber: location,
+      unitIds: [],
+    };
     return {
       title: `${capitalised(kind)} inventory`,
-      subtitle: dotted(SCHEDULE_GROUP_LABELS[query.schedule], dateText(date), INVENTORY_MOMENT_LABELS[moment]),
+      subtitle: dotted(
+        SCHEDULE_GROUP_LABELS[query.schedule],
+        dateText(date),
+        INVENTORY_MOMENT_LABELS[moment],
+      ),
       location: scope.locations.find(({ key }) => key === location) ?? formerLocation,
       facts: [
         { label: 'Taken', value: `${dateText(date)}, ${timeText(takenAt, company.timeZone)}` },
@@ -125,7 +154,13 @@ export const inventoryRecord = defineReport({
 
   async rows(scope, query) {
     const lines = await scope.db
-      .select({ ...getTableColumns(inventoryLines), ...PRODUCT, itemId: items.id, gtin: items.gtin, countedAt: events.effectiveAt })
+      .select({
+        ...getTableColumns(inventoryLines),
+        ...PRODUCT,
+        itemId: items.id,
+        gtin: items.gtin,
+        countedAt: events.effectiveAt,
+      })
       .from(inventoryLines)
       .innerJoin(events, ITS_COUNT)
       .innerJoin(items, eq(items.id, events.itemId))
@@ -133,7 +168,10 @@ export const inventoryRecord = defineReport({
       .orderBy(...IN_ORDER.orderBy)
       .limit(query.limit + 1);
     const page = IN_ORDER.page(lines, query.limit);
-    const names = await namesOf(scope, page.rows.map((line) => line.unitId));
+    const names = await namesOf(
+      scope,
+      page.rows.map((line) => line.unitId),
+    );
     const rows = page.rows.map((line) => ({
       ...line,
       id: line.itemId,

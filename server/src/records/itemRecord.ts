@@ -1,7 +1,12 @@
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import { itemRecordQuery } from '@vialtrail/core/contract/reports';
 import { dateText } from '@vialtrail/core/words/dates';
-import { DISPOSAL_METHOD_LABELS, ITEM_STATE_LABELS, ORDER_TYPE_LABELS, SCHEDULE_LABELS } from '@vialtrail/core/words/labels';
+import {
+  DISPOSAL_METHOD_LABELS,
+  ITEM_STATE_LABELS,
+  ORDER_TYPE_LABELS,
+  SCHEDULE_LABELS,
+} from '@vialtrail/core/words/labels';
 import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { amountText, numberText, quantityText } from '@vialtrail/core/words/quantities';
 import { and, eq } from 'drizzle-orm';
@@ -75,7 +80,13 @@ export const itemRecord = defineReport({
   },
 
   async summary(scope, { itemId }) {
-    const item = found(await scope.db.select().from(items).where(and(eq(items.id, itemId), eq(items.companyId, scope.company.id))), 'item');
+    const item = found(
+      await scope.db
+        .select()
+        .from(items)
+        .where(and(eq(items.id, itemId), eq(items.companyId, scope.company.id))),
+      'item',
+    );
     const drug = scope.drug(item.drugId);
     const names = await namesOf(scope, [item.unitId, item.custodianId]);
     const vendors = await vendorsAsParties(scope);
@@ -98,7 +109,15 @@ export const itemRecord = defineReport({
   async rows(scope, query) {
     const page = await pageOfEntries(scope, query, eq(events.itemId, query.itemId), 'chain');
     const rows = page.rows.map((entry) => {
-      const { seq, hash, photoUrl, actorPhotoUrl, actorStatement, witnessPhotoUrl, witnessStatement } = entry.event;
+      const {
+        seq,
+        hash,
+        photoUrl,
+        actorPhotoUrl,
+        actorStatement,
+        witnessPhotoUrl,
+        witnessStatement,
+      } = entry.event;
       return {
         ...entryRow(entry),
         ...signaturesOf(entry.event),

@@ -23,7 +23,11 @@ export const lastCount = new QueryBuilder()
       lt(events.effectiveAt, BEFORE),
       or(isNotNull(events.countedQty), eq(events.seq, 1)),
       // An older count that synced late is last in the chain, but vouches for nothing after it.
-      or(gte(events.effectiveAt, items.lastCountedAt), gte(items.lastCountedAt, BEFORE), eq(events.type, 'resolved')),
+      or(
+        gte(events.effectiveAt, items.lastCountedAt),
+        gte(items.lastCountedAt, BEFORE),
+        eq(events.type, 'resolved'),
+      ),
     ),
   )
   .orderBy(desc(events.seq))

@@ -1,7 +1,12 @@
 import type { Page } from '@vialtrail/core/contract/common';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { RecordQuery, ReportRow } from '@vialtrail/core/contract/reports';
-import { CAUSE_LABELS, DISPOSAL_METHOD_LABELS, EVENT_TYPE_LABELS, RECEIPT_SOURCE_LABELS } from '@vialtrail/core/words/labels';
+import {
+  CAUSE_LABELS,
+  DISPOSAL_METHOD_LABELS,
+  EVENT_TYPE_LABELS,
+  RECEIPT_SOURCE_LABELS,
+} from '@vialtrail/core/words/labels';
 import { dotted, midSentence } from '@vialtrail/core/words/phrases';
 import { amountText, numberText } from '@vialtrail/core/words/quantities';
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
@@ -35,7 +40,8 @@ function movementText({ type, details }: CustodyEvent, change: number): string {
 function detailsText(scope: Scope, { event, item }: Entry): string {
   const { type, amount, details } = event;
   return dotted(
-    (type === 'received' || type === 'disposed' || type === 'transfer_in') && containerText(scope.drug(event.drugId), item.gtin),
+    (type === 'received' || type === 'disposed' || type === 'transfer_in') &&
+      containerText(scope.drug(event.drugId), item.gtin),
     details.shortBy !== undefined && `${numberText(details.shortBy)} short of the order`,
     amount !== null && amountText(amount, event),
     event.note,
@@ -43,17 +49,34 @@ function detailsText(scope: Scope, { event, item }: Entry): string {
 }
 
 /** By event id, the order number of a receipt and the reference of a dose, as last amended. */
-async function amendedPaperwork({ db }: Scope, page: CustodyEvent[]): Promise<Map<string | undefined, CustodyEvent['details']>> {
-  const receiptOf = new Map(page.filter(({ type }) => type === 'received').map(({ id, itemId }) => [itemId, id]));
+async function amendedPaperwork(
+  { db }: Scope,
+  page: CustodyEvent[],
+): Promise<Map<string | undefined, CustodyEvent['details']>> {
+  const receiptOf = new Map(
+    page.filter(({ type }) => type === 'received').map(({ id, itemId }) => [itemId, id]),
+  );
   const amendments = await db
     .select({ itemId: events.itemId, details: events.details })
     .from(events)
-    .where(and(inArray(events.itemId, [...receiptOf.keys()]), eq(events.type, 'amended'), isNull(events.doseId), sql`${events.details} ? 'orderNo'`))
+    .where(
+      and(
+        inArray(events.itemId, [...receiptOf.keys()]),
+        eq(events.type, 'amended'),
+        isNull(events.doseId),
+        sql`${events.details} ? 'orderNo'`,
+      ),
+    )
     .orderBy(events.seq);
   const given = await db
     .select({ id: doses.id, paperwork: doses.paperwork })
     .from(doses)
-    .where(inArray(doses.id, page.map((event) => event.id)));
+    .where(
+      inArray(
+        doses.id,
+        page.map((event) => event.id),
+      ),
+    );
   return new Map([
     ...amendments.map(({ itemId, details }) => [receiptOf.get(itemId), details] as const),
     ...given.map(({ id, paperwork }) => [id, paperwork] as const),
@@ -66,7 +89,11 @@ function locationAsParty(scope: Scope, unitId: string): Party {
 }
 
 /** A page of what brought one drug into a registered location or took it out. */
-export async function pageOfMovements(scope: Scope, query: RecordQuery, drugId: string): Promise<Page<Movement>> {
+export async function pageOfMovements(
+  scope: Scope,
+  query: RecordQuery,
+  drugId: string,
+): Promise<Page<Movement>> {
   const location = locationNumbered(scope, query.location);
   const page = await pageOfEntries(
     scope,
@@ -80,14 +107,19 @@ export async function pageOfMovements(scope: Scope, query: RecordQuery, drugId: 
   );
   if (page.rows.length === 0) return { rows: [], next: null };
   const vendors = await vendorsAsParties(scope);
-  const amended = await amendedPaperwork(scope, page.rows.map((entry) => entry.event));
+  const amended = await amendedPaperwork(
+    scope,
+    page.rows.map((entry) => entry.event),
+  );
 
   const rows = page.rows.map((entry): Movement => {
     const { event } = entry;
     const origin = event.type === 'transfer_in' ? event.fromUnitId : null;
     const leaves = !location.unitIds.includes(event.unitId);
     const change = origin ? event.balance * (leaves ? -1 : 1) : event.delta;
-    const party = origin ? locationAsParty(scope, leaves ? event.unitId : origin) : vendors.get(event.details.vendorId);
+    const party = origin
+      ? locationAsParty(scope, leaves ? event.unitId : origin)
+      : vendors.get(event.details.vendorId);
     const { orderNo, reference } = { ...event.details, ...amended.get(event.id) };
     return {
       change,

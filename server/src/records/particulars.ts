@@ -13,7 +13,9 @@ import type { Scope } from '../reports/machinery/scope';
 function packOf(drug: Drug, gtin: string | null): Drug['barcodes'][number] | undefined {
   const packs = packsOf(drug);
   if (!gtin) return packs.length === 1 ? packs[0] : undefined;
-  return packs.find((pack) => packKey(pack.code) === packKey(gtin)) ?? { code: gtin, packCount: null };
+  return (
+    packs.find((pack) => packKey(pack.code) === packKey(gtin)) ?? { code: gtin, packCount: null }
+  );
 }
 
 export function ndcOf(drug: Drug, gtin: string | null): string | null {
@@ -39,9 +41,17 @@ export interface Party {
   partyNumber: string | null;
 }
 
-export async function vendorsAsParties({ db, company }: Scope): Promise<Map<string | undefined, Party>> {
+export async function vendorsAsParties({
+  db,
+  company,
+}: Scope): Promise<Map<string | undefined, Party>> {
   const rows = await db
-    .select({ id: vendors.id, party: vendors.name, partyAddress: vendors.address, partyNumber: vendors.registrationNo })
+    .select({
+      id: vendors.id,
+      party: vendors.name,
+      partyAddress: vendors.address,
+      partyNumber: vendors.registrationNo,
+    })
     .from(vendors)
     .where(eq(vendors.companyId, company.id));
   return new Map(rows.map(({ id, ...party }) => [id, party]));

@@ -45,12 +45,24 @@ function countsAtEnd(scope: Scope, query: RecordQuery): Promise<Counts[]> {
   const { db, company } = scope;
   const ours = eq(items.companyId, company.id);
   const mayHaveBeenHeld = union(
-    db.select({ id: items.id }).from(items).where(and(ours, sql`${items.qtyUnits} > 0`)),
-    db.select({ id: items.id }).from(items).where(and(ours, eq(items.state, 'quarantined'))),
+    db
+      .select({ id: items.id })
+      .from(items)
+      .where(and(ours, sql`${items.qtyUnits} > 0`)),
+    db
+      .select({ id: items.id })
+      .from(items)
+      .where(and(ours, eq(items.state, 'quarantined'))),
     db
       .select({ id: events.itemId })
       .from(events)
-      .where(and(eq(events.companyId, company.id), gte(events.effectiveAt, BEFORE), eq(events.balance, 0))),
+      .where(
+        and(
+          eq(events.companyId, company.id),
+          gte(events.effectiveAt, BEFORE),
+          eq(events.balance, 0),
+        ),
+      ),
   );
   const lastEntry = db
     .select({ unitId: events.unitId, balance: events.balance })
@@ -60,7 +72,11 @@ function countsAtEnd(scope: Scope, query: RecordQuery): Promise<Counts[]> {
     .limit(1)
     .as('last_entry');
   return db
-    .select({ drugId: items.drugId, countedAt: min(lastCount.countedAt), difference: total(lastCount.difference) })
+    .select({
+      drugId: items.drugId,
+      countedAt: min(lastCount.countedAt),
+      difference: total(lastCount.difference),
+    })
     .from(items)
     .crossJoinLateral(lastEntry)
     .crossJoinLateral(lastCount)
@@ -101,7 +117,11 @@ export const reconciliation = defineReport({
   title: 'Reconciliation',
   query: recordQuery,
   federal: { sections: [] },
-  table: { ...RECONCILIATION_TABLE, title: 'The book against the last count', empty: 'No stock of these schedules was held in this range' },
+  table: {
+    ...RECONCILIATION_TABLE,
+    title: 'The book against the last count',
+    empty: 'No stock of these schedules was held in this range',
+  },
   summary: async (scope, query) => recordHeading(scope, query),
   rows: async (scope, query) => pageOfList(await reconcile(scope, query), query),
 });

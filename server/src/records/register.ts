@@ -53,15 +53,28 @@ async function pageOfRegister(scope: Scope, query: RecordQuery): Promise<Page<Re
     const total = { ...product, id: `${drugId} ${part}`, strong: true, balance };
 
     if (part === 'opening') {
-      rows.push({ ...total, what: 'Opening balance', heading: dotted(drug, product.form, SCHEDULE_LABELS[schedule]) });
+      rows.push({
+        ...total,
+        what: 'Opening balance',
+        heading: dotted(drug, product.form, SCHEDULE_LABELS[schedule]),
+      });
       place = { drugId, part: 'movements', balance };
     } else if (part === 'movements') {
-      const page = await pageOfMovements(scope, { ...query, cursor, limit: query.limit - rows.length }, drugId);
+      const page = await pageOfMovements(
+        scope,
+        { ...query, cursor, limit: query.limit - rows.length },
+        drugId,
+      );
       for (const { row, change } of page.rows) {
         balance += change;
         rows.push({ ...product, ...row, balance });
       }
-      place = { drugId, part: page.next ? 'movements' : 'closing', balance, cursor: page.next ?? undefined };
+      place = {
+        drugId,
+        part: page.next ? 'movements' : 'closing',
+        balance,
+        cursor: page.next ?? undefined,
+      };
     } else {
       rows.push({ ...total, what: 'Closing balance' });
       place = startOf(sections[index + 1]);

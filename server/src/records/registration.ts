@@ -13,20 +13,33 @@ import { during, periodOf } from '../reports/days';
 import type { Summary } from '../reports/machinery/definition';
 import type { Scope } from '../reports/machinery/scope';
 
-export function locationNumbered({ company, locations }: Scope, deaNumber: string): RegisteredLocation {
+export function locationNumbered(
+  { company, locations }: Scope,
+  deaNumber: string,
+): RegisteredLocation {
   const wanted = locationKey(company, deaNumber);
-  return found(locations.filter(({ key }) => key === wanted), 'registered location');
+  return found(
+    locations.filter(({ key }) => key === wanted),
+    'registered location',
+  );
 }
 
 export function locationHolding({ locations }: Scope, unitId: string): RegisteredLocation {
-  return found(locations.filter(({ unitIds }) => unitIds.includes(unitId)), 'registered location');
+  return found(
+    locations.filter(({ unitIds }) => unitIds.includes(unitId)),
+    'registered location',
+  );
 }
 
 export function recordHeading(scope: Scope, query: RecordQuery): Summary {
   const { location, schedule, drugId } = query;
   return {
     location: locationNumbered(scope, location),
-    subtitle: dotted(SCHEDULE_GROUP_LABELS[schedule], drugId && drugLabel(scope.drug(drugId)), rangeText(query)),
+    subtitle: dotted(
+      SCHEDULE_GROUP_LABELS[schedule],
+      drugId && drugLabel(scope.drug(drugId)),
+      rangeText(query),
+    ),
   };
 }
 

@@ -1,5 +1,9 @@
 import { pageOf } from '@vialtrail/core/contract/common';
-import { inventoriesQuery, inventorySchema, newInventorySchema } from '@vialtrail/core/contract/reports';
+import {
+  inventoriesQuery,
+  inventorySchema,
+  newInventorySchema,
+} from '@vialtrail/core/contract/reports';
 import { and, eq } from 'drizzle-orm';
 
 import { editRecords } from '../activity/log';
@@ -31,13 +35,25 @@ export const recordRoutes: Feature = async (app, services) => {
 
   app.get(
     '/inventories',
-    { schema: { summary: "A registered location's inventories, newest first", querystring: inventoriesQuery, response: { 200: pageOf(inventorySchema) } } },
+    {
+      schema: {
+        summary: "A registered location's inventories, newest first",
+        querystring: inventoriesQuery,
+        response: { 200: pageOf(inventorySchema) },
+      },
+    },
     async ({ caller: { companyId }, query }) => {
       const { key } = locationNumbered(await openScope(db, companyId), query.location);
       const taken = await db
         .select()
         .from(inventories)
-        .where(and(eq(inventories.companyId, companyId), eq(inventories.location, key), LATEST_FIRST.after(query.cursor)))
+        .where(
+          and(
+            eq(inventories.companyId, companyId),
+            eq(inventories.location, key),
+            LATEST_FIRST.after(query.cursor),
+          ),
+        )
         .orderBy(...LATEST_FIRST.orderBy)
         .limit(query.limit + 1);
       return LATEST_FIRST.page(taken.map(toInventory), query.limit);
@@ -46,9 +62,17 @@ export const recordRoutes: Feature = async (app, services) => {
 
   app.post(
     '/inventories',
-    { schema: { summary: "Take an inventory from today's signed counts", body: newInventorySchema, response: { 201: inventorySchema } } },
+    {
+      schema: {
+        summary: "Take an inventory from today's signed counts",
+        body: newInventorySchema,
+        response: { 201: inventorySchema },
+      },
+    },
     async ({ caller, body }, reply) => {
-      const inventory = await editRecords(services, caller, (edit) => takeInventory(edit, { ...body, takenBy: caller.staffId }));
+      const inventory = await editRecords(services, caller, (edit) =>
+        takeInventory(edit, { ...body, takenBy: caller.staffId }),
+      );
       return reply.status(201).send(inventory);
     },
   );

@@ -1,5 +1,14 @@
 import type { Inventory } from '@vialtrail/core/contract/reports';
-import { boolean, date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { companies } from '../company/tables';
 import { instant } from '../db/columns';
@@ -9,22 +18,30 @@ export const inventories = pgTable(
   'inventories',
   {
     id: uuid().primaryKey().defaultRandom(),
-    companyId: uuid().notNull().references(() => companies.id),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
     location: text().notNull(),
     kind: text().$type<Inventory['kind']>().notNull(),
     moment: text().$type<Inventory['moment']>().notNull(),
     date: date().notNull(),
     takenAt: instant().notNull(),
-    takenBy: uuid().notNull().references(() => staff.id),
+    takenBy: uuid()
+      .notNull()
+      .references(() => staff.id),
   },
-  (table) => [index('inventories_by_time').on(table.companyId, table.location, table.takenAt, table.id)],
+  (table) => [
+    index('inventories_by_time').on(table.companyId, table.location, table.takenAt, table.id),
+  ],
 );
 
 /** An item as it stood when the inventory was taken. */
 export const inventoryLines = pgTable(
   'inventory_lines',
   {
-    inventoryId: uuid().notNull().references(() => inventories.id),
+    inventoryId: uuid()
+      .notNull()
+      .references(() => inventories.id),
     line: integer().notNull(),
     /** The signed count that it rests on. */
     eventId: uuid().notNull(),
@@ -37,5 +54,7 @@ export const inventoryLines = pgTable(
     onHand: integer().notNull(),
     awaitingDisposal: boolean().notNull(),
   },
-  (table) => [primaryKey({ name: 'inventory_lines_key', columns: [table.inventoryId, table.line] })],
+  (table) => [
+    primaryKey({ name: 'inventory_lines_key', columns: [table.inventoryId, table.line] }),
+  ],
 );

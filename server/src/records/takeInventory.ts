@@ -27,7 +27,11 @@ function countRequired(unitNames: string[]): HttpError {
   const names = [...new Set(unitNames)];
   const others = names.splice(UNITS_NAMED).length;
   if (others > 0) names.push(countText(others, 'other unit'));
-  return new HttpError(422, 'count_required', `An inventory needs a count from today. Count the stock at ${listText(names)} first.`);
+  return new HttpError(
+    422,
+    'count_required',
+    `An inventory needs a count from today. Count the stock at ${listText(names)} first.`,
+  );
 }
 
 /** Records all that a location holds, from today's signed counts. */
@@ -40,21 +44,39 @@ export async function takeInventory(
   const { timeZone } = scope.company;
   const date = dateIn(timeZone, now);
   const stock = await tx
-    .select({ item: items, unitName: units.name, eventId: lastCount.eventId, counted: lastCount.counted, difference: lastCount.difference })
+    .select({
+      item: items,
+      unitName: units.name,
+      eventId: lastCount.eventId,
+      counted: lastCount.counted,
+      difference: lastCount.difference,
+    })
     .from(items)
     .innerJoin(drugs, eq(drugs.id, items.drugId))
     .innerJoin(units, eq(units.id, items.unitId))
     .crossJoinLateral(lastCount)
-    .where(and(eq(items.companyId, companyId), inArray(items.unitId, location.unitIds), or(sql`${items.qtyUnits} > 0`, eq(items.state, 'quarantined'))))
+    .where(
+      and(
+        eq(items.companyId, companyId),
+        inArray(items.unitId, location.unitIds),
+        or(sql`${items.qtyUnits} > 0`, eq(items.state, 'quarantined')),
+      ),
+    )
     .orderBy(drugs.name, drugs.concentration, units.name, items.bagSeal)
     .execute({ before: 'infinity' });
   const uncounted = stock.filter(({ item }) => awaitsInventoryCount(item, timeZone, date));
   if (uncounted.length > 0) throw countRequired(uncounted.map((row) => row.unitName));
 
-  const earlier = await tx.$count(inventories, and(eq(inventories.companyId, companyId), eq(inventories.location, location.key)));
+  const earlier = await tx.$count(
+    inventories,
+    and(eq(inventories.companyId, companyId), eq(inventories.location, location.key)),
+  );
   const kind = earlier > 0 ? 'biennial' : 'initial';
   const inventory = found(
-    await tx.insert(inventories).values({ ...request, companyId, location: location.key, kind, date, takenAt: now }).returning(),
+    await tx
+      .insert(inventories)
+      .values({ ...request, companyId, location: location.key, kind, date, takenAt: now })
+      .returning(),
     'inventory',
   );
   const lines = stock.map(({ item, eventId, counted, difference }, line) => ({

@@ -17,7 +17,10 @@ import { totalsOfEvents } from './totals/store';
 export const DAILY_REPORT_PATH = '/reports/daily-report';
 
 export type StoredReport = typeof dailyReports.$inferSelect;
-type Extent = Pick<StoredReport, 'companyId' | 'startsAt' | 'endsAt' | 'afterPosition' | 'throughPosition'>;
+type Extent = Pick<
+  StoredReport,
+  'companyId' | 'startsAt' | 'endsAt' | 'afterPosition' | 'throughPosition'
+>;
 
 const IS_SELF_RESOLVED = arrayContains(events.flags, ['self_resolved']);
 
@@ -29,7 +32,10 @@ const knownTo = (extent: Extent): SQL | undefined =>
 
 /** The entries that a report lists: those that synced late, and its day's losses and self-resolutions. */
 export function listedIn(extent: Extent): SQL | undefined {
-  return and(knownTo(extent), or(isLate(extent), and(during(events.effectiveAt, extent), or(IS_LOSS, IS_SELF_RESOLVED))));
+  return and(
+    knownTo(extent),
+    or(isLate(extent), and(during(events.effectiveAt, extent), or(IS_LOSS, IS_SELF_RESOLVED))),
+  );
 }
 
 /** Makes and stores a day's report. It never changes afterwards: what syncs later goes in a later one. */
@@ -55,7 +61,10 @@ export async function storeDailyReport(
     openedOn: date,
   });
   const listed = await db
-    .select({ lateEntries: total(sql`1`, isLate(extent)), selfResolved: total(sql`1`, IS_SELF_RESOLVED) })
+    .select({
+      lateEntries: total(sql`1`, isLate(extent)),
+      selfResolved: total(sql`1`, IS_SELF_RESOLVED),
+    })
     .from(events)
     .where(listedIn(extent));
   const report = { ...extent, ...made, ...found(listed, 'daily report'), lines };
@@ -63,5 +72,9 @@ export async function storeDailyReport(
 }
 
 export function toDailyReport(report: StoredReport): DailyReport {
-  return { ...report, ...figuresOf(report.lines), fileUrl: `${DAILY_REPORT_PATH}?date=${report.date}&format=csv` };
+  return {
+    ...report,
+    ...figuresOf(report.lines),
+    fileUrl: `${DAILY_REPORT_PATH}?date=${report.date}&format=csv`,
+  };
 }

@@ -9,7 +9,7 @@ import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import { events } from '../custody/tables';
-import { keyset } from '../db/paging';
+import { type Keyset, keyset } from '../db/paging';
 import { items } from '../stock/tables';
 
 import { column } from './machinery/columns';
@@ -32,7 +32,7 @@ export async function pageOfEntries(
   where: SQL | undefined,
   orderBy: keyof typeof ORDERS = 'time',
 ): Promise<Page<Entry>> {
-  const order = ORDERS[orderBy];
+  const order: Keyset<'at' | 'position' | 'seq'> = ORDERS[orderBy];
   const entries = await scope.db
     .select({
       at: events.effectiveAt,
@@ -92,7 +92,11 @@ export function entryRow(entry: Entry): ReportRow {
     // Both halves of a face-to-face hand-over have one headline, which would read as two hand-overs.
     what: isRelease ? `Released by ${event.actorName}` : eventHeadline(event),
     note: hasReasonInHeadline(event) ? null : event.note,
-    remarks: dotted(event.details.reference, hasCount && countedText(event), ...event.flags.map((flag) => EVENT_FLAG_LABELS[flag])),
+    remarks: dotted(
+      event.details.reference,
+      hasCount && countedText(event),
+      ...event.flags.map((flag) => EVENT_FLAG_LABELS[flag]),
+    ),
     balance: event.balance,
     type: EVENT_TYPE_LABELS[event.type],
     delta: event.delta,

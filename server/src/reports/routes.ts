@@ -29,7 +29,13 @@ export const reportRoutes: Feature = async (app, services) => {
 
   app.get(
     '/daily-reports',
-    { schema: { summary: 'The stored daily reports, newest first', querystring: pageQuery, response: { 200: pageOf(dailyReportSchema) } } },
+    {
+      schema: {
+        summary: 'The stored daily reports, newest first',
+        querystring: pageQuery,
+        response: { 200: pageOf(dailyReportSchema) },
+      },
+    },
     async ({ caller, query }) => {
       const reports = await db
         .select()
@@ -43,7 +49,13 @@ export const reportRoutes: Feature = async (app, services) => {
 
   app.get(
     '/daily-reports/:id',
-    { schema: { summary: 'One stored daily report', params: idParams, response: { 200: dailyReportSchema } } },
+    {
+      schema: {
+        summary: 'One stored daily report',
+        params: idParams,
+        response: { 200: dailyReportSchema },
+      },
+    },
     async ({ caller, params }) => {
       const reports = await db
         .select()

@@ -1,6 +1,17 @@
 import type { DrugLine } from '@vialtrail/core/contract/reports';
 import type { Schedule } from '@vialtrail/core/vocabulary';
-import { bigint, date, integer, jsonb, numeric, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  date,
+  integer,
+  jsonb,
+  numeric,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { companies } from '../company/tables';
 import { instant } from '../db/columns';
@@ -10,7 +21,9 @@ const amount = () => numeric({ mode: 'number' }).notNull();
 
 /** How far a company's events have been added into the totals. Delete a row to rebuild them. */
 export const totalsProgress = pgTable('totals_progress', {
-  companyId: uuid().primaryKey().references(() => companies.id),
+  companyId: uuid()
+    .primaryKey()
+    .references(() => companies.id),
   /** The time zone and registered locations that the totals were grouped by. */
   basis: text().notNull(),
   position: whole(),
@@ -66,7 +79,9 @@ export const dailyReports = pgTable(
   'daily_reports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    companyId: uuid().notNull().references(() => companies.id),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
     date: date().notNull(),
     /** Each report starts where the one before it ended, in time and in the ledger. */
     startsAt: instant().notNull(),

@@ -18,7 +18,10 @@ import { BY_STAFF } from '../totals/rollups';
 import { currentTotals } from '../totals/store';
 
 async function nameOfPerson({ db, company }: Scope, staffId: string): Promise<string> {
-  const people = await db.select({ name: staff.name }).from(staff).where(and(eq(staff.id, staffId), eq(staff.companyId, company.id)));
+  const people = await db
+    .select({ name: staff.name })
+    .from(staff)
+    .where(and(eq(staff.id, staffId), eq(staff.companyId, company.id)));
   return found(people, 'staff member').name;
 }
 
@@ -26,7 +29,11 @@ export const allActivity = defineReport({
   path: '/reports/activity',
   title: 'All activity',
   query: eventsReportQuery,
-  table: { title: 'Every entry', empty: 'Nothing was recorded in this range', columns: ENTRY_COLUMNS },
+  table: {
+    title: 'Every entry',
+    empty: 'Nothing was recorded in this range',
+    columns: ENTRY_COLUMNS,
+  },
 
   async summary(scope, query) {
     const { staffId, from, to } = query;

@@ -18,7 +18,11 @@ import { IS_LOSS, ofType, total } from '../totals/measures';
 
 const LATEST_FIRST = keyset({ at: events.effectiveAt, position: events.position }, 'desc');
 
-async function figuresByItem({ db }: Scope, itemIds: string[], period: Period): Promise<Map<string, object>> {
+async function figuresByItem(
+  { db }: Scope,
+  itemIds: string[],
+  period: Period,
+): Promise<Map<string, object>> {
   const inRange = sql`(${events.effectiveAt} >= ${period.startsAt})::int`;
   const units = sql`${events.qty} * ${inRange}`;
   const rows = await db
@@ -33,11 +37,16 @@ async function figuresByItem({ db }: Scope, itemIds: string[], period: Period): 
       lost: total(units, IS_LOSS),
       splitOff: total(units, sql`${ofType('split')} and ${events.delta} < 0`),
       disposed: total(units, ofType('disposed')),
-      otherOut: total(units, sql`${events.delta} < 0 and not ${ofType('administered', 'dispensed')}`),
+      otherOut: total(
+        units,
+        sql`${events.delta} < 0 and not ${ofType('administered', 'dispensed')}`,
+      ),
       balance: total(events.delta),
     })
     .from(events)
-    .where(sql`${events.itemId} = any(${sql.param(itemIds)}) and ${events.effectiveAt} < ${period.endsAt}`)
+    .where(
+      sql`${events.itemId} = any(${sql.param(itemIds)}) and ${events.effectiveAt} < ${period.endsAt}`,
+    )
     .groupBy(events.itemId);
   return new Map(rows.map((row) => [row.itemId, row]));
 }
@@ -57,10 +66,10 @@ export const custodyByItem = defineReport({
       column.text('custodian', 'Holder', { width: 110 }),
       column.text('unit', 'Unit', { under: true }),
       column.number('entries', 'Entries', { csvOnly: true }),
-      column.number('handOvers', 'Hand-overs'),
-      column.number('received', 'In'),
-      column.number('usage', 'Used'),
-      column.number('otherOut', 'Other'),
+      column.tally('handOvers', 'Hand-overs'),
+      column.tally('received', 'In'),
+      column.tally('usage', 'Used'),
+      column.tally('otherOut', 'Other'),
       column.number('balance', 'Left'),
       column.number('waste', 'Other: wasted', { csvOnly: true }),
       column.number('breakage', 'Other: broken', { csvOnly: true }),
@@ -72,8 +81,15 @@ export const custodyByItem = defineReport({
 
   async summary(scope, range) {
     const lines = await linesOfRange(scope, range);
-    const drugs = [...groupBy(lines, (line) => line.drug)].map(([label, ofDrug]) => ({ label, ...figuresOf(ofDrug) }));
-    return { subtitle: rangeText(range), facts: factsOf(lines), chart: chartOfLargest('Units of the busiest drugs', UNIT_FIGURES, drugs) };
+    const drugs = [...groupBy(lines, (line) => line.drug)].map(([label, ofDrug]) => ({
+      label,
+      ...figuresOf(ofDrug),
+    }));
+    return {
+      subtitle: rangeText(range),
+      facts: factsOf(lines),
+      chart: chartOfLargest('Units of the busiest drugs', UNIT_FIGURES, drugs),
+    };
   },
 
   async rows(scope, query) {
@@ -83,7 +99,13 @@ export const custodyByItem = defineReport({
     const laterEntries = db
       .select({ id: later.id })
       .from(later)
-      .where(and(eq(later.itemId, events.itemId), gt(later.seq, events.seq), during(later.effectiveAt, period)));
+      .where(
+        and(
+          eq(later.itemId, events.itemId),
+          gt(later.seq, events.seq),
+          during(later.effectiveAt, period),
+        ),
+      );
     const lastEntries = await db
       .select({
         at: events.effectiveAt,
@@ -108,8 +130,15 @@ export const custodyByItem = defineReport({
       .limit(query.limit + 1);
 
     const page = LATEST_FIRST.page(lastEntries, query.limit);
-    const figures = await figuresByItem(scope, page.rows.map((row) => row.item.id), period);
-    const names = await namesOf(scope, page.rows.flatMap((row) => [row.unitId, row.custodianId]));
+    const figures = await figuresByItem(
+      scope,
+      page.rows.map((row) => row.item.id),
+      period,
+    );
+    const names = await namesOf(
+      scope,
+      page.rows.flatMap((row) => [row.unitId, row.custodianId]),
+    );
     const rows = page.rows.map((row) => ({
       ...row.item,
       drug: drugLabel(row),

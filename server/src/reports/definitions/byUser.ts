@@ -24,7 +24,11 @@ const { expired, ...SIGNED_UNITS } = UNIT_FIGURES;
 
 type Figures = Omit<typeof staffTotals.$inferSelect, 'companyId' | 'date'>;
 
-async function figuresByPerson(scope: Scope, { from, to }: DateRange, staffIds?: string[]): Promise<Figures[]> {
+async function figuresByPerson(
+  scope: Scope,
+  { from, to }: DateRange,
+  staffIds?: string[],
+): Promise<Figures[]> {
   const { staffId, date, signed, witnessed, usage, waste, breakage, lost } = staffTotals;
   return scope.db
     .with(await currentTotals(scope, BY_STAFF))
@@ -53,15 +57,18 @@ export const custodyByUser = defineReport({
     columns: [
       column.text('name', 'Person', { width: 150 }),
       column.text('role', 'Role', { under: true }),
-      column.number('signed', 'Signed'),
-      column.number('witnessed', 'Witnessed', { width: 96 }),
-      ...Object.entries(SIGNED_UNITS).map(([key, label]) => column.number(key, label)),
+      column.tally('signed', 'Signed'),
+      column.tally('witnessed', 'Witnessed', { width: 96 }),
+      ...Object.entries(SIGNED_UNITS).map(([key, label]) => column.tally(key, label)),
     ],
   },
 
   async summary(scope, range) {
     const people = await figuresByPerson(scope, range);
-    const names = await namesOf(scope, people.map((person) => person.staffId));
+    const names = await namesOf(
+      scope,
+      people.map((person) => person.staffId),
+    );
     const bars = people.map((person) => ({ ...person, label: names[person.staffId] ?? '' }));
     return {
       subtitle: rangeText(range),
@@ -78,18 +85,37 @@ export const custodyByUser = defineReport({
     const { db, company } = scope;
     const inRange = during(events.effectiveAt, periodOf(company.timeZone, query));
     const signedAs = (signer: PgColumn): SQL =>
-      exists(db.select({ id: events.id }).from(events).where(and(eq(signer, staff.id), inRange)));
+      exists(
+        db
+          .select({ id: events.id })
+          .from(events)
+          .where(and(eq(signer, staff.id), inRange)),
+      );
     const signers = await db
       .select({ id: staff.id, name: staff.name, role: staff.role })
       .from(staff)
-      .where(and(eq(staff.companyId, company.id), BY_NAME.after(query.cursor), or(signedAs(events.actorId), signedAs(events.witnessId))))
+      .where(
+        and(
+          eq(staff.companyId, company.id),
+          BY_NAME.after(query.cursor),
+          or(signedAs(events.actorId), signedAs(events.witnessId)),
+        ),
+      )
       .orderBy(...BY_NAME.orderBy)
       .limit(query.limit + 1);
 
     const page = BY_NAME.page(signers, query.limit);
-    const people = await figuresByPerson(scope, query, page.rows.map((row) => row.id));
+    const people = await figuresByPerson(
+      scope,
+      query,
+      page.rows.map((row) => row.id),
+    );
     const figures = new Map(people.map((person) => [person.staffId, person]));
-    const rows = page.rows.map((row) => ({ ...row, role: ROLE_LABELS[row.role], ...figures.get(row.id) }));
+    const rows = page.rows.map((row) => ({
+      ...row,
+      role: ROLE_LABELS[row.role],
+      ...figures.get(row.id),
+    }));
     return { ...page, rows };
   },
 });

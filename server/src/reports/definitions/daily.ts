@@ -8,7 +8,10 @@ import { defineReport } from '../machinery/definition';
 import { pageOfList } from '../machinery/pageOfList';
 import { factsOf, FIGURE_COLUMNS, figuresOf, linesOfRange, UNIT_FIGURES } from '../totals/dayLines';
 
-export const REMAINDERS_COLUMN = column.text('remainders', 'Remainders', { under: true, prefix: 'Remainders: ' });
+export const REMAINDERS_COLUMN = column.text('remainders', 'Remainders', {
+  under: true,
+  prefix: 'Remainders: ',
+});
 
 export const dailyUsage = defineReport({
   path: '/reports/daily',
@@ -28,11 +31,18 @@ export const dailyUsage = defineReport({
 
   async summary(scope, range) {
     const lines = await linesOfRange(scope, range);
-    return { subtitle: rangeText(range), facts: factsOf(lines), chart: chartOverTime('Units', UNIT_FIGURES, range, lines) };
+    return {
+      subtitle: rangeText(range),
+      facts: factsOf(lines),
+      chart: chartOverTime('Units', UNIT_FIGURES, range, lines),
+    };
   },
 
   async rows(scope, query) {
-    const { rows: days, next } = pageOfList(datesOf(query).map((id) => ({ id })), query);
+    const { rows: days, next } = pageOfList(
+      datesOf(query).map((id) => ({ id })),
+      query,
+    );
     const range = { from: days[0]?.id ?? query.from, to: days.at(-1)?.id ?? query.to };
     const linesOn = groupBy(await linesOfRange(scope, range), (line) => line.date);
     const rows = days.map(({ id }) => {

@@ -17,7 +17,10 @@ import { factsOf, FIGURE_COLUMNS, figuresOf } from '../totals/dayLines';
 import { REMAINDERS_COLUMN } from './daily';
 
 async function reportOn({ db, company }: Scope, date: string): Promise<StoredReport> {
-  const reports = await db.select().from(dailyReports).where(and(eq(dailyReports.companyId, company.id), eq(dailyReports.date, date)));
+  const reports = await db
+    .select()
+    .from(dailyReports)
+    .where(and(eq(dailyReports.companyId, company.id), eq(dailyReports.date, date)));
   return found(reports, 'daily report');
 }
 
@@ -42,7 +45,11 @@ export const storedDailyReport = defineReport({
         {
           title: 'Totals in whole units',
           note: `Made ${dateTimeText(createdAt, scope.company.timeZone)}, with ledger checkpoint ${checkpoint}.`,
-          columns: [column.text('drug', 'Drug', { width: 170 }), REMAINDERS_COLUMN, ...FIGURE_COLUMNS],
+          columns: [
+            column.text('drug', 'Drug', { width: 170 }),
+            REMAINDERS_COLUMN,
+            ...FIGURE_COLUMNS,
+          ],
           rows: [
             ...lines.map((line) => ({ ...line, id: line.drugId })),
             { id: 'total', drug: 'All drugs', strong: true, ...figuresOf(lines) },
@@ -59,7 +66,10 @@ export const storedDailyReport = defineReport({
     const page = await pageOfEntries(scope, query, listed);
     const rows = page.rows.map((entry) => ({
       ...entryRow(entry),
-      listedAs: dotted(entry.event.effectiveAt < report.startsAt && 'Synced late', isLoss(entry.event) && 'Loss'),
+      listedAs: dotted(
+        entry.event.effectiveAt < report.startsAt && 'Synced late',
+        isLoss(entry.event) && 'Loss',
+      ),
     }));
     return { ...page, rows };
   },

@@ -1,6 +1,11 @@
 import { rangeQuery } from '@vialtrail/core/contract/reports';
 import { rangeText } from '@vialtrail/core/records/ranges';
-import { CAUSE_LABELS, DISCREPANCY_KIND_LABELS, EVENT_FLAG_LABELS } from '@vialtrail/core/words/labels';
+import type { DateRange } from '@vialtrail/core/records/ranges';
+import {
+  CAUSE_LABELS,
+  DISCREPANCY_KIND_LABELS,
+  EVENT_FLAG_LABELS,
+} from '@vialtrail/core/words/labels';
 import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { numberText } from '@vialtrail/core/words/quantities';
 import { and, eq, not, type SQL, sql } from 'drizzle-orm';
@@ -14,13 +19,15 @@ import { column } from '../machinery/columns';
 import { defineReport } from '../machinery/definition';
 import { namesOf, type Scope } from '../machinery/scope';
 import { total } from '../totals/measures';
-import type { DateRange } from '@vialtrail/core/records/ranges';
 
 const OLDEST_FIRST = keyset({ openedAt: discrepancies.openedAt, id: discrepancies.id });
 const SERIES = { resolved: 'Resolved', selfResolved: 'Self-resolved', open: 'Still open' };
 
 function openedIn({ company }: Scope, range: DateRange): SQL | undefined {
-  return and(eq(discrepancies.companyId, company.id), during(discrepancies.openedAt, periodOf(company.timeZone, range)));
+  return and(
+    eq(discrepancies.companyId, company.id),
+    during(discrepancies.openedAt, periodOf(company.timeZone, range)),
+  );
 }
 
 export const discrepancyReport = defineReport({
@@ -74,7 +81,13 @@ export const discrepancyReport = defineReport({
 
   async rows(scope, query) {
     const opened = await scope.db
-      .select({ id: discrepancies.id, openedAt: discrepancies.openedAt, found: discrepancies, drugId: items.drugId, bagSeal: items.bagSeal })
+      .select({
+        id: discrepancies.id,
+        openedAt: discrepancies.openedAt,
+        found: discrepancies,
+        drugId: items.drugId,
+        bagSeal: items.bagSeal,
+      })
       .from(discrepancies)
       .innerJoin(items, eq(items.id, discrepancies.itemId))
       .where(and(openedIn(scope, query), OLDEST_FIRST.after(query.cursor)))
@@ -82,9 +95,22 @@ export const discrepancyReport = defineReport({
       .limit(query.limit + 1);
 
     const page = OLDEST_FIRST.page(opened, query.limit);
-    const names = await namesOf(scope, page.rows.map((row) => row.found.resolvedBy));
+    const names = await namesOf(
+      scope,
+      page.rows.map((row) => row.found.resolvedBy),
+    );
     const rows = page.rows.map(({ found, ...row }) => {
-      const { itemId, expected, counted, status, cause, resolvedBy, resolvedAt, resolutionNote, adjustment } = found;
+      const {
+        itemId,
+        expected,
+        counted,
+        status,
+        cause,
+        resolvedBy,
+        resolvedAt,
+        resolutionNote,
+        adjustment,
+      } = found;
       return {
         ...row,
         itemId,

@@ -19,7 +19,8 @@ const yearOf = (date: string): string => date.slice(0, 4);
 
 function stepFor(days: number): Step {
   if (days <= 31) return { name: 'day', keyOf: (date) => date, labelOf: shortDate };
-  if (days <= 182) return { name: 'week', keyOf: (_, index) => Math.floor(index / 7), labelOf: shortDate };
+  if (days <= 182)
+    return { name: 'week', keyOf: (_, index) => Math.floor(index / 7), labelOf: shortDate };
   if (days > 1000) return { name: 'year', keyOf: yearOf, labelOf: yearOf };
   return {
     name: 'month',
@@ -52,7 +53,10 @@ export function chartOverTime<Key extends string>(
     series: Object.values(series),
     bars: [...spans.values()].map((span) => ({
       label: step.labelOf(span[0]?.[1] ?? range.from),
-      values: valuesOf(series, span.flatMap(([, date]) => rowsOn.get(date) ?? [])),
+      values: valuesOf(
+        series,
+        span.flatMap(([, date]) => rowsOn.get(date) ?? []),
+      ),
     })),
   };
 }
@@ -63,10 +67,16 @@ export function chartOfLargest<Key extends string>(
   series: Series<Key>,
   rows: NoInfer<Record<Key, number> & { label: string }>[],
 ): ReportChart {
-  const height = ({ values }: { values: number[] }): number => values.reduce((sum, value) => sum + value, 0);
+  const height = ({ values }: { values: number[] }): number =>
+    values.reduce((sum, value) => sum + value, 0);
   const bars = rows
     .map((row) => ({ label: row.label, values: valuesOf(series, [row]) }))
     .filter((bar) => height(bar) > 0)
     .sort((a, b) => height(b) - height(a) || a.label.localeCompare(b.label));
-  return { title, series: Object.values(series), bars: bars.slice(0, RANKED_BARS) };
+  return {
+    title,
+    isRanking: true,
+    series: Object.values(series),
+    bars: bars.slice(0, RANKED_BARS),
+  };
 }

@@ -8,15 +8,24 @@ import type { Column } from './columns';
 const BYTE_ORDER_MARK = '\uFEFF';
 
 function csvLines(records: unknown[][]): string {
-  return stringify(records, { escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n;\t]/ });
+  return stringify(records, {
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n;\t]/,
+  });
 }
 
 function headerLine(columns: Column[], timeZone: string): string {
-  return csvLines([columns.map(({ label, kind }) => (kind === 'time' ? `${label} (${timeZone})` : label))]);
+  return csvLines([
+    columns.map(({ label, kind }) => (kind === 'time' ? `${label} (${timeZone})` : label)),
+  ]);
 }
 
 function rowLines(columns: Column[], rows: ReportRow[], timeZone: string): string {
-  const withLines = rows.flatMap((row) => [row, ...(row.lines ?? []).map((line) => ({ ...row, ...line }))]);
+  const withLines = rows.flatMap((row) => [
+    row,
+    ...(row.lines ?? []).map((line) => ({ ...row, ...line })),
+  ]);
   return csvLines(
     withLines.map((row: ReportRow) =>
       columns.map(({ key, kind, csvBlank }) => {

@@ -7,7 +7,9 @@ import type { Column } from './columns';
 import type { Scope } from './scope';
 
 /** What a report says above its rows. */
-export interface Summary extends Partial<Pick<ReportOverview, 'title' | 'facts' | 'chart' | 'summaries'>> {
+export interface Summary extends Partial<
+  Pick<ReportOverview, 'title' | 'facts' | 'chart' | 'summaries'>
+> {
   subtitle: string;
   /** The registrant, where it is not the company itself. */
   location?: RegisteredLocation;

@@ -8,7 +8,10 @@ export function foreignCursor(): HttpError {
 }
 
 /** Pages a list that is short enough to work out whole. */
-export function pageOfList<Row extends { id: string }>(rows: Row[], { cursor, limit }: ReportQuery): Page<Row> {
+export function pageOfList<Row extends { id: string }>(
+  rows: Row[],
+  { cursor, limit }: ReportQuery,
+): Page<Row> {
   const start = cursor ? rows.findIndex((row) => row.id === cursor) : 0;
   if (start < 0) throw foreignCursor();
   return { rows: rows.slice(start, start + limit), next: rows[start + limit]?.id ?? null };

@@ -1,4 +1,9 @@
-import type { PrintableReport, ReportOverview, ReportRow, ReportTable } from '@vialtrail/core/contract/reports';
+import type {
+  PrintableReport,
+  ReportOverview,
+  ReportRow,
+  ReportTable,
+} from '@vialtrail/core/contract/reports';
 import { numberText } from '@vialtrail/core/words/quantities';
 import { inArray } from 'drizzle-orm';
 import sharp from 'sharp';
@@ -36,7 +41,12 @@ async function loadPictures(db: Queryable, ids: string[]): Promise<PrintableRepo
     const files = await db.select().from(mediaFiles).where(inArray(mediaFiles.mediaId, batch));
     await Promise.all(
       files.map(async ({ mediaId, content }) => {
-        const small = await sharp(content).autoOrient().resize(PRINTED_SIZE).flatten({ background: 'white' }).jpeg({ quality: 70 }).toBuffer();
+        const small = await sharp(content)
+          .autoOrient()
+          .resize(PRINTED_SIZE)
+          .flatten({ background: 'white' })
+          .jpeg({ quality: 70 })
+          .toBuffer();
         pictures[mediaUrl(mediaId)] = `data:image/jpeg;base64,${small.toString('base64')}`;
       }),
     );

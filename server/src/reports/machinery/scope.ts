@@ -4,12 +4,12 @@ import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import { type RegisteredLocation, registeredLocations } from '@vialtrail/core/records/locations';
 import { and, eq, isNotNull } from 'drizzle-orm';
 
-import { companies } from '../../company/tables';
+import { companyById } from '../../company/queries';
 import { loadNames, namedIds, nameEvent, type Names } from '../../custody/names';
 import type { events } from '../../custody/tables';
 import type { Queryable } from '../../db/connection';
 import { drugs, units } from '../../directory/tables';
-import { found, notFound } from '../../http/errors';
+import { notFound } from '../../http/errors';
 import { staff } from '../../staff/tables';
 
 /** One company, as a report reads it. */
@@ -22,8 +22,12 @@ export interface Scope {
   namesDeletedUsers: boolean;
 }
 
-export async function openScope(db: Queryable, companyId: string, namesDeletedUsers = false): Promise<Scope> {
-  const company = found(await db.select().from(companies).where(eq(companies.id, companyId)), 'company');
+export async function openScope(
+  db: Queryable,
+  companyId: string,
+  namesDeletedUsers = false,
+): Promise<Scope> {
+  const company = await companyById(db, companyId);
   const places = await db
     .select({ id: units.id, name: units.name, address: units.address, deaNumber: units.deaNumber })
     .from(units)
@@ -44,8 +48,14 @@ export async function openScope(db: Queryable, companyId: string, namesDeletedUs
 }
 
 /** The names of staff, units and kits, by id. */
-export async function namesOf({ db, company, namesDeletedUsers }: Scope, ids: (string | null)[]): Promise<Names> {
-  const names = await loadNames(db, [...new Set(ids)].filter((id) => id !== null));
+export async function namesOf(
+  { db, company, namesDeletedUsers }: Scope,
+  ids: (string | null)[],
+): Promise<Names> {
+  const names = await loadNames(
+    db,
+    [...new Set(ids)].filter((id) => id !== null),
+  );
   if (!namesDeletedUsers) return names;
   const deleted = await db
     .select()

@@ -1,7 +1,13 @@
 import { Readable } from 'node:stream';
 
 import type { Page } from '@vialtrail/core/contract/common';
-import { type ReportOverview, reportPageSchema, type ReportQuery, type ReportRow, reportRowSchema } from '@vialtrail/core/contract/reports';
+import {
+  type ReportOverview,
+  reportPageSchema,
+  type ReportQuery,
+  type ReportRow,
+  reportRowSchema,
+} from '@vialtrail/core/contract/reports';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
@@ -24,7 +30,9 @@ function pageSchemaOf(columns: Column[]): z.ZodType {
     key,
     (kind === 'number' ? z.number() : z.string()).nullish().describe(label),
   ]);
-  return reportPageSchema.extend({ rows: z.array(reportRowSchema.extend(Object.fromEntries(cells))) });
+  return reportPageSchema.extend({
+    rows: z.array(reportRowSchema.extend(Object.fromEntries(cells))),
+  });
 }
 
 async function* everyRow<Query extends ReportQuery>(
@@ -40,7 +48,11 @@ async function* everyRow<Query extends ReportQuery>(
 }
 
 /** Adds a report's route, with all three formats. */
-export function serveReport<Query extends ReportQuery>(app: FastifyInstance, { db, clock }: Services, report: Report<Query>): void {
+export function serveReport<Query extends ReportQuery>(
+  app: FastifyInstance,
+  { db, clock }: Services,
+  report: Report<Query>,
+): void {
   const schema = {
     summary: report.title,
     querystring: report.query,
@@ -53,9 +65,17 @@ export function serveReport<Query extends ReportQuery>(app: FastifyInstance, { d
     const isFederalExport = report.federal !== undefined && query.format !== 'json';
 
     const read = <Result>(work: (scope: Scope) => Promise<Result>): Promise<Result> =>
-      inTransaction(db, async (tx) => work(await openScope(tx, caller.companyId, isFederalExport)), SNAPSHOT);
-    const overviewIn = (scope: Scope): Promise<ReportOverview> => overviewOf(report, scope, query, clock.now());
-    const logExport = async ({ title, subtitle, issuer, madeAt }: ReportOverview, format: string): Promise<void> => {
+      inTransaction(
+        db,
+        async (tx) => work(await openScope(tx, caller.companyId, isFederalExport)),
+        SNAPSHOT,
+      );
+    const overviewIn = (scope: Scope): Promise<ReportOverview> =>
+      overviewOf(report, scope, query, clock.now());
+    const logExport = async (
+      { title, subtitle, issuer, madeAt }: ReportOverview,
+      format: string,
+    ): Promise<void> => {
       if (!isFederalExport) return;
       await logActivity(db, caller, madeAt, {
         topic: 'records',
@@ -73,7 +93,11 @@ export function serveReport<Query extends ReportQuery>(app: FastifyInstance, { d
 
     if (query.format === 'print') {
       const printable = await read(async (scope) =>
-        printableOf(scope.db, await overviewIn(scope), everyRow(query, (page) => report.rows(scope, page))),
+        printableOf(
+          scope.db,
+          await overviewIn(scope),
+          everyRow(query, (page) => report.rows(scope, page)),
+        ),
       );
       await logExport(printable.overview, 'PDF');
       return printable;

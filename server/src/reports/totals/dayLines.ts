@@ -16,11 +16,17 @@ import { total } from './measures';
 import { byDrug } from './rollups';
 import { currentTotals } from './store';
 
-export const UNIT_FIGURES = { usage: 'Used', waste: 'Wasted', breakage: 'Broken', lost: 'Lost', expired: 'Expired' };
+export const UNIT_FIGURES = {
+  usage: 'Used',
+  waste: 'Wasted',
+  breakage: 'Broken',
+  lost: 'Lost',
+  expired: 'Expired',
+};
 
 export const FIGURE_COLUMNS = [
-  ...Object.entries(UNIT_FIGURES).map(([key, label]) => column.number(key, label)),
-  column.number('discrepancies', 'Discrepancies', { width: 120 }),
+  ...Object.entries(UNIT_FIGURES).map(([key, label]) => column.tally(key, label)),
+  column.tally('discrepancies', 'Discrepancies', { width: 120 }),
 ];
 
 export function figuresOf(lines: DayFigures[]): DayFigures {
@@ -50,9 +56,13 @@ interface Days {
 }
 
 /** A line for each day and drug that has something to report, in order of drug. */
-export async function linesOfDays(scope: Scope, { totals, range, period, openedOn }: Days): Promise<DayLine[]> {
+export async function linesOfDays(
+  scope: Scope,
+  { totals, range, period, openedOn }: Days,
+): Promise<DayLine[]> {
   const { db, company } = scope;
-  const { date, drugId, usage, waste, breakage, expired, lost, amountWasted, amountLost } = drugTotals;
+  const { date, drugId, usage, waste, breakage, expired, lost, amountWasted, amountLost } =
+    drugTotals;
   const moved = await db
     .with(totals)
     .select({
@@ -62,10 +72,21 @@ export async function linesOfDays(scope: Scope, { totals, range, period, openedO
       concentration: sql<string>`max(${drugTotals.concentration})`,
       wasted: total(amountWasted),
       missing: total(amountLost),
-      units: { usage: total(usage), waste: total(waste), breakage: total(breakage), expired: total(expired), lost: total(lost) },
+      units: {
+        usage: total(usage),
+        waste: total(waste),
+        breakage: total(breakage),
+        expired: total(expired),
+        lost: total(lost),
+      },
     })
     .from(drugTotals)
-    .where(and(between(date, range.from, range.to), sql`greatest${[usage, waste, breakage, expired, lost, amountWasted, amountLost]} > 0`))
+    .where(
+      and(
+        between(date, range.from, range.to),
+        sql`greatest${[usage, waste, breakage, expired, lost, amountWasted, amountLost]} > 0`,
+      ),
+    )
     .groupBy(date, drugId);
   const opened = await db
     .select({ date: openedOn, drugId: items.drugId, discrepancies: count() })
@@ -92,7 +113,11 @@ export async function linesOfDays(scope: Scope, { totals, range, period, openedO
   }
   for (const row of opened) {
     const key = row.date + row.drugId;
-    const line = lines.get(key) ?? { ...figuresOf([]), drug: drugLabel(scope.drug(row.drugId)), remainders: null };
+    const line = lines.get(key) ?? {
+      ...figuresOf([]),
+      drug: drugLabel(scope.drug(row.drugId)),
+      remainders: null,
+    };
     lines.set(key, { ...line, ...row });
   }
   return [...lines.values()].sort((a, b) => a.drug.localeCompare(b.drug));

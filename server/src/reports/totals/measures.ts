@@ -31,7 +31,8 @@ export function locationOf(scope: Scope, unitId: SQLWrapper): SQL {
 
 /** What an event adds to a registered location's stock. Stock moves when it is accepted. */
 export function changeAt(scope: Scope, location: SQLWrapper | string): SQL<number> {
-  const isHere = (unitId: SQLWrapper): SQL => sql`(${locationOf(scope, unitId)} = ${location})::int`;
+  const isHere = (unitId: SQLWrapper): SQL =>
+    sql`(${locationOf(scope, unitId)} = ${location})::int`;
   return sql`(case ${events.type}
     when 'split' then 0
     when 'transfer_in' then ${events.balance} * (${isHere(events.unitId)} - ${isHere(events.fromUnitId)})

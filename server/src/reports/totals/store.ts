@@ -1,7 +1,20 @@
 // A job folds events into daily totals, so a custody write does no work for reports. A report reads
 // those totals together with the events not folded yet, so it is exact whenever the job last ran.
 import { dateIn } from '@vialtrail/core/time';
-import { and, eq, getTableColumns, getTableName, gt, lte, max, min, type SQL, sql, type SQLWrapper, type WithSubquery } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  getTableName,
+  gt,
+  lte,
+  max,
+  min,
+  type SQL,
+  sql,
+  type SQLWrapper,
+  type WithSubquery,
+} from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { settledPosition } from '../../custody/positions';
@@ -16,7 +29,8 @@ import { BY_STAFF, byDrug, type Rollup } from './rollups';
 
 const list = (parts: SQLWrapper[]): SQL => sql.join(parts, sql`, `);
 const named = (field: string): SQLWrapper => sql.identifier(toSnakeCase(field));
-const keyColumns = ({ keys }: Rollup): SQLWrapper[] => ['companyId', 'date', ...Object.keys(keys)].map(named);
+const keyColumns = ({ keys }: Rollup): SQLWrapper[] =>
+  ['companyId', 'date', ...Object.keys(keys)].map(named);
 const sumColumns = ({ sums }: Rollup): SQLWrapper[] => Object.keys(sums).map(named);
 const allColumns = (rollup: Rollup): SQL => list([...keyColumns(rollup), ...sumColumns(rollup)]);
 
@@ -39,11 +53,18 @@ function summed(rollup: Rollup, { where, date }: DatedEvents): SQL {
 
 /** Zero once the company changes its zone or locations, which makes its stored totals useless. */
 async function foldedPosition(scope: Scope): Promise<number> {
-  const [progress] = await scope.db.select().from(totalsProgress).where(eq(totalsProgress.companyId, scope.company.id));
+  const [progress] = await scope.db
+    .select()
+    .from(totalsProgress)
+    .where(eq(totalsProgress.companyId, scope.company.id));
   return progress?.basis === basisOf(scope) ? progress.position : 0;
 }
 
-async function eventsAfter({ db, company }: Scope, position: number, through?: number): Promise<DatedEvents | undefined> {
+async function eventsAfter(
+  { db, company }: Scope,
+  position: number,
+  through?: number,
+): Promise<DatedEvents | undefined> {
   const where = and(
     eq(events.companyId, company.id),
     gt(events.position, position),
@@ -79,13 +100,19 @@ export async function currentTotals(scope: Scope, rollup: Rollup): Promise<WithS
   const unfolded = await eventsAfter(scope, folded);
   const { table } = rollup;
   const stored = sql`select ${allColumns(rollup)} from ${table} where ${table.companyId} = ${scope.company.id} and ${folded > 0}`;
-  return inPlaceOf(scope, rollup, unfolded ? sql`${stored} union all ${summed(rollup, unfolded)}` : stored);
+  return inPlaceOf(
+    scope,
+    rollup,
+    unfolded ? sql`${stored} union all ${summed(rollup, unfolded)}` : stored,
+  );
 }
 
 export async function foldTotals(db: Database, companyId: string): Promise<void> {
   const settled = await settledPosition(db, companyId);
   await inTransaction(db, async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`totals ${companyId}`}, 0))`);
+    await tx.execute(
+      sql`select pg_advisory_xact_lock(hashtextextended(${`totals ${companyId}`}, 0))`,
+    );
     const scope = await openScope(tx, companyId);
     const folded = await foldedPosition(scope);
     const unfolded = await eventsAfter(scope, folded, settled);
@@ -100,6 +127,9 @@ export async function foldTotals(db: Database, companyId: string): Promise<void>
         set ${list(sumColumns(rollup).map((sum) => sql`${sum} = kept.${sum} + excluded.${sum}`))}`);
     }
     const progress = { companyId, basis: basisOf(scope), position: settled };
-    await tx.insert(totalsProgress).values(progress).onConflictDoUpdate({ target: totalsProgress.companyId, set: progress });
+    await tx
+      .insert(totalsProgress)
+      .values(progress)
+      .onConflictDoUpdate({ target: totalsProgress.companyId, set: progress });
   });
 }

@@ -1,0 +1,125 @@
+import type { ReportChart } from '@vialtrail/core/contract/reports';
+import { numberText } from '@vialtrail/core/words/quantities';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { palette, space, textStyles, tones } from '../../theme/theme';
+import { Inline, SectionHeading, Stack, Text } from '../shared';
+
+const SERIES_COLOURS = [
+  tones.blue.ink,
+  palette.barActive,
+  palette.accent,
+  palette.badge,
+  palette.outline,
+];
+const HEIGHT = 120;
+const SECTIONS = 3;
+const WIDEST_BAR = 44;
+const LABEL_WIDTH = 64;
+const DIGIT_WIDTH = 8;
+
+/** The smallest round, whole step with which the axis reaches a value. */
+function axisStep(highest: number): number {
+  const least = Math.ceil(highest / SECTIONS);
+  const magnitude = 10 ** Math.floor(Math.log10(least));
+  return Math.ceil(least / magnitude) * magnitude;
+}
+
+/** Draws nothing when every bar is empty. */
+export function BarsChart({
+  chart,
+  width,
+}: {
+  chart: ReportChart;
+  width: number;
+}): ReactElement | null {
+  const { title, series, isRanking } = chart;
+  const heights = chart.bars.map(({ values }) => values.reduce((sum, value) => sum + value, 0));
+  const highest = Math.max(0, ...heights);
+  if (highest === 0) return null;
+
+  const step = axisStep(highest);
+  const ticks = Array.from({ length: SECTIONS + 1 }, (_, index) => numberText(index * step));
+  const axisWidth = numberText(SECTIONS * step).length * DIGIT_WIDTH + space.md;
+  const plotWidth = width - axisWidth;
+  const mostLabels = Math.floor(plotWidth / LABEL_WIDTH);
+  // Every bar of a ranking needs its name. Over time, a label at intervals is enough.
+  const bars = isRanking ? chart.bars.slice(0, mostLabels) : chart.bars;
+  const barsPerLabel = Math.ceil(bars.length / mostLabels);
+  const slot = plotWidth / bars.length;
+  const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
+  const labels = Array.from(
+    { length: Math.floor(bars.length / barsPerLabel) },
+    (_, index) => bars[index * barsPerLabel]?.label,
+  );
+  const legend = series.length > 1 && (
+    <Inline gap="gap" style={styles.legend}>
+      {series.map((name, index) => (
+        <Inline key={name} gap="xs">
+          <View style={[styles.swatch, { backgroundColor: SERIES_COLOURS[index] }]} />
+          <Text variant="caption">{name}</Text>
+        </Inline>
+      ))}
+    </Inline>
+  );
+  const peak = `${chart.bars[heights.indexOf(highest)]?.label}, ${numberText(highest)}`;
+
+  return (
+    <Stack gap="xs">
+      <SectionHeading title={title} aside={legend} />
+      <View accessible role="img" aria-label={`${title}. Highest: ${peak}.`}>
+        <View style={styles.plot}>
+          <BarChart
+            stackData={bars.map(({ values }) => ({
+              stacks: values.map((value, index) => ({ value, color: SERIES_COLOURS[index] })),
+            }))}
+            width={plotWidth}
+            height={HEIGHT}
+            maxValue={SECTIONS * step}
+            noOfSections={SECTIONS}
+            barWidth={barWidth}
+            spacing={slot - barWidth}
+            initialSpacing={(slot - barWidth) / 2}
+            endSpacing={0}
+            yAxisLabelWidth={axisWidth}
+            yAxisLabelTexts={ticks}
+            yAxisTextStyle={styles.tick}
+            yAxisThickness={0}
+            xAxisColor={palette.outline}
+            xAxisLabelsHeight={0}
+            rulesColor={palette.line}
+            rulesType="solid"
+            disableScroll
+            disablePress
+          />
+        </View>
+        <View style={[styles.labels, { marginLeft: axisWidth }]}>
+          {labels.map((label, index) => (
+            <Text
+              key={index}
+              numberOfLines={2}
+              style={[
+                styles.tick,
+                { width: slot * barsPerLabel },
+                barsPerLabel === 1 && styles.centred,
+              ]}
+            >
+              {label}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { overflow: 'hidden', pointerEvents: 'none' },
+  legend: { flexShrink: 1, rowGap: 0 },
+  swatch: { borderRadius: 3, height: 10, width: 10 },
+  tick: { ...textStyles.caption, fontSize: 11, lineHeight: 14 },
+  labels: { flexDirection: 'row' },
+  centred: { paddingHorizontal: 2, textAlign: 'center' },
+});
