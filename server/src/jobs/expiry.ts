@@ -1,7 +1,8 @@
+import { isOnHand } from '../stock/conditions';
 import { EXPIRING_SOON_DAYS, isExpiringSoon, isPastExpiry } from '@vialtrail/core/custody/expiry';
 import { addDays, dateIn } from '@vialtrail/core/time';
 import { countText } from '@vialtrail/core/words/quantities';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 
 import { items } from '../stock/tables';
 
@@ -23,7 +24,7 @@ export const flagExpiry: Job = async ({ db, company, now, lastRanAt }) => {
     .where(
       and(
         eq(items.companyId, company.id),
-        sql`${items.qtyUnits} > 0`,
+        isOnHand,
         lte(items.expiry, addDays(today, EXPIRING_SOON_DAYS)),
       ),
     );

@@ -1,4 +1,5 @@
 // Alerts name units and never people, since a stored alert would outlive a deleted account's name.
+import { isOwed } from '../stock/conditions';
 import { groupBy } from '@vialtrail/core/stock/balances';
 import { isTransitOverdue, isWasteOverdue } from '@vialtrail/core/stock/deadlines';
 import { dateTimeText } from '@vialtrail/core/words/dates';
@@ -64,7 +65,7 @@ export const alertOverdueWaste: Job = async (run) => {
   const owing = await db
     .select()
     .from(doses)
-    .where(and(eq(doses.companyId, company.id), sql`${doses.owed} > 0`, notExists(alerts)))
+    .where(and(eq(doses.companyId, company.id), isOwed, notExists(alerts)))
     .orderBy(doses.at)
     .limit(WASTE_ALERTS_PER_RUN);
   const overdue = owing.filter((dose) => isWasteOverdue(dose, company.policy, now));

@@ -7,7 +7,7 @@ import { items } from '../stock/tables';
 export const BEFORE = sql.placeholder('before');
 
 /** To join laterally to `items`: each one's last signed count before `BEFORE`. Its first entry is one. */
-export const lastCount = new QueryBuilder()
+export const lastCount = new QueryBuilder({ casing: 'snake_case' })
   .select({
     eventId: events.id,
     countedAt: events.effectiveAt,

@@ -1,7 +1,8 @@
+import { isOnHand } from '../stock/conditions';
 import { type RecordQuery, recordQuery, type ReportRow } from '@vialtrail/core/contract/reports';
 import { dateIn } from '@vialtrail/core/time';
 import { differenceText } from '@vialtrail/core/words/quantities';
-import { and, desc, eq, gt, gte, inArray, lt, min, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, lt, min, ne, or } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 
 import { events } from '../custody/tables';
@@ -48,7 +49,7 @@ function countsAtEnd(scope: Scope, query: RecordQuery): Promise<Counts[]> {
     db
       .select({ id: items.id })
       .from(items)
-      .where(and(ours, sql`${items.qtyUnits} > 0`)),
+      .where(and(ours, isOnHand)),
     db
       .select({ id: items.id })
       .from(items)

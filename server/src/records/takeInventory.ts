@@ -1,10 +1,11 @@
+import { isOnHand } from '../stock/conditions';
 import type { Inventory } from '@vialtrail/core/contract/reports';
 import { awaitsInventoryCount, nextInventoryDue } from '@vialtrail/core/records/inventory';
 import { isAwaitingDisposal } from '@vialtrail/core/stock/balances';
 import { dateIn } from '@vialtrail/core/time';
 import { listText } from '@vialtrail/core/words/phrases';
 import { countText } from '@vialtrail/core/words/quantities';
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 
 import type { Edit } from '../activity/log';
 import { drugs, units } from '../directory/tables';
@@ -59,7 +60,7 @@ export async function takeInventory(
       and(
         eq(items.companyId, companyId),
         inArray(items.unitId, location.unitIds),
-        or(sql`${items.qtyUnits} > 0`, eq(items.state, 'quarantined')),
+        or(isOnHand, eq(items.state, 'quarantined')),
       ),
     )
     .orderBy(drugs.name, drugs.concentration, units.name, items.bagSeal)
