@@ -16,7 +16,10 @@ test.each([
 function expectDayToStart(zone: string, day: number) {
   const date = addDays('2027-01-01', day);
   const start = Date.parse(instantAt(zone, date));
-  expect([dateIn(zone, new Date(start - 1)), dateIn(zone, new Date(start))]).toEqual([addDays(date, -1), date]);
+  expect([dateIn(zone, new Date(start - 1)), dateIn(zone, new Date(start))]).toEqual([
+    addDays(date, -1),
+    date,
+  ]);
 }
 
 test('a day starts at its first instant, also where the clocks change at midnight', () => {

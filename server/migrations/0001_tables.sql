@@ -176,6 +176,11 @@ CREATE TABLE "discrepancies" (
 	"changed" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "job_runs" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"ran_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -201,6 +206,85 @@ CREATE TABLE "notifications" (
 	"body" text NOT NULL,
 	"subject" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inventories" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"location" text NOT NULL,
+	"kind" text NOT NULL,
+	"moment" text NOT NULL,
+	"date" date NOT NULL,
+	"taken_at" timestamp (3) with time zone NOT NULL,
+	"taken_by" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inventory_lines" (
+	"inventory_id" uuid NOT NULL,
+	"line" integer NOT NULL,
+	"event_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"bag_seal" text NOT NULL,
+	"lot_no" text NOT NULL,
+	"expiry" date NOT NULL,
+	"counted" integer NOT NULL,
+	"on_hand" integer NOT NULL,
+	"awaiting_disposal" boolean NOT NULL,
+	CONSTRAINT "inventory_lines_key" PRIMARY KEY("inventory_id","line")
+);
+--> statement-breakpoint
+CREATE TABLE "daily_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"after_position" bigint NOT NULL,
+	"through_position" bigint NOT NULL,
+	"lines" jsonb NOT NULL,
+	"late_entries" integer NOT NULL,
+	"self_resolved" integer NOT NULL,
+	"checkpoint" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "drug_totals" (
+	"company_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"drug_id" uuid NOT NULL,
+	"location" text NOT NULL,
+	"drug_name" text NOT NULL,
+	"concentration" text NOT NULL,
+	"schedule" text NOT NULL,
+	"usage" bigint NOT NULL,
+	"waste" bigint NOT NULL,
+	"breakage" bigint NOT NULL,
+	"expired" bigint NOT NULL,
+	"lost" bigint NOT NULL,
+	"amount_wasted" numeric NOT NULL,
+	"amount_lost" numeric NOT NULL,
+	"units_in" bigint NOT NULL,
+	"units_out" bigint NOT NULL,
+	CONSTRAINT "drug_totals_key" PRIMARY KEY("company_id","date","drug_id","location","drug_name","concentration","schedule")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_totals" (
+	"company_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"signed" bigint NOT NULL,
+	"witnessed" bigint NOT NULL,
+	"usage" bigint NOT NULL,
+	"waste" bigint NOT NULL,
+	"breakage" bigint NOT NULL,
+	"lost" bigint NOT NULL,
+	CONSTRAINT "staff_totals_key" PRIMARY KEY("company_id","staff_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "totals_progress" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"basis" text NOT NULL,
+	"position" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "staff" (
@@ -349,10 +433,16 @@ ALTER TABLE "units" ADD CONSTRAINT "units_company_id_companies_id_fk" FOREIGN KE
 ALTER TABLE "vendors" ADD CONSTRAINT "vendors_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "discrepancies" ADD CONSTRAINT "discrepancies_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "discrepancies" ADD CONSTRAINT "discrepancies_held_action_id_actions_id_fk" FOREIGN KEY ("held_action_id") REFERENCES "public"."actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_runs" ADD CONSTRAINT "job_runs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploaded_by_staff_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventories" ADD CONSTRAINT "inventories_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventories" ADD CONSTRAINT "inventories_taken_by_staff_id_fk" FOREIGN KEY ("taken_by") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_lines" ADD CONSTRAINT "inventory_lines_inventory_id_inventories_id_fk" FOREIGN KEY ("inventory_id") REFERENCES "public"."inventories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_reports" ADD CONSTRAINT "daily_reports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "totals_progress" ADD CONSTRAINT "totals_progress_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doses" ADD CONSTRAINT "doses_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -401,6 +491,8 @@ CREATE INDEX "discrepancies_changed" ON "discrepancies" USING btree ("company_id
 CREATE INDEX "media_of_action" ON "media" USING btree ("action_id") WHERE "media"."action_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("company_id","kind","dedupe_key");--> statement-breakpoint
 CREATE INDEX "notifications_by_time" ON "notifications" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "inventories_by_time" ON "inventories" USING btree ("company_id","location","taken_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "daily_reports_once" ON "daily_reports" USING btree ("company_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_user_id" ON "staff" USING btree (lower("user_id"));--> statement-breakpoint
 CREATE INDEX "staff_by_name" ON "staff" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "staff_changed" ON "staff" USING btree ("company_id","changed");--> statement-breakpoint

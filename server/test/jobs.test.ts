@@ -3,7 +3,16 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { runCompanyJobs } from '../src/jobs/runJobs';
 
-import { arrangeCustody, breakage, count, type Custody, dose, handOver, on, waste } from './support/custody';
+import {
+  arrangeCustody,
+  breakage,
+  count,
+  type Custody,
+  dose,
+  handOver,
+  on,
+  waste,
+} from './support/custody';
 import { cells } from './support/reports';
 import { startServer, type TestServer } from './support/server';
 
@@ -36,7 +45,9 @@ async function alertsAt(day: number, time: string, kind = 'daily_report'): Promi
   await Promise.all(servers.map((each) => runCompanyJobs(each, a.company.id)));
   return servers
     .flatMap((each) => each.announced)
-    .flatMap(({ message }) => (message.type === 'notification' && message.data.kind === kind ? message.data : []));
+    .flatMap(({ message }) =>
+      message.type === 'notification' && message.data.kind === kind ? message.data : [],
+    );
 }
 
 const stored = async () => (await a.admin.read('/daily-reports')).rows;
@@ -48,20 +59,32 @@ test('the daily report is made once, at the report time, with a checkpoint', asy
   expect(await alertsAt(11, '06:59')).toEqual([]);
 
   expect(await alertsAt(11, '07:00')).toMatchObject([
-    { title: 'Daily report for January 10', body: '3 used, 2 wasted, 1 broken, 0 expired, 0 lost, 0 discrepancies.', subject: { type: 'daily_report', id: '2027-01-10' } },
+    {
+      title: 'Daily report for January 10',
+      body: '3 used, 2 wasted, 1 broken, 0 expired, 0 lost, 0 discrepancies.',
+      subject: { type: 'daily_report', id: '2027-01-10' },
+    },
   ]);
   expect(await alertsAt(11, '07:01')).toEqual([]);
 
   const reports = await stored();
   expect(reports).toMatchObject([{ date: '2027-01-10', usage: 3, waste: 2, breakage: 1 }]);
   expect(await a.admin.read(reports[0].fileUrl)).toContain('All drugs,,3,2,1,0,0,0');
-  expect((await a.admin.read('/checkpoints')).rows).toMatchObject([{ code: reports[0].checkpoint }]);
+  expect((await a.admin.read('/checkpoints')).rows).toMatchObject([
+    { code: reports[0].checkpoint },
+  ]);
 });
 
 test('days missed in an outage are made up, and an empty day reports zeros', async () => {
   await a.record([dose(await a.receive())]);
-  expect(await alertsAt(13, '09:00')).toMatchObject([{ body: expect.stringContaining('the 2 reports before it') }]);
-  expect(cells(await stored(), 'date', 'usage', 'waste')).toEqual([['2027-01-12', 0, 0], ['2027-01-11', 0, 0], ['2027-01-10', 1, 0]]);
+  expect(await alertsAt(13, '09:00')).toMatchObject([
+    { body: expect.stringContaining('the 2 reports before it') },
+  ]);
+  expect(cells(await stored(), 'date', 'usage', 'waste')).toEqual([
+    ['2027-01-12', 0, 0],
+    ['2027-01-11', 0, 0],
+    ['2027-01-10', 1, 0],
+  ]);
 });
 
 test('moving the report time to later today notifies then', async () => {
@@ -86,7 +109,17 @@ test('late entries, losses and self-resolved discrepancies are listed in the nex
   await alertsAt(12, '07:00');
   await alertsAt(13, '07:00');
 
-  expect(cells(await stored(), 'date', 'breakage', 'lost', 'discrepancies', 'lateEntries', 'selfResolved')).toEqual([
+  expect(
+    cells(
+      await stored(),
+      'date',
+      'breakage',
+      'lost',
+      'discrepancies',
+      'lateEntries',
+      'selfResolved',
+    ),
+  ).toEqual([
     ['2027-01-12', 0, 0, 0, 0, 0],
     ['2027-01-11', 0, 2, 1, 1, 1],
     ['2027-01-10', 0, 0, 0, 0, 0],
@@ -100,7 +133,9 @@ test('late entries, losses and self-resolved discrepancies are listed in the nex
 test('expired stock is flagged each night until an admin confirms it', async () => {
   const bag = await a.receive({ expiry: '2027-01-11' });
   expect(await alertsAt(11, '23:59', 'expiry')).toEqual([]);
-  expect(await alertsAt(12, '00:00', 'expiry')).toMatchObject([{ title: '1 item is past its expiry date' }]);
+  expect(await alertsAt(12, '00:00', 'expiry')).toMatchObject([
+    { title: '1 item is past its expiry date' },
+  ]);
   expect(await alertsAt(12, '00:01', 'expiry')).toEqual([]);
   expect(await alertsAt(13, '00:00', 'expiry')).toHaveLength(1);
   expect((await a.current(bag)).state).toBe('in_stock');
@@ -108,14 +143,21 @@ test('expired stock is flagged each night until an admin confirms it', async () 
   await a.record([{ type: 'expired', ...on(bag) }]);
   await a.receive({ expiry: '2027-02-14' });
   expect(await alertsAt(14, '00:00', 'expiry')).toEqual([]);
-  expect(await alertsAt(15, '00:00', 'expiry')).toMatchObject([{ title: '1 item expires within 30 days' }]);
+  expect(await alertsAt(15, '00:00', 'expiry')).toMatchObject([
+    { title: '1 item expires within 30 days' },
+  ]);
 });
 
 test('a release raises one alert after 24 hours in transit', async () => {
   const bags = [await a.receive(), await a.receive()];
-  await a.record(bags.map((bag) => handOver(bag, a.medic)[0]), { witness: a.partner });
+  await a.record(
+    bags.map((bag) => handOver(bag, a.medic)[0]),
+    { witness: a.partner },
+  );
   expect(await alertsAt(11, '09:59', 'transit_overdue')).toEqual([]);
-  expect(await alertsAt(11, '10:00', 'transit_overdue')).toMatchObject([{ body: '2 items left HQ vault for Ambulance 7 on Jan 10, 10:00 AM.' }]);
+  expect(await alertsAt(11, '10:00', 'transit_overdue')).toMatchObject([
+    { body: '2 items left HQ vault for Ambulance 7 on Jan 10, 10:00 AM.' },
+  ]);
   expect(await alertsAt(12, '10:00', 'transit_overdue')).toEqual([]);
 });
 

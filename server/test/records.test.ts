@@ -29,24 +29,49 @@ describe('two registered locations', () => {
   beforeAll(async () => {
     a = await arrangeCustody(server, REGISTRANT);
     const { medic, partner } = a;
-    const midazolam = await a.addDrug({ name: 'Midazolam', concentration: '5 mg/1 mL', schedule: 'IV' });
+    const midazolam = await a.addDrug({
+      name: 'Midazolam',
+      concentration: '5 mg/1 mL',
+      schedule: 'IV',
+    });
     await a.receive({ drugId: midazolam.id, qty: 7 }, day('05-01'));
     bag = await a.receive({ qty: 20, gtin: '00304099094224' }, day('05-20'));
     const sent = await a.receive({ qty: 5, orderNo: '222-001' }, day('06-02'));
-    await a.record([{ type: 'split', ...on(bag), qty: 4, newItemId: randomUUID(), newSeal: 'PART' }], { witness: medic, ...day('06-03') });
+    await a.record(
+      [{ type: 'split', ...on(bag), qty: 4, newItemId: randomUUID(), newSeal: 'PART' }],
+      { witness: medic, ...day('06-03') },
+    );
     await a.record(handOver(sent, medic), { witness: medic, ...day('06-04') });
     const held = await a.current(sent);
     const paperwork = { amount: 60, patientRef: 'PT-9', orderType: 'verbal', reference: 'R-1' };
-    const doseId = (await a.record([dose(held, paperwork)], { actor: medic, ...day('06-05') })).doses[0]?.id;
-    await a.record([waste(held, 0, { doseId, amount: 30, manner: 'Absorbent pouch' })], { actor: medic, witness: partner, ...day('06-05') });
-    await a.record([{ type: 'amended', ...on(held), doseId, authorisedBy: 'Dr. Ode', reference: 'R-2' }], day('06-06'));
-    const destroyed = { method: 'destroyed', manner: 'Incinerated', place: 'County plant' } as const;
-    await a.record([{ type: 'disposed', ...on(bag), qty: 3, countedQty: 13, ...destroyed }], { witness: medic, ...day('06-10') });
+    const doseId = (await a.record([dose(held, paperwork)], { actor: medic, ...day('06-05') }))
+      .doses[0]?.id;
+    await a.record([waste(held, 0, { doseId, amount: 30, manner: 'Absorbent pouch' })], {
+      actor: medic,
+      witness: partner,
+      ...day('06-05'),
+    });
+    await a.record(
+      [{ type: 'amended', ...on(held), doseId, authorisedBy: 'Dr. Ode', reference: 'R-2' }],
+      day('06-06'),
+    );
+    const destroyed = {
+      method: 'destroyed',
+      manner: 'Incinerated',
+      place: 'County plant',
+    } as const;
+    await a.record([{ type: 'disposed', ...on(bag), qty: 3, countedQty: 13, ...destroyed }], {
+      witness: medic,
+      ...day('06-10'),
+    });
     await a.record([count(bag, 12)], day('06-20'));
 
     // The ambulance gets its number only after the totals were folded without it.
     await foldTotals(server.db, a.company.id);
-    await a.admin.patch(`/units/${a.ambulance.id}`, { deaNumber: OUTPOST_DEA, address: '9 Hill Rd' });
+    await a.admin.patch(`/units/${a.ambulance.id}`, {
+      deaNumber: OUTPOST_DEA,
+      address: '9 Hill Rd',
+    });
     await medic.delete('/account', { password: medic.password });
   });
 
@@ -62,7 +87,11 @@ describe('two registered locations', () => {
     expect(own.overview.citation).toBe('Holds the fields that 21 CFR 1304.04 and 1304.22 list.');
 
     const outpost = await a.admin.read(`/records/register?${JUNE}&location=${OUTPOST_DEA}`);
-    expect(outpost.overview.issuer.lines).toEqual(['9 Hill Rd', `DEA number ${OUTPOST_DEA}`, 'License LIC-1001']);
+    expect(outpost.overview.issuer.lines).toEqual([
+      '9 Hill Rd',
+      `DEA number ${OUTPOST_DEA}`,
+      'License LIC-1001',
+    ]);
     expect(cells(outpost.rows, ...LINE, 'partyNumber', 'reference')).toEqual([
       ['Opening balance', null, null, 0, null, null],
       ['Transferred in', 5, null, 5, REGISTRANT.deaNumber, null],
@@ -71,17 +100,23 @@ describe('two registered locations', () => {
     ]);
 
     const lower = await a.admin.read(`/records/register?${JUNE}&schedule=III-V`);
-    expect(cells(lower.rows, 'drug', 'balance')).toEqual([['Midazolam 5 mg/1 mL', 7], ['Midazolam 5 mg/1 mL', 7]]);
+    expect(cells(lower.rows, 'drug', 'balance')).toEqual([
+      ['Midazolam 5 mg/1 mL', 7],
+      ['Midazolam 5 mg/1 mL', 7],
+    ]);
 
     await foldTotals(server.db, a.company.id);
-    for (const limit of [1, 2, 3]) expect(await everyRow(a.admin, `/records/register?${JUNE}`, limit)).toEqual(own.rows);
+    for (const limit of [1, 2, 3])
+      expect(await everyRow(a.admin, `/records/register?${JUNE}`, limit)).toEqual(own.rows);
   });
 
   test('the reconciliation sets the book against the last count within the range', async () => {
     const june = await a.admin.read(`/records/reconciliation?${JUNE}`);
     expect(cells(june.rows, ...RECONCILED)).toEqual([[20, 5, 5 + 3, 17, 12 + 4, '1 vial short']]);
     const earlier = await a.admin.read('/records/reconciliation?from=2027-06-01&to=2027-06-03');
-    expect(cells(earlier.rows, ...RECONCILED, 'countedOn')).toEqual([[20, 5, 0, 25, 25, 'Matches', '2027-05-20']]);
+    expect(cells(earlier.rows, ...RECONCILED, 'countedOn')).toEqual([
+      [20, 5, 0, 25, 25, 'Matches', '2027-05-20'],
+    ]);
   });
 
   test('the dose log holds the eleven fields, and only its logged export names a deleted user', async () => {
@@ -103,7 +138,11 @@ describe('two registered locations', () => {
         'Disposal witnessed by': 'Parker Partner',
       },
     ]);
-    for (const ordinary of [path, `/reports/by-user?${JUNE}&format=csv`, `/reports/activity?${JUNE}&format=print`]) {
+    for (const ordinary of [
+      path,
+      `/reports/by-user?${JUNE}&format=csv`,
+      `/reports/activity?${JUNE}&format=print`,
+    ]) {
       const text = JSON.stringify(await a.admin.read(ordinary));
       expect(text).toContain('deleted user');
       expect(text).not.toContain('Morgan');
@@ -116,10 +155,23 @@ describe('two registered locations', () => {
 
   test('the destruction record has the Form 41 facts and both signatures', async () => {
     const { rows, pictures } = await a.admin.read(`/records/destruction?${JUNE}&format=print`);
-    expect(cells(rows, 'ndc', 'lotNo', 'container', 'qty', 'method', 'manner', 'place', 'witness')).toEqual([
-      ['0409909422', 'A1905', '2 mL vial', 3, 'Destroyed', 'Incinerated', 'County plant', 'Morgan Medic'],
+    expect(
+      cells(rows, 'ndc', 'lotNo', 'container', 'qty', 'method', 'manner', 'place', 'witness'),
+    ).toEqual([
+      [
+        '0409909422',
+        'A1905',
+        '2 mL vial',
+        3,
+        'Destroyed',
+        'Incinerated',
+        'County plant',
+        'Morgan Medic',
+      ],
     ]);
-    expect(Object.keys(pictures).sort()).toEqual([rows[0].signatureUrl, rows[0].witnessSignatureUrl].sort());
+    expect(Object.keys(pictures).sort()).toEqual(
+      [rows[0].signatureUrl, rows[0].witnessSignatureUrl].sort(),
+    );
   });
 
   test('an item’s custody record has every picture of its timeline, for its own company only', async () => {
@@ -127,7 +179,9 @@ describe('two registered locations', () => {
     const record = await a.admin.read(path);
     const timeline = JSON.stringify(await a.admin.read(`/custody-events?itemId=${bag.id}`));
     expect(cells(record.rows, 'balance').flat()).toEqual([20, 16, 13, 13]);
-    expect(new Set(Object.keys(record.pictures))).toEqual(new Set(timeline.match(/\/media\/[\w-]+/g)));
+    expect(new Set(Object.keys(record.pictures))).toEqual(
+      new Set(timeline.match(/\/media\/[\w-]+/g)),
+    );
     expect((await (await arrangeCustody(server)).admin.get(path)).status).toBe(404);
   });
 });
@@ -137,9 +191,17 @@ test('editing the catalogue does not rewrite an earlier register', async () => {
   const bag = await a.receive({}, day('05-02'));
   await a.admin.patch(`/drugs/${a.drug.id}`, { name: 'Renamed', schedule: 'III' });
   await a.record([dose(bag)], day('06-02'));
-  const reconciled = async (query: string) => cells((await a.admin.read(`/records/reconciliation?${query}`)).rows, 'drug', 'opening', 'closing');
+  const reconciled = async (query: string) =>
+    cells(
+      (await a.admin.read(`/records/reconciliation?${query}`)).rows,
+      'drug',
+      'opening',
+      'closing',
+    );
 
-  expect(await reconciled('from=2027-05-01&to=2027-05-31')).toEqual([['Fentanyl 100 mcg/2 mL', 0, 10]]);
+  expect(await reconciled('from=2027-05-01&to=2027-05-31')).toEqual([
+    ['Fentanyl 100 mcg/2 mL', 0, 10],
+  ]);
   expect(await reconciled(JUNE)).toEqual([]);
   expect(await reconciled(`${JUNE}&schedule=III-V`)).toEqual([['Renamed 100 mcg/2 mL', 10, 9]]);
 });
@@ -163,8 +225,13 @@ test('an inventory needs today’s count, holds stock awaiting disposal and neve
   await a.record([dose(good)]);
   const { overview, rows } = await a.admin.read(`/records/inventory?inventoryId=${inventory.id}`);
   expect(overview.subtitle).toBe('Schedule II · Jun 30, 2027 · Close of business');
-  expect(cells(rows, 'bagSeal', 'counted', 'onHand', 'remark')).toEqual([['A', 9, 8, null], ['B', 3, 3, 'Awaiting disposal']]);
+  expect(cells(rows, 'bagSeal', 'counted', 'onHand', 'remark')).toEqual([
+    ['A', 9, 8, null],
+    ['B', 3, 3, 'Awaiting disposal'],
+  ]);
   expect(cells(overview.summaries[0].rows, 'onHand', 'awaitingDisposal')).toEqual([[11, 3]]);
   expect(overview.summaries[1].rows).toHaveLength(2);
-  expect(await a.admin.create('/inventories', { moment: 'opening' })).toMatchObject({ kind: 'biennial' });
+  expect(await a.admin.create('/inventories', { moment: 'opening' })).toMatchObject({
+    kind: 'biennial',
+  });
 });

@@ -4,7 +4,16 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { PRINT_LIMITS } from '../src/reports/machinery/printable';
 import { foldTotals } from '../src/reports/totals/store';
 
-import { arrangeCustody, breakage, count, type Custody, dose, handOver, on, waste } from './support/custody';
+import {
+  arrangeCustody,
+  breakage,
+  count,
+  type Custody,
+  dose,
+  handOver,
+  on,
+  waste,
+} from './support/custody';
 import { cells, csvRows, everyRow } from './support/reports';
 import { startServer, type TestServer } from './support/server';
 
@@ -25,20 +34,39 @@ describe('a few days of work', () => {
   beforeAll(async () => {
     a = await arrangeCustody(server);
     const { medic, partner } = a;
-    const midazolam = await a.addDrug({ name: 'Midazolam', concentration: '5 mg/1 mL', schedule: 'IV' });
+    const midazolam = await a.addDrug({
+      name: 'Midazolam',
+      concentration: '5 mg/1 mL',
+      schedule: 'IV',
+    });
     const start = { at: '2027-03-12T15:00:00Z' };
     const bag = await a.receive({ qty: 20, bagSeal: 'BAG' }, start);
-    const old = await a.receive({ drugId: midazolam.id, qty: 6, bagSeal: 'OLD', expiry: '2027-03-13' }, start);
+    const old = await a.receive(
+      { drugId: midazolam.id, qty: 6, bagSeal: 'OLD', expiry: '2027-03-13' },
+      start,
+    );
 
-    const given = await a.record([dose(bag, { amount: 75 })], { actor: medic, at: '2027-03-14T05:59:59Z' });
+    const given = await a.record([dose(bag, { amount: 75 })], {
+      actor: medic,
+      at: '2027-03-14T05:59:59Z',
+    });
     const remainder = { doseId: given.doses[0]?.id, amount: 25 };
-    await a.record([waste(bag, 0, remainder)], { actor: medic, witness: partner, at: '2027-03-14T06:00:00Z' });
-    await a.record([waste(await a.current(bag), 2)], { witness: medic, at: '2027-03-14T12:00:00Z' });
+    await a.record([waste(bag, 0, remainder)], {
+      actor: medic,
+      witness: partner,
+      at: '2027-03-14T06:00:00Z',
+    });
+    await a.record([waste(await a.current(bag), 2)], {
+      witness: medic,
+      at: '2027-03-14T12:00:00Z',
+    });
     await foldTotals(server.db, a.company.id);
     await a.record([breakage(old)], { witness: medic, at: '2027-03-15T04:59:59Z' });
     await a.record([{ type: 'expired', ...on(old) }], { at: '2027-03-15T05:00:00Z' });
     await a.record([{ type: 'lost', ...on(bag), qty: 3, note: 'Missing' }], { witness: medic });
-    const short = await a.record(handOver(await a.current(bag), medic, { countedQty: 13 }), { witness: medic });
+    const short = await a.record(handOver(await a.current(bag), medic, { countedQty: 13 }), {
+      witness: medic,
+    });
     await a.resolve(short.discrepancies[0]?.id ?? '', { note: FORMULA });
   });
 
@@ -54,7 +82,10 @@ describe('a few days of work', () => {
       ['Fentanyl 100 mcg/2 mL', 2, 0, '25 mcg wasted'],
       ['Midazolam 5 mg/1 mL', 0, 1, null],
     ]);
-    expect(partlyFolded.overview.chart.bars[1]).toEqual({ label: 'Mar 14', values: [0, 2, 1, 0, 0] });
+    expect(partlyFolded.overview.chart.bars[1]).toEqual({
+      label: 'Mar 14',
+      values: [0, 2, 1, 0, 0],
+    });
 
     await Promise.all([foldTotals(server.db, a.company.id), foldTotals(server.db, a.company.id)]);
     expect(await a.admin.read(`/reports/daily?${MARCH}`)).toEqual(partlyFolded);
@@ -75,7 +106,9 @@ describe('a few days of work', () => {
 
   test('custody by user does not blame a resolver for the shortage', async () => {
     const { rows } = await a.admin.read(`/reports/by-user?${MARCH}`);
-    expect(cells(rows, 'name', 'signed', 'witnessed', 'usage', 'waste', 'breakage', 'lost')).toEqual([
+    expect(
+      cells(rows, 'name', 'signed', 'witnessed', 'usage', 'waste', 'breakage', 'lost'),
+    ).toEqual([
       ['Avery Admin', 7, 0, 0, 2, 1, 3],
       ['Morgan Medic', 2, 5, 1, 0, 0, 0],
       ['Parker Partner', 0, 1, 0, 0, 0, 0],
@@ -86,18 +119,28 @@ describe('a few days of work', () => {
 
   test('a CSV keeps users’ text as text and gives the company’s time', async () => {
     expect(await csvRows(a.admin, `/reports/discrepancies?${MARCH}`)).toMatchObject([
-      { 'Opened (America/Chicago)': '2027-03-16 13:00:00', Expected: '14', Counted: '13', 'Change to the record': '-1', Note: `'${FORMULA}`, Remark: 'Resolved by someone involved' },
+      {
+        'Opened (America/Chicago)': '2027-03-16 13:00:00',
+        Expected: '14',
+        Counted: '13',
+        'Change to the record': '-1',
+        Note: `'${FORMULA}`,
+        Remark: 'Resolved by someone involved',
+      },
     ]);
   });
 
-  test.each(['daily', 'by-item', 'by-user', 'discrepancies', 'activity'])('%s has the same rows in every format', async (report) => {
-    const path = `/reports/${report}?${MARCH}`;
-    const paged = await everyRow(a.admin, path, 1);
-    expect((await a.admin.read(`${path}&format=print&limit=1`)).rows).toEqual(paged);
-    const lines = paged.flatMap((row) => [row, ...(row.lines ?? [])]);
-    expect(await csvRows(a.admin, `${path}&limit=1`)).toHaveLength(lines.length);
-    expect((await a.admin.get(`${path}&cursor=nonsense`)).status).toBe(400);
-  });
+  test.each(['daily', 'by-item', 'by-user', 'discrepancies', 'activity'])(
+    '%s has the same rows in every format',
+    async (report) => {
+      const path = `/reports/${report}?${MARCH}`;
+      const paged = await everyRow(a.admin, path, 1);
+      expect((await a.admin.read(`${path}&format=print&limit=1`)).rows).toEqual(paged);
+      const lines = paged.flatMap((row) => [row, ...(row.lines ?? [])]);
+      expect(await csvRows(a.admin, `${path}&limit=1`)).toHaveLength(lines.length);
+      expect((await a.admin.get(`${path}&cursor=nonsense`)).status).toBe(400);
+    },
+  );
 
   test('another company sees none of it', async () => {
     const { admin } = await arrangeCustody(server);
@@ -113,7 +156,10 @@ describe('a few days of work', () => {
     ['from=2027-02-01&to=2027-02-30', 'Enter a real date'],
     ['from=1990-01-01&to=2027-01-01', 'Choose at most 20 years'],
   ])('%s is refused', async (range, message) => {
-    expect(await a.admin.get(`/reports/daily?${range}`)).toMatchObject({ status: 400, body: { fields: { to: message } } });
+    expect(await a.admin.get(`/reports/daily?${range}`)).toMatchObject({
+      status: 400,
+      body: { fields: { to: message } },
+    });
   });
 });
 
@@ -122,7 +168,8 @@ test('days follow a change of time zone at once, and after the totals are rebuil
   const bag = await a.receive({}, { at: '2027-03-01T00:00:00Z' });
   await a.record([dose(bag)], { at: '2027-03-14T03:00:00Z' });
   await foldTotals(server.db, a.company.id);
-  const usage = async () => cells((await a.admin.read(`/reports/daily?${MARCH}`)).rows, 'usage').flat();
+  const usage = async () =>
+    cells((await a.admin.read(`/reports/daily?${MARCH}`)).rows, 'usage').flat();
   expect(await usage()).toEqual([1, 0, 0, 0]);
 
   await a.admin.patch('/company', { timeZone: 'Asia/Calcutta' });

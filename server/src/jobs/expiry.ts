@@ -1,9 +1,9 @@
-import { isOnHand } from '../stock/conditions';
 import { EXPIRING_SOON_DAYS, isExpiringSoon, isPastExpiry } from '@vialtrail/core/custody/expiry';
 import { addDays, dateIn } from '@vialtrail/core/time';
 import { countText } from '@vialtrail/core/words/quantities';
 import { and, eq, lte } from 'drizzle-orm';
 
+import { isOnHand } from '../stock/conditions';
 import { items } from '../stock/tables';
 
 import type { Job } from './job';

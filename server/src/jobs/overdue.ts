@@ -1,5 +1,4 @@
 // Alerts name units and never people, since a stored alert would outlive a deleted account's name.
-import { isOwed } from '../stock/conditions';
 import { groupBy } from '@vialtrail/core/stock/balances';
 import { isTransitOverdue, isWasteOverdue } from '@vialtrail/core/stock/deadlines';
 import { dateTimeText } from '@vialtrail/core/words/dates';
@@ -9,6 +8,7 @@ import { and, eq, isNotNull, notExists, sql } from 'drizzle-orm';
 
 import { notifications } from '../notifications/tables';
 import { namesOf } from '../reports/machinery/scope';
+import { isOwed } from '../stock/conditions';
 import { doses, items } from '../stock/tables';
 
 import type { Job } from './job';

@@ -1,4 +1,3 @@
-import { isOnHand } from '../stock/conditions';
 import { type RecordQuery, recordQuery, type ReportRow } from '@vialtrail/core/contract/reports';
 import { dateIn } from '@vialtrail/core/time';
 import { differenceText } from '@vialtrail/core/words/quantities';
@@ -12,6 +11,7 @@ import { defineReport } from '../reports/machinery/definition';
 import { pageOfList } from '../reports/machinery/pageOfList';
 import type { Scope } from '../reports/machinery/scope';
 import { total } from '../reports/totals/measures';
+import { isOnHand } from '../stock/conditions';
 import { items } from '../stock/tables';
 
 import { balancesOf } from './balances';
@@ -46,10 +46,7 @@ function countsAtEnd(scope: Scope, query: RecordQuery): Promise<Counts[]> {
   const { db, company } = scope;
   const ours = eq(items.companyId, company.id);
   const mayHaveBeenHeld = union(
-    db
-      .select({ id: items.id })
-      .from(items)
-      .where(and(ours, isOnHand)),
+    db.select({ id: items.id }).from(items).where(and(ours, isOnHand)),
     db
       .select({ id: items.id })
       .from(items)

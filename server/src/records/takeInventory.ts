@@ -1,4 +1,3 @@
-import { isOnHand } from '../stock/conditions';
 import type { Inventory } from '@vialtrail/core/contract/reports';
 import { awaitsInventoryCount, nextInventoryDue } from '@vialtrail/core/records/inventory';
 import { isAwaitingDisposal } from '@vialtrail/core/stock/balances';
@@ -11,6 +10,7 @@ import type { Edit } from '../activity/log';
 import { drugs, units } from '../directory/tables';
 import { found, HttpError } from '../http/errors';
 import { openScope } from '../reports/machinery/scope';
+import { isOnHand } from '../stock/conditions';
 import { items } from '../stock/tables';
 
 import { lastCount } from './lastCount';
