@@ -48,6 +48,7 @@ describe('reading a pack code', () => {
       expiry: '2028-02-29',
     });
     expect(readPackCode(`01${GTIN}10B7717280229`)).toEqual(bare);
+    expect(readPackCode(`01${GTIN}10B7731021990044556677`)).toEqual(bare);
   });
 
   it('reads the fields in any order behind any prefix', () => {

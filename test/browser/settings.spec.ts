@@ -246,3 +246,21 @@ test('acceptance check 12: a deleted admin cannot sign in, and reads "deleted us
   await expect(page.getByText(/^deleted user at/).last()).toBeVisible();
   await expect(page.getByText(leaver.name)).toHaveCount(0);
 });
+
+test('a rename does not undo a deactivation made meanwhile, and their stock is listed', async ({
+  page,
+  agency,
+  server,
+}) => {
+  const { admin, medic, receive } = await equip(agency, server.clock);
+  const item = await receive({ toStaffId: medic.id });
+  await openSetting(page, admin, 'Staff');
+  await button(page, new RegExp(medic.name)).click();
+  await button(page, 'Edit').click();
+  await page.getByLabel('Name', { exact: true }).fill('Morgan Leaver');
+  await admin.patch(`/staff/${medic.id}`, { active: false });
+  await button(page, 'Save').click();
+
+  await expect(button(page, /Morgan Leaver.*Inactive/)).toBeVisible();
+  await expect(button(page, `Hand over ${item.bagSeal}`)).toBeVisible();
+});

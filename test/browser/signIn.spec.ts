@@ -48,6 +48,7 @@ test('a scanned badge signs in, but only with the password', async ({ page, agen
   await camera.show((await admin.read(`/staff/${admin.id}/badge`)).qr, 'qrcode');
   await page.getByRole('button', { name: 'Scan badge' }).click();
   await expect(page.getByText('Badge scanned')).toBeVisible();
+  await expect(page.getByLabel('Password')).toBeFocused();
 
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByRole('alert')).toHaveText('Enter your password');
@@ -95,4 +96,15 @@ test('a field account is sent to the field app', async ({ page, agency }) => {
   await expect(page.getByRole('heading', { name: 'Use the field app' })).toBeVisible();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
+
+test('a first load that fails says so, and Retry opens the app', async ({ page, agency }) => {
+  await page.route('**/working-set*', (route) => route.abort());
+  await signIn(page, agency.admin);
+  await expect(page.getByRole('heading', { name: 'Your records didn’t load' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Retry' }).focus();
+  await page.unrouteAll();
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
 });

@@ -17,6 +17,8 @@ const SERIAL = '21';
 
 const SEPARATOR = '\x1d';
 const MAX_TEXT = 20;
+// Many short lots hold "21", so only one with room for a real serial after it is doubted.
+const LOT_THEN_SERIAL = /.{3}21.{8}/;
 const GS1_TEXT = /^[!"%-?A-Z_a-z]{1,20}$/;
 
 /** The fields that need no separator, by their first two digits, with the length that follows those. */
@@ -80,7 +82,7 @@ function encodedFields(text: string): Fields | null {
       rest = rest.slice(2 + value.length);
 
       const isText = identifier === LOT || identifier === SERIAL;
-      if (isText && runs.length === 1 && ranIntoNextField(value, fields)) continue;
+      if (isText && runs.length === 1 && ranIntoNextField(identifier, value, fields)) continue;
       if (!addField(fields, identifier, value)) return null;
     }
   }
@@ -99,8 +101,9 @@ function addField(fields: Fields, identifier: string, value: string): boolean {
  * Keyboard-style scanners often drop the separator. Where the value then ends would be a guess, so
  * it is left out for the person to type.
  */
-function ranIntoNextField(value: string, fields: Fields): boolean {
+function ranIntoNextField(identifier: string, value: string, fields: Fields): boolean {
   if (value.length > MAX_TEXT) return true;
+  if (identifier === LOT && !fields.has(SERIAL) && LOT_THEN_SERIAL.test(value)) return true;
   if (fields.has(EXPIRY)) return false;
   return [...value.matchAll(/.(?=17(\d{6}))/g)].some(([, date = '']) => readDate(date));
 }

@@ -1,14 +1,22 @@
 import { packsOf } from '@vialtrail/core/codes/catalogue';
 import type { Drug } from '@vialtrail/core/contract/directory';
 import { LIMITS } from '@vialtrail/core/limits';
-import { AMOUNT_UNITS, SCHEDULES } from '@vialtrail/core/vocabulary';
+import { groupBy } from '@vialtrail/core/stock/balances';
+import { AMOUNT_UNITS, type DrugForm, SCHEDULES } from '@vialtrail/core/vocabulary';
 import { choicesOf, DRUG_FORM_LABELS } from '@vialtrail/core/words/labels';
 import type { ReactElement } from 'react';
 
+import { useLedger } from '../../hooks/ledger/useLedger';
 import { ChoiceChips, FieldRow, NumberField, Select, TextField, useFormFields } from '../shared';
 
 import { BarcodeEditor } from './BarcodeEditor';
 import { RecordSheet, type SheetEvents } from './RecordSheet';
+
+/** Tablets in a pharmacy, vials on an ambulance. */
+function usualForm(drugs: Iterable<Drug>): DrugForm {
+  const byForm = [...groupBy(drugs, (drug) => drug.form)];
+  return byForm.sort(([, a], [, b]) => b.length - a.length)[0]?.[0] ?? 'vial';
+}
 
 interface Props extends SheetEvents<Drug> {
   drug?: Drug;
@@ -17,11 +25,12 @@ interface Props extends SheetEvents<Drug> {
 }
 
 export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElement {
+  const { drugs } = useLedger();
   const form = useFormFields({
     name: drug?.name ?? '',
     concentration: drug?.concentration ?? '',
     schedule: drug?.schedule,
-    form: drug?.form ?? 'vial',
+    form: drug?.form ?? usualForm(drugs.values()),
     amountPerUnit: drug?.amountPerUnit ?? null,
     amountUnit: drug?.amountUnit ?? null,
     volumeMl: drug?.volumeMl ?? null,
@@ -34,7 +43,7 @@ export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElemen
       {...events}
       resource="drugs"
       noun="drug"
-      id={drug?.id}
+      record={drug}
       form={form}
       problems={{
         name: !values.name.trim() && 'Enter a name',
@@ -59,7 +68,12 @@ export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElemen
           options={SCHEDULES.map((value) => ({ value, label: value }))}
           {...form.field('schedule')}
         />
-        <Select label="Counted in" options={choicesOf(DRUG_FORM_LABELS)} {...form.field('form')} />
+        <Select
+          label="Counted in"
+          hint="Fixed once you have received some."
+          options={choicesOf(DRUG_FORM_LABELS)}
+          {...form.field('form')}
+        />
       </FieldRow>
       <FieldRow>
         <NumberField

@@ -4,7 +4,7 @@ import { formNoun } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
 
 import { useLedger } from '../../hooks/ledger/useLedger';
-import { Button, ChoiceSheet, Field } from '../shared';
+import { Button, ChoiceSheet, Field, FieldRow } from '../shared';
 
 import { CountLine } from './CountLine';
 import { sortedBy } from './sortedBy';
@@ -28,25 +28,27 @@ export function ParEditor({ value: par, onChange, error }: Props): ReactElement 
 
   return (
     <Field optional label="Par levels" hint="How much of each drug belongs here." error={error}>
-      {par.map((line, index) => {
-        const drug = drugs.get(line.drugId);
-        return (
-          drug && (
-            <CountLine
-              key={drug.id}
-              label={drugLabel(drug)}
-              suffix={formNoun(drug.form, line.qty)}
-              value={line.qty || null}
-              onChange={(qty) =>
-                onChange(
-                  par.map((each, place) => (place === index ? { ...line, qty: qty ?? 0 } : each)),
-                )
-              }
-              onRemove={() => onChange(par.filter((each) => each !== line))}
-            />
-          )
-        );
-      })}
+      <FieldRow>
+        {par.map((line, index) => {
+          const drug = drugs.get(line.drugId);
+          return (
+            drug && (
+              <CountLine
+                key={drug.id}
+                label={drugLabel(drug)}
+                suffix={formNoun(drug.form, line.qty)}
+                value={line.qty || null}
+                onChange={(qty) =>
+                  onChange(
+                    par.map((each, place) => (place === index ? { ...line, qty: qty ?? 0 } : each)),
+                  )
+                }
+                onRemove={() => onChange(par.filter((each) => each !== line))}
+              />
+            )
+          );
+        })}
+      </FieldRow>
       <Button
         variant="secondary"
         icon="add"

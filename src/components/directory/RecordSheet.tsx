@@ -2,6 +2,7 @@ import { capitalised } from '@vialtrail/core/words/phrases';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { DirectoryEdit, Resource, RowOf } from '../../api/endpoints/directory';
+import { changedFields } from '../../hooks/directory/changedFields';
 import { useDirectorySave } from '../../hooks/directory/useDirectorySave';
 import { Button, type FormFields, Sheet, showToast } from '../shared';
 
@@ -14,7 +15,7 @@ interface Props<Name extends Resource, Values> extends SheetEvents<RowOf<Name>> 
   resource: Name;
   noun: string;
   /** Undefined for a new record. */
-  id: string | undefined;
+  record: RowOf<Name> | undefined;
   form: FormFields<Values>;
   /** Shown when the person tries to save. */
   problems: Parameters<FormFields<NoInfer<Values>>['check']>[0];
@@ -26,7 +27,7 @@ interface Props<Name extends Resource, Values> extends SheetEvents<RowOf<Name>> 
 export function RecordSheet<Name extends Resource, Values>({
   resource,
   noun,
-  id,
+  record,
   form,
   problems,
   fields,
@@ -39,13 +40,13 @@ export function RecordSheet<Name extends Resource, Values>({
   const save = (): void => {
     if (!form.check(problems)) return;
     saving.mutate(
-      { id, fields },
+      { id: record?.id, fields: record ? changedFields(record, fields) : fields },
       {
         onError: form.fail,
-        onSuccess: (record) => {
-          showToast(`${capitalised(noun)} ${id ? 'saved' : 'added'}`);
+        onSuccess: (saved) => {
+          showToast(`${capitalised(noun)} ${record ? 'saved' : 'added'}`);
           onClose();
-          onSaved?.(record);
+          onSaved?.(saved);
         },
       },
     );
@@ -53,7 +54,7 @@ export function RecordSheet<Name extends Resource, Values>({
 
   return (
     <Sheet
-      title={`${id ? 'Edit' : 'Add'} ${noun}`}
+      title={`${record ? 'Edit' : 'Add'} ${noun}`}
       onClose={onClose}
       dirty={form.dirty}
       error={form.failure}

@@ -9,8 +9,9 @@ import type { ReactElement } from 'react';
 import { type StockLink, useStockOf } from '../../hooks/directory/useStockOf';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { useToday } from '../../hooks/useNow';
-import { Card, Row } from '../shared';
+import { Row } from '../shared';
 
+import { RecordSection } from './RecordSection';
 import { sortedBy } from './sortedBy';
 
 interface Props {
@@ -31,7 +32,7 @@ export function StockByDrug({ heading, by, id, parOf }: Props): ReactElement {
   const listed = [...drugs.values()].filter((drug) => onHand.has(drug.id) || wanted.has(drug.id));
 
   return (
-    <Card flush heading={heading} aside={listed.length === 0 ? 'Nothing' : undefined}>
+    <RecordSection heading={heading} empty="Nothing at the moment.">
       {sortedBy(listed, drugLabel).map((drug) => (
         <Row
           key={drug.id}
@@ -41,6 +42,6 @@ export function StockByDrug({ heading, by, id, parOf }: Props): ReactElement {
           pill={low.has(drug.id) ? { label: 'Below par', tone: 'amber' } : undefined}
         />
       ))}
-    </Card>
+    </RecordSection>
   );
 }

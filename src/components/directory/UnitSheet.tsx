@@ -13,7 +13,10 @@ import { AddressField, RegistrationField } from './RegistrantFields';
 import { RhythmField } from './RhythmField';
 
 export function UnitSheet({ unit, ...events }: SheetEvents<Unit> & { unit?: Unit }): ReactElement {
-  const { policy } = useLedger().company;
+  const {
+    company: { policy },
+    units,
+  } = useLedger();
   const form = useFormFields({
     name: unit?.name ?? '',
     type: unit?.type,
@@ -24,6 +27,10 @@ export function UnitSheet({ unit, ...events }: SheetEvents<Unit> & { unit?: Unit
     active: unit?.active ?? true,
   });
   const { name, type, deaNumber, address, par } = form.values;
+  // A staff import finds a unit by its name.
+  const isNamed = (other?: Unit): boolean =>
+    other?.name.toLowerCase() === name.trim().toLowerCase();
+  const isTaken = !isNamed(unit) && [...units.values()].some(isNamed);
   const types = [...new Set([...policy.unitTypes, ...UNIT_TYPES])];
 
   return (
@@ -31,10 +38,10 @@ export function UnitSheet({ unit, ...events }: SheetEvents<Unit> & { unit?: Unit
       {...events}
       resource="units"
       noun="unit"
-      id={unit?.id}
+      record={unit}
       form={form}
       problems={{
-        name: !name.trim() && 'Enter a name',
+        name: isTaken ? 'Another unit has this name' : !name.trim() && 'Enter a name',
         type: !type && 'Choose a type',
         par: parProblem(par),
       }}

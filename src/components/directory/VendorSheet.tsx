@@ -25,7 +25,7 @@ export function VendorSheet({ vendor, ...events }: Props): ReactElement {
       {...events}
       resource="vendors"
       noun="vendor"
-      id={vendor?.id}
+      record={vendor}
       form={form}
       problems={{
         name: !name.trim() && 'Enter a name',

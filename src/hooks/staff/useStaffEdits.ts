@@ -6,11 +6,12 @@ import { uploadPicture } from '../../api/endpoints/media';
 import { patchStaff, postPasswordReset, postStaff } from '../../api/endpoints/staff';
 import type { Picture } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
+import { changedFields } from '../directory/changedFields';
 import { useRefreshLedger } from '../ledger/useRefreshLedger';
 
-/** Without an id it adds a person. */
 interface StaffEdit {
-  id?: string;
+  /** Undefined for a new person. */
+  person?: Staff;
   fields: NewStaff;
   newPhoto: Picture | null;
 }
@@ -20,9 +21,11 @@ export function useStaffSave(): UseMutationResult<Staff | CredentialedStaff, Api
   const refresh = useRefreshLedger();
   return useMutation({
     gcTime: 0,
-    mutationFn: async ({ id, fields, newPhoto }) => {
+    mutationFn: async ({ person, fields, newPhoto }) => {
       const photoUrl = newPhoto ? await uploadPicture(await files.uploadPart(newPhoto)) : undefined;
-      return id ? patchStaff(id, { ...fields, photoUrl }) : postStaff({ ...fields, photoUrl });
+      return person
+        ? patchStaff(person.id, { ...changedFields(person, fields), photoUrl })
+        : postStaff({ ...fields, photoUrl });
     },
     onSuccess: () => refresh(),
   });

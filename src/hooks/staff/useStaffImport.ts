@@ -11,7 +11,7 @@ import { postStaffFile, postStaffRows } from '../../api/endpoints/staff';
 import { useDevice } from '../../device/useDevice';
 import { useRefreshLedger } from '../ledger/useRefreshLedger';
 
-// Each row costs the server a password hash. A batch of this size keeps the progress bar moving.
+// Small enough that the progress bar keeps moving on a slow connection.
 const BATCH_ROWS = 100;
 
 export function useStaffPreview(): UseMutationResult<

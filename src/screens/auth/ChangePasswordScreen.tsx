@@ -21,7 +21,9 @@ export function ChangePasswordScreen(): ReactElement {
         <PasswordField label="Temporary password" {...form.field('currentPassword')} />
       )}
       <NewPasswordFields form={form} />
-      <Notice tone="red" message={form.failure} />
+      {!form.errors.newPassword && !form.errors.repeated && (
+        <Notice tone="red" message={form.failure} />
+      )}
       <Button large label="Save password" busy={form.saving} onPress={form.save} />
       <SignOutButton />
     </Entrance>

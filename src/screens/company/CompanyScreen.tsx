@@ -92,7 +92,7 @@ export function CompanyScreen(): ReactElement {
           </Card>
         </Stack>
         <Stack>
-          <Card heading="What the app offers" aside="Turning one off hides no records">
+          <Card heading="What the app offers" aside="Records are always kept">
             <TickList all={CAPABILITIES} labels={CAPABILITY_LABELS} {...field('capabilities')} />
           </Card>
           <Card heading="Dashboard panels" aside="The first one leads">

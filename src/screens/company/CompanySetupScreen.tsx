@@ -56,9 +56,6 @@ export function CompanySetupScreen(): ReactElement {
       }
     >
       <Columns>
-        <Card heading="Your company" style={styles.level}>
-          <ProfileFields field={form.field} />
-        </Card>
         <Card flush heading="What kind of organization is it?" style={styles.level}>
           <SetupChoice
             value={setup}
@@ -67,6 +64,9 @@ export function CompanySetupScreen(): ReactElement {
               form.change({ starters: allStarters(chosen) });
             }}
           />
+        </Card>
+        <Card heading="Your company" style={styles.level}>
+          <ProfileFields field={form.field} />
         </Card>
       </Columns>
       {setup && hasStarters(allStarters(setup)) && (

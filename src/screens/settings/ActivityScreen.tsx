@@ -30,7 +30,7 @@ export function ActivityScreen(): ReactElement {
     <Page
       narrow
       title="Activity log"
-      subtitle="Who changed staff, badges, the catalog and settings"
+      subtitle="Who changed what, and when"
       onBack={navigation.goBack}
     >
       <ListCard

@@ -24,21 +24,35 @@ export function Wordmark({ onDark }: { onDark?: boolean }): ReactElement {
   );
 }
 
-export function BrandPanel(): ReactElement {
+function Headline(): ReactElement {
   return (
-    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+    <>
       <Wordmark onDark />
       <Text variant="figure" tone="dark" maxFontSizeMultiplier={1.2} style={styles.promise}>
         Every vial, from lot number to last dose.
       </Text>
+    </>
+  );
+}
+
+function LevelNode({ icon }: { icon: IconName }): ReactElement {
+  return (
+    <View style={styles.node}>
+      <Icon name={icon} size={22} color={palette.barActive} />
+    </View>
+  );
+}
+
+export function BrandPanel(): ReactElement {
+  return (
+    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+      <Headline />
       <View>
         {LEVELS.map(({ icon, name, meaning }, index) => (
           <View key={name}>
             {index > 0 && <View style={styles.rail} />}
             <View style={styles.level}>
-              <View style={styles.node}>
-                <Icon name={icon} size={22} color={palette.barActive} />
-              </View>
+              <LevelNode icon={icon} />
               <View style={styles.words}>
                 <Text variant="strong" tone="dark">
                   {name}
@@ -53,11 +67,36 @@ export function BrandPanel(): ReactElement {
   );
 }
 
+export function BrandBanner(): ReactElement {
+  return (
+    <View style={styles.banner}>
+      <Headline />
+      <Inline gap="xl">
+        {LEVELS.map(({ icon, name }) => (
+          <Inline key={name} gap="gap">
+            <LevelNode icon={icon} />
+            <Text variant="strong" tone="dark">
+              {name}
+            </Text>
+          </Inline>
+        ))}
+      </Inline>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   mark: { borderRadius: radii.control, height: sizes.target, width: sizes.target },
   panel: { backgroundColor: palette.bar, borderRadius: radii.card, flexGrow: 0, width: '42%' },
   content: { flexGrow: 1, gap: space.xxl, padding: space.xxl },
-  promise: { marginTop: 'auto' },
+  banner: {
+    alignSelf: 'stretch',
+    backgroundColor: palette.bar,
+    borderRadius: radii.card,
+    gap: space.xl,
+    padding: space.xxl,
+  },
+  promise: { marginTop: 'auto', maxWidth: 420 },
   level: { alignItems: 'center', flexDirection: 'row', gap: space.md },
   node: {
     alignItems: 'center',

@@ -5,9 +5,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Stack, Text } from '../../../components/shared';
 import { palette, space } from '../../../theme/theme';
 
-import { BrandPanel, Wordmark } from './BrandPanel';
+import { BrandBanner, BrandPanel, Wordmark } from './BrandPanel';
 
-const PANEL_FROM_WIDTH = 960;
+/** The length of a tablet's long side, which has room for the panel as well as the form. */
+const ROOMY = 1000;
 
 interface Props {
   title: string;
@@ -17,14 +18,17 @@ interface Props {
 
 /** The frame of the screens that come before the app itself. */
 export function Entrance({ title, message, children }: Props): ReactElement {
-  const hasPanel = useWindowDimensions().width >= PANEL_FROM_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const panelBeside = width >= ROOMY && width > height;
+  const panelAbove = height >= ROOMY && !panelBeside;
   return (
-    <SafeAreaView style={[styles.page, hasPanel && styles.framed]}>
-      {hasPanel && <BrandPanel />}
+    <SafeAreaView style={[styles.page, panelBeside && styles.framed]}>
+      {panelBeside && <BrandPanel />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView contentContainerStyle={styles.centred} keyboardShouldPersistTaps="handled">
+          {panelAbove && <BrandBanner />}
           <Stack gap="xl" style={styles.column}>
-            {!hasPanel && <Wordmark />}
+            {!panelBeside && !panelAbove && <Wordmark />}
             <Stack gap="sm">
               <Text role="heading" aria-level={1} variant="title">
                 {title}
@@ -43,6 +47,6 @@ const styles = StyleSheet.create({
   page: { backgroundColor: palette.page, flex: 1, flexDirection: 'row' },
   framed: { paddingLeft: space.lg, paddingVertical: space.lg },
   fill: { flex: 1 },
-  centred: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', padding: space.lg },
-  column: { maxWidth: 400, width: '100%' },
+  centred: { alignItems: 'center', flexGrow: 1, gap: space.lg, padding: space.lg },
+  column: { marginVertical: 'auto', maxWidth: 400, width: '100%' },
 });

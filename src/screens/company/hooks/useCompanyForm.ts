@@ -1,7 +1,9 @@
 import type { Company, Policy } from '@vialtrail/core/contract/company';
+import { useState } from 'react';
 
 import { type FormFields, showToast, useFormFields } from '../../../components/shared';
 import { useCompanyChange } from '../../../hooks/company/useCompany';
+import { changedFields } from '../../../hooks/directory/changedFields';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { profileProblems, toProfile, type TypedProfile } from '../profile';
 
@@ -42,16 +44,21 @@ function byInput(fields: Record<string, string>): Record<string, string> {
 }
 
 export function useCompanyForm(): FormFields<Values> & { saving: boolean; save: () => void } {
-  const form = useFormFields(valuesOf(useLedger().company));
+  const [opened, setOpened] = useState(useLedger().company);
+  const form = useFormFields(valuesOf(opened));
   const change = useCompanyChange();
 
   const save = (): void => {
     if (!form.check(profileProblems(form.values))) return;
     change.mutate(
-      { ...toProfile(form.values), policy: toPolicy(form.values) },
+      {
+        ...changedFields(opened, toProfile(form.values)),
+        policy: changedFields(opened.policy, toPolicy(form.values)),
+      },
       {
         onError: ({ message, fields }) => form.fail({ message, fields: byInput(fields) }),
         onSuccess: (company) => {
+          setOpened(company);
           form.reset(valuesOf(company));
           showToast('Company saved');
         },

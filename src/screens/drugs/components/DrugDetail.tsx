@@ -8,8 +8,9 @@ import { amountText, quantityText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { RecordCard } from '../../../components/directory/RecordCard';
+import { RecordSection } from '../../../components/directory/RecordSection';
 import { sortedBy } from '../../../components/directory/sortedBy';
-import { Card, Row } from '../../../components/shared';
+import { Row } from '../../../components/shared';
 import { useStockOf } from '../../../hooks/directory/useStockOf';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 
@@ -35,7 +36,10 @@ export function DrugDetail({ drug, onEdit }: { drug: Drug; onEdit: () => void })
       ]}
       onEdit={onEdit}
     >
-      <Card flush heading="Package barcodes" aside={packs.length === 0 ? 'None yet' : undefined}>
+      <RecordSection
+        heading="Package barcodes"
+        empty="None yet. Add one with Edit, or link it the first time you scan a pack."
+      >
         {packs.map(({ code, packCount }) => (
           <Row
             key={code}
@@ -44,12 +48,12 @@ export function DrugDetail({ drug, onEdit }: { drug: Drug; onEdit: () => void })
             subtitle={packCount ? `${quantityText(packCount, drug.form)} per pack` : undefined}
           />
         ))}
-      </Card>
-      <Card flush heading="On hand" aside={totalOf(stock)}>
+      </RecordSection>
+      <RecordSection heading="On hand" empty="None at the moment." aside={totalOf(stock)}>
         {sortedBy(holders, (unit) => unit.name).map((unit) => (
           <Row key={unit.id} title={unit.name} value={totalOf(byUnit.get(unit.id))} />
         ))}
-      </Card>
+      </RecordSection>
     </RecordCard>
   );
 }

@@ -1,7 +1,7 @@
 import type { CredentialedStaff } from '@vialtrail/core/contract/staff';
 import type { ReactElement } from 'react';
 
-import { Button, Notice, Sheet } from '../../../components/shared';
+import { askToConfirm, Button, Notice, Sheet } from '../../../components/shared';
 
 import { BadgeCard, Credential } from './BadgeCard';
 import { PrintButton } from './PrintButton';
@@ -12,11 +12,22 @@ interface Props {
 }
 
 export function CredentialsSheet({ person, onClose }: Props): ReactElement {
+  // A stray tap beside the sheet must not lose the password.
+  const askToClose = async (): Promise<void> => {
+    const question = {
+      title: 'Have you noted the password?',
+      message: 'It is not shown again.',
+      confirmLabel: 'Yes, close',
+      cancelLabel: 'Go back',
+    };
+    if (await askToConfirm(question)) onClose();
+  };
+
   return (
     <Sheet
       title={person.name}
       subtitle="Sign-in details and badge"
-      onClose={onClose}
+      onClose={askToClose}
       footer={
         <>
           <PrintButton variant="secondary" label="Print" people={[person]} />

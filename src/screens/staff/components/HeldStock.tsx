@@ -4,7 +4,8 @@ import { isOffered } from '@vialtrail/core/custody/conditions';
 import { countText } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
 
-import { Button, Card, IconButton, Notice } from '../../../components/shared';
+import { RecordSection } from '../../../components/directory/RecordSection';
+import { Button, IconButton, Notice } from '../../../components/shared';
 import { ItemRow } from '../../../components/stock/ItemRow';
 import { useStockOf } from '../../../hooks/directory/useStockOf';
 import { atItem, useOpenPlace } from '../../../navigation/places';
@@ -26,10 +27,10 @@ export function HeldStock({ person }: { person: Staff }): ReactElement {
           message="They can no longer sign. Hand this stock over in their place."
         />
       )}
-      <Card
-        flush
+      <RecordSection
         heading="Stock they hold"
-        aside={held.length === 0 ? 'Nothing' : countText(held.length, 'item')}
+        aside={countText(held.length, 'item')}
+        empty="Nothing at the moment."
       >
         {held.slice(0, shown).map((item) => (
           <ItemRow
@@ -53,7 +54,7 @@ export function HeldStock({ person }: { person: Staff }): ReactElement {
             }
           />
         ))}
-      </Card>
+      </RecordSection>
       {held.length > shown && (
         <Button variant="quiet" label="Show more" onPress={() => setShown(shown + PAGE_ROWS)} />
       )}

@@ -103,7 +103,7 @@ export function ImportOutcome({ fileName, run, total, skipped }: Props): ReactEl
               icon="checkmark"
               tone="green"
               title={row.name}
-              subtitle={dotted(`User ID ${row.userId}`, `password ${row.temporaryPassword}`)}
+              subtitle={`User ID: ${row.userId}\nPassword: ${row.temporaryPassword}`}
             />
           ) : (
             <LineErrorRow error={row} />

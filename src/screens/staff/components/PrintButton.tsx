@@ -1,8 +1,8 @@
-import { type ReactElement, useTransition } from 'react';
+import type { ReactElement } from 'react';
 
-import { Button, type ButtonProps, showToast } from '../../../components/shared';
-import { useDevice } from '../../../device/useDevice';
+import { Button, type ButtonProps } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
+import { usePrint } from '../../../print/usePrint';
 import { type BadgeHolder, badgePage } from '../badgePage';
 
 interface Props extends Pick<ButtonProps, 'label' | 'variant'> {
@@ -10,17 +10,14 @@ interface Props extends Pick<ButtonProps, 'label' | 'variant'> {
 }
 
 export function PrintButton({ people, ...button }: Props): ReactElement {
-  const { documents } = useDevice();
   const { company } = useLedger();
-  const [busy, start] = useTransition();
-
-  const print = async (): Promise<void> => {
-    try {
-      await documents.print({ html: await badgePage(people, company.name) });
-    } catch (error) {
-      showToast(`That didn’t print. ${(error as Error).message}`, 'red');
-    }
-  };
-
-  return <Button {...button} icon="print-outline" busy={busy} onPress={() => start(print)} />;
+  const { print, printing } = usePrint();
+  return (
+    <Button
+      {...button}
+      icon="print-outline"
+      busy={printing}
+      onPress={() => print(() => badgePage(people, company.name))}
+    />
+  );
 }

@@ -78,5 +78,5 @@ export function StaffDetail({ person, onEdit, onCredentials }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
+  action: { minWidth: 160 },
 });

@@ -54,7 +54,7 @@ export function StaffSheet({ person, onClose, onSaved }: Props): ReactElement {
   const save = (): void => {
     if (!form.check({ name: !fields.name.trim() && 'Enter a name' })) return;
     saving.mutate(
-      { id: person?.id, fields: { ...fields, userId: userId.trim() || undefined }, newPhoto },
+      { person, fields: { ...fields, userId: userId.trim() || undefined }, newPhoto },
       {
         onError: form.fail,
         onSuccess: (saved) => {

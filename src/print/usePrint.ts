@@ -1,0 +1,26 @@
+import { useTransition } from 'react';
+
+import { showToast } from '../components/shared';
+import { useDevice } from '../device/useDevice';
+
+interface Printing {
+  printing: boolean;
+  /** A failure is shown as a toast. */
+  print: (makePage: () => Promise<string>) => void;
+}
+
+export function usePrint(): Printing {
+  const { documents } = useDevice();
+  const [printing, start] = useTransition();
+  return {
+    printing,
+    print: (makePage) =>
+      start(async () => {
+        try {
+          await documents.print({ html: await makePage() });
+        } catch {
+          showToast('That didn’t print. Check the printer and try again.', 'red');
+        }
+      }),
+  };
+}
