@@ -9,6 +9,7 @@ GRANT USAGE ON ALL SEQUENCES IN SCHEMA public TO :"role";
 GRANT SELECT, INSERT, UPDATE ON ALL TABLES IN SCHEMA public TO :"role";
 REVOKE UPDATE ON events, actions, used_seals, checkpoints, checkpoint_heads, activity, media_files
   FROM :"role";
-GRANT DELETE ON credentials, sign_ins, password_guesses, drug_barcodes, media TO :"role";
+GRANT DELETE ON credentials, sign_ins, password_guesses, drug_barcodes, media, drug_totals,
+  staff_totals TO :"role";
 
 COMMIT;

@@ -94,3 +94,15 @@ test('50 tablets behind one address all get in, each after a slip', async () => 
   const shared = await times(50, () => signIn(direct, agency.admin.userId, PASSWORD));
   expect([...own, ...shared].map(({ status }) => status)).toEqual(Array(100).fill(200));
 });
+
+test('one address gets 1,200 calls a minute', async () => {
+  const call = () =>
+    direct.app.inject({ method: 'POST', url: '/auth/signin', remoteAddress: '127.0.0.6' });
+  expect(new Set((await times(1200, call)).map(({ statusCode }) => statusCode))).toEqual(
+    new Set([400]),
+  );
+  expect((await call()).json()).toEqual({
+    code: 'too_many_requests',
+    message: 'Too many requests. Try again in a minute.',
+  });
+});

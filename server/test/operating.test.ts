@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
+import { DAY_MS } from '@vialtrail/core/time';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { inTransaction, openDatabase } from '../src/db/connection';
 import { migrateDatabase } from '../src/db/migrate';
+import { runJobs } from '../src/jobs/runJobs';
 
 import { arrangeAgency, PASSWORD } from './support/agency';
 import { clientOf } from './support/client';
@@ -123,7 +125,8 @@ test('a role with the least rights runs the product, and cannot alter its histor
   await runOnPostgres(grants.replaceAll(':"role"', role), ownerUrl);
 
   const url = Object.assign(new URL(ownerUrl), { username: role, password: role }).href;
-  const custody = await arrangeCustody(await ownServer(url));
+  const server = await ownServer(url);
+  const custody = await arrangeCustody(server);
   const { admin, medic } = custody;
   const item = await custody.receive();
   const short = await custody.record(handOver(item, medic, { countedQty: 9 }), { witness: medic });
@@ -133,6 +136,9 @@ test('a role with the least rights runs the product, and cannot alter its histor
   const leaver = await custody.addStaff({ photoUrl: await admin.uploadPhoto() });
   expect((await leaver.delete('/account', { password: 'a slip' })).status).toBe(401);
   expect((await leaver.delete('/account', { password: PASSWORD })).status).toBe(204);
+  server.clock.advance(2 * DAY_MS);
+  await runJobs(server);
+  expect((await admin.read('/daily-reports')).rows).not.toEqual([]);
 
   for (const statement of [
     'alter table events disable trigger user',
