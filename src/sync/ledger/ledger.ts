@@ -1,7 +1,7 @@
 import type { Discrepancy } from '@vialtrail/core/contract/discrepancies';
 import type { CustodyEvent, LedgerEvent } from '@vialtrail/core/contract/events';
 import type { BadgedStaff } from '@vialtrail/core/contract/staff';
-import type { Item, Kit } from '@vialtrail/core/contract/stock';
+import type { Dose, Item, Kit } from '@vialtrail/core/contract/stock';
 import { badgeKey } from '@vialtrail/core/custody/badges';
 import { sealKey } from '@vialtrail/core/custody/seals';
 
@@ -19,6 +19,8 @@ export interface Ledger extends Records {
   /** Newest first. They have no hash yet. */
   pendingEvents: CustodyEvent[];
   pendingItemIds: ReadonlySet<string>;
+  /** Every dose that the outbox's work makes or changes, finished ones too. */
+  pendingDoses: ReadonlyMap<string, Dose>;
   itemBySeal(code: string): Item | undefined;
   kitBySeal(code: string): Kit | undefined;
   staffByBadge(code: string): BadgedStaff | undefined;
@@ -42,7 +44,7 @@ function withNames(event: LedgerEvent, { staff, units, kits }: Records): Custody
 }
 
 export function buildLedger(fetched: Records, parcels: Parcel[], account: BadgedStaff): Ledger {
-  const { records, waiting } = project(fetched, parcels, account);
+  const { records, waiting, pendingDoses } = project(fetched, parcels, account);
   const pendingSubjects = parcels
     .filter(({ status, work }) => status === 'waiting' && work.kind !== 'abandonedCount')
     .flatMap(({ subjects }) => subjects);
@@ -51,6 +53,7 @@ export function buildLedger(fetched: Records, parcels: Parcel[], account: Badged
     account,
     openDiscrepancies: discrepanciesByItem(records.discrepancies),
     pendingEvents: waiting.map((event) => withNames(event, records)).reverse(),
+    pendingDoses,
     pendingItemIds: new Set(pendingSubjects.filter((id) => records.items.has(id))),
     itemBySeal: (code) => itemsBySeal(records.items).get(sealKey(code))?.[0],
     kitBySeal: (code) => kitsBySeal(records.kits).get(sealKey(code))?.[0],
