@@ -123,7 +123,11 @@ test.describe('with the camera denied', () => {
         type: 'wasted',
         balance: 8,
         witnessId: custody.medic.id,
-        flags: expect.arrayContaining(['seal_typed', 'witness_badge_typed', 'witness_photo_from_library']),
+        flags: expect.arrayContaining([
+          'seal_typed',
+          'witness_badge_typed',
+          'witness_photo_from_library',
+        ]),
       },
       { type: 'received' },
     ]);
@@ -167,9 +171,14 @@ test('a bag is handed over in at most 8 taps, and a four-drug box in 12', async 
       await closeReceipt(page);
     });
   expect(await tapsToHandOver({ seal: bag.bagSeal, from: admin, to: medic, count: 10 })).toBe(7);
-  expect(await tapsToHandOver({ seal: `${kit.seal}`, from: medic, to: partner, count: par })).toBe(10);
+  expect(await tapsToHandOver({ seal: `${kit.seal}`, from: medic, to: partner, count: par })).toBe(
+    10,
+  );
   for (const item of contents)
-    expect(await custody.current(item)).toMatchObject({ custodianId: partner.id, state: 'in_stock' });
+    expect(await custody.current(item)).toMatchObject({
+      custodianId: partner.id,
+      state: 'in_stock',
+    });
 });
 
 test('stock is sent for an absent custodian and accepted, or taken back', async ({
@@ -203,7 +212,10 @@ test('stock is sent for an absent custodian and accepted, or taken back', async 
   await signAs(page, medic);
   await signAs(page, partner, 'Accept custody');
   await closeReceipt(page);
-  expect(await custody.current(sent)).toMatchObject({ unitId: ambulance.id, custodianId: medic.id });
+  expect(await custody.current(sent)).toMatchObject({
+    unitId: ambulance.id,
+    custodianId: medic.id,
+  });
 
   await button(page, /^Take back from/).click();
   await enterSeal(page, recalled.bagSeal);
@@ -300,6 +312,61 @@ test('a resolution takes a fresh count once the record has moved', async ({ page
   expect(await custody.current(bag)).toMatchObject({ state: 'in_stock', qtyUnits: 9 });
 });
 
+test('a pouch is checked out, resealed on suspicion of tampering, and checked in', async ({
+  page,
+  custody,
+}) => {
+  const { admin, medic, vault, ambulance } = custody;
+  await admin.patch('/company', { policy: { capabilities: ['kits', 'checkOut'] } });
+  const vials = [await custody.receive({ qty: 1 }), await custody.receive({ qty: 1 })];
+  const { kit } = await custody.packKit(vials, 'Pouch 4');
+  const vialsNow = () => Promise.all(vials.map(custody.current));
+  await signIn(page, admin);
+  await openCustodyTab(page);
+
+  await button(page, 'Check out').click();
+  await handOverOnScreen(page, { seal: `${kit.seal}`, from: admin, to: medic, count: 2 });
+  await closeReceipt(page);
+  expect(await vialsNow()).toMatchObject(vials.map(() => ({ unitId: ambulance.id })));
+
+  await button(page, 'Replace seal').click();
+  await enterSeal(page, `${kit.seal}`);
+  await page.getByRole('radio', { name: 'Suspect tampering' }).click();
+  await goOn(page);
+  await typeCode(field(page, 'New seal number'), '48191');
+  await enterCount(page, 2);
+  await signAs(page, admin);
+  await signAs(page, medic, 'Confirm new seal');
+  await closeReceipt(page);
+
+  await button(page, 'Check in').click();
+  await enterSeal(page, '48191');
+  await goOn(page);
+  await signAs(page, medic);
+  await enterCount(page, 2);
+  await signAs(page, admin, 'Accept custody');
+  await closeReceipt(page);
+  expect(await vialsNow()).toMatchObject(
+    vials.map(() => ({ unitId: vault.id, custodianId: admin.id, state: 'quarantined' })),
+  );
+});
+
+test('an admin confirms an expiry alone, and the stock stays on hand', async ({
+  page,
+  custody,
+}) => {
+  const bag = await custody.receive({ expiry: '2020-01-31' });
+  await signIn(page, custody.admin);
+
+  await button(page, 'Record loss').click();
+  await enterSeal(page, bag.bagSeal);
+  await page.getByRole('radio', { name: 'Expiry' }).click();
+  await goOn(page);
+  await signAs(page, custody.admin, 'Confirm expiry');
+  await closeReceipt(page);
+  expect(await custody.current(bag)).toMatchObject({ state: 'expired', qtyUnits: 10 });
+});
+
 test('a signature and a photo outlast a rotation', async ({ page, custody }) => {
   const bag = await custody.receive();
   await signIn(page, custody.admin);
@@ -319,7 +386,10 @@ test('a signature and a photo outlast a rotation', async ({ page, custody }) => 
   await expect(page.getByLabel('Signatures: 2 of 2')).toBeVisible();
   await button(page, 'Accept custody').click();
   await closeReceipt(page);
-  expect(await custody.current(bag)).toMatchObject({ custodianId: custody.medic.id, state: 'in_stock' });
+  expect(await custody.current(bag)).toMatchObject({
+    custodianId: custody.medic.id,
+    state: 'in_stock',
+  });
 });
 
 test.describe('on a phone', () => {

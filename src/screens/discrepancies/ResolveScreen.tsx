@@ -24,16 +24,19 @@ const WORDS = {
   resolve: {
     title: 'Resolve discrepancy',
     deed: 'resolve this discrepancy',
+    effect: 'The discrepancy closes, and stays on the record with your note.',
     done: 'Discrepancy resolved',
   },
   apply: {
     title: 'Apply held action',
     deed: 'apply the held action, with its original time and signers',
+    effect: 'The action goes on the record as it was signed, and the stock follows it.',
     done: 'Held action applied',
   },
   dismiss: {
     title: 'Dismiss held action',
     deed: 'dismiss the held action',
+    effect: 'The action is kept as evidence, and moves no stock.',
     done: 'Held action dismissed',
   },
 };
@@ -47,7 +50,7 @@ export function ResolveScreen({
   const { discrepancy, heldAction, form, fields, changes, refusal, correction } = draft;
   const words = WORDS[params.heldAction ?? 'resolve'];
   const stock = discrepancy && itemWords(discrepancy.item, ledger);
-  const cause = CAUSE_LABELS[form.values.cause];
+  const cause = draft.recounts.length > 0 && CAUSE_LABELS[form.values.cause];
   const outcome = correction ? attest`will change ${correction}` : plain('keeps its balance');
 
   const part = standingPart(
@@ -55,7 +58,7 @@ export function ResolveScreen({
       party: 'actor',
       role: 'Reviewer',
       person: ledger.account,
-      statement: attest`I reviewed ${discrepancy?.item.bagSeal} and ${plain(words.deed)}. The record ${outcome}. Cause: ${midSentence(cause)}.`,
+      statement: attest`I reviewed ${discrepancy?.item.bagSeal} and ${plain(words.deed)}. The record ${outcome}.${cause && attest` Cause: ${midSentence(cause)}.`}`,
       draft: flow.signers.actor,
     },
     fields,
@@ -83,8 +86,8 @@ export function ResolveScreen({
     key: `findings at ${fields.bookQty}`,
     title: 'Findings',
     icon: 'document-text',
-    summary: cause,
-    body: <FindingsStep draft={draft} />,
+    summary: dotted(cause, fields.note),
+    body: <FindingsStep draft={draft} effect={words.effect} />,
   } as const;
   const isOwnCase = changes?.discrepancies.some(({ selfResolved }) => selfResolved);
 

@@ -60,9 +60,11 @@ export const LOSS_KINDS: Record<LossType, LossKind> = {
 };
 
 export function lossEntries(item: Item, { type, qty, note, manner, photo }: LossFields): Entry[] {
-  const common = { ...placeOf(item), note: note.trim() || undefined, photoUrl: photo?.uri };
-  if (type === 'expired') return [{ type, ...common }];
+  const place = { ...placeOf(item), photoUrl: photo?.uri };
+  if (type === 'expired') return [{ type, ...place, note: note.trim() }];
   if (!qty) return [];
+  // The form insists on a reason. Until it has one, the rules can still judge the quantity.
+  const common = { ...place, note: note.trim() || LOSS_KINDS[type].label };
   if (type === 'wasted') return [{ type, ...common, qty, manner: manner.trim() || undefined }];
   return [{ type, ...common, qty }];
 }

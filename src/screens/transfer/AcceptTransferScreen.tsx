@@ -63,7 +63,9 @@ export function AcceptTransferScreen({
             attest`I counted ${counted}, and watched ${actorName} take custody.`,
         },
         confirmLabel: takeBack ? 'Take back' : 'Accept custody',
-        receipt: { title: takeBack ? 'Taken back' : `Accepted from ${from}` },
+        receipt: takeBack
+          ? { title: 'Taken back' }
+          : { title: 'Accepted', message: `From ${from}.` },
       }}
     />
   );

@@ -72,9 +72,7 @@ export function TransferScreen({
             title: 'Who takes it',
             icon: 'person',
             summary: to,
-            body: (
-              <ReceiverStep flow={flow} destination={destination} custodianId={custodian?.id} />
-            ),
+            body: stock && <ReceiverStep flow={flow} destination={destination} stock={stock} />,
           },
         ],
         sealsBefore: RECEIVER_STEP,
@@ -94,8 +92,8 @@ export function TransferScreen({
         witness: receiverSigns ? receiver : onlooker,
         confirmLabel: receiverSigns ? 'Accept custody' : 'Confirm release',
         receipt: {
-          title: `${verb.done} to ${to}`,
-          message: faceToFace ? undefined : 'It is accepted, or taken back, from the Custody tab.',
+          title: verb.done,
+          message: `To ${to}.${faceToFace ? '' : ' Accept it, or take it back, from the Custody tab.'}`,
         },
         dirty: destination.form.dirty,
       }}

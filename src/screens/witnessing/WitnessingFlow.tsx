@@ -1,4 +1,3 @@
-import { isClash } from '@vialtrail/core/custody/refusals';
 import type { ReactElement } from 'react';
 
 import { useFacts } from '../../hooks/ledger/useFacts';
@@ -9,6 +8,7 @@ import { FlowFrame } from './components/FlowFrame';
 import { Impasse } from './components/Impasse';
 import { ownSteps } from './components/ownSteps';
 import type { Flow } from './hooks/useFlow';
+import { namingItem } from './logic/entries';
 import { levelsOf } from './logic/levels';
 import type { ActionPlan, FlowStep } from './logic/plan';
 import { progressOf } from './logic/progress';
@@ -16,8 +16,10 @@ import { progressOf } from './logic/progress';
 /** Takes any custody action through the screen's own steps, then through what the rules require. */
 export function WitnessingFlow({ flow, plan }: { flow: Flow; plan: ActionPlan }): ReactElement {
   const facts = useFacts();
-  const progress = progressOf(plan, flow, useLedger(), facts());
-  const { refusal, changes, countsFirst } = progress;
+  const ledger = useLedger();
+  const progress = progressOf(plan, flow, ledger, facts());
+  const { changes, countsFirst } = progress;
+  const refusal = progress.refusal && namingItem(progress.refusal, progress.entries, ledger);
 
   const own = ownSteps(flow, [...plan.steps, plan.count?.step], refusal);
   const seals = sealStep(flow, progress);
@@ -25,8 +27,7 @@ export function WitnessingFlow({ flow, plan }: { flow: Flow; plan: ActionPlan })
   const actor = signerStep(flow, progress, plan, progress.actor);
   const witness = progress.witness && signerStep(flow, progress, plan, progress.witness);
 
-  const changeDetails = refusal && isClash(refusal.code) ? undefined : own.at(-1)?.reopen;
-  const impasse = <Impasse flow={flow} refusal={refusal} onChangeDetails={changeDetails} />;
+  const impasse = <Impasse refusal={refusal} onChangeDetails={own.at(-1)?.reopen} />;
   const unlessRefused = (step: FlowStep | null): FlowStep | null =>
     step && !changes ? { ...step, body: impasse } : step;
 

@@ -56,9 +56,10 @@ export async function fillSignerStep(page: Page, { name, badge }: Signer) {
     await expect(button(page, `Retake: Photo of ${name}`)).toBeVisible();
   }
   await drawSignature(page);
-  // Two signatures that match to the pixel are one picture, so each gets a full stop of its own.
-  const position = { x: 10 + ((signatures += 1) % 50) * 4, y: 20 };
-  await page.getByRole('img', { name: 'Signature pad' }).click({ position });
+  // Two signatures that match to the pixel are one picture, so each gets a dash of its own.
+  const pad = page.getByRole('img', { name: 'Signature pad' });
+  const targetPosition = { x: 20 + ((signatures += 1) % 50) * 4, y: 20 };
+  await pad.dragTo(pad, { sourcePosition: { x: 10, y: 20 }, targetPosition });
 }
 
 /** The last signer's `ending` is the action's own button, such as "Record waste". */

@@ -5,7 +5,7 @@ import { IconNode, Text, useIsWide } from '../../../components/shared';
 import { space, surfaces } from '../../../theme/theme';
 import type { CustodyLink } from '../useCustodyLinks';
 
-const NARROWEST_TILE = { wide: 164, phone: 120 };
+const NARROWEST_TILE = { wide: 224, phone: 120 };
 const HALF_GAP = space.gap / 2;
 
 export function ActionTiles({ actions }: { actions: CustodyLink[] }): ReactElement {
@@ -18,7 +18,7 @@ export function ActionTiles({ actions }: { actions: CustodyLink[] }): ReactEleme
   return (
     <View style={styles.grid}>
       {actions.map(({ title, subtitle, icon, onPress }) => (
-        <View key={title} style={[styles.cell, { flexBasis: `${Math.floor(100 / columns)}%` }]}>
+        <View key={title} style={[styles.cell, { width: `${99.99 / columns}%` }]}>
           <Pressable
             role="button"
             aria-label={title}
@@ -26,12 +26,12 @@ export function ActionTiles({ actions }: { actions: CustodyLink[] }): ReactEleme
             onPress={onPress}
             style={({ pressed }) => [
               styles.tile,
-              !wide && styles.small,
+              wide ? styles.large : styles.small,
               pressed && surfaces.pressed,
             ]}
           >
             <IconNode icon={icon} />
-            <View>
+            <View style={styles.words}>
               <Text variant={wide ? 'strong' : 'label'}>{title}</Text>
               {wide && <Text variant="caption">{subtitle}</Text>}
             </View>
@@ -44,7 +44,9 @@ export function ActionTiles({ actions }: { actions: CustodyLink[] }): ReactEleme
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
-  cell: { flexGrow: 1, padding: HALF_GAP },
-  tile: { ...surfaces.card, flexGrow: 1, gap: space.sm, padding: space.md },
-  small: { alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: space.gap },
+  words: { flexShrink: 1 },
+  cell: { padding: HALF_GAP },
+  tile: { ...surfaces.card, alignItems: 'center', flexGrow: 1 },
+  large: { flexDirection: 'row', gap: space.gap, padding: space.md },
+  small: { gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.gap },
 });

@@ -27,6 +27,7 @@ import { discrepancyPill, RESOLVED_PILL } from '../discrepancyPill';
 import { Figures } from './Figures';
 import { Handlers } from './Handlers';
 import { HeldComparison } from './HeldComparison';
+import { HeldSigners } from './HeldSigners';
 
 export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): ReactElement {
   const ledger = useLedger();
@@ -72,7 +73,7 @@ export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): R
         message={reason}
       />
       {kind !== 'held' && <Figures discrepancy={discrepancy} form={form} />}
-      {detail?.held && <HeldComparison held={detail.held} item={item} />}
+      {open && detail?.held && <HeldComparison held={detail.held} item={item} />}
 
       <Inline>
         {open && kind !== 'held' && (
@@ -103,6 +104,7 @@ export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): R
           <Timeline events={events} />
         </>
       )}
+      {detail?.held && <HeldSigners action={detail.held.action} />}
       {detail && <Handlers detail={detail} />}
       {loading && <Skeleton rows={3} />}
       {!detail && !loading && (

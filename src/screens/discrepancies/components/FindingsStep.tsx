@@ -12,7 +12,13 @@ import type { Recount, ResolutionDraft } from '../hooks/useResolution';
 
 const lacksCount = ({ qty }: Recount): boolean => qty === null || qty > LIMITS.quantity;
 
-export function FindingsStep({ draft }: { draft: ResolutionDraft }): ReactElement {
+interface Props {
+  draft: ResolutionDraft;
+  /** What resolving does, besides any change of balance. */
+  effect: string;
+}
+
+export function FindingsStep({ draft, effect }: Props): ReactElement {
   const { drugs } = useLedger();
   const { discrepancy, form, recounts, needsFreshCount, changes, correction } = draft;
   if (!discrepancy) return <StepPane title={refusal('already_resolved').message} />;
@@ -20,6 +26,7 @@ export function FindingsStep({ draft }: { draft: ResolutionDraft }): ReactElemen
   return (
     <FormStep
       title="What did you find?"
+      problem={form.failure}
       validate={() =>
         form.check({
           counts: recounts.some(lacksCount) && 'Enter what is there now',
@@ -46,16 +53,16 @@ export function FindingsStep({ draft }: { draft: ResolutionDraft }): ReactElemen
           ))}
         </FieldRow>
       )}
-      <ChoiceChips label="Cause" options={choicesOf(CAUSE_LABELS)} {...form.field('cause')} />
+      {recounts.length > 0 && (
+        <ChoiceChips label="Cause" options={choicesOf(CAUSE_LABELS)} {...form.field('cause')} />
+      )}
       <TextField label="Note" multiline maxLength={LIMITS.note} {...form.field('note')} />
       {changes && (
         <Notice
           tone={correction ? 'amber' : 'blue'}
           title={correction ? `The record will change ${correction}` : 'The balance stays as it is'}
           message={
-            changes.events.some(isLoss)
-              ? 'That counts as a loss, and opens a loss case.'
-              : 'The discrepancy closes, and stays on the record with your note.'
+            changes.events.some(isLoss) ? 'That counts as a loss, and opens a loss case.' : effect
           }
         />
       )}

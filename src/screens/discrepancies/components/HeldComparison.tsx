@@ -1,16 +1,13 @@
-import type { Signer } from '@vialtrail/core/contract/actions';
 import type { DiscrepancyDetail } from '@vialtrail/core/contract/history';
 import type { Item } from '@vialtrail/core/contract/stock';
 import { stateOf } from '@vialtrail/core/custody/conditions';
 import { sealKey } from '@vialtrail/core/custody/seals';
-import { dateTimeText } from '@vialtrail/core/words/dates';
 import { ITEM_STATE_LABELS } from '@vialtrail/core/words/labels';
 import { countText, quantityText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Inline, SectionHeading, Stack, Text } from '../../../components/shared';
-import { EvidencePicture } from '../../../components/stock/EvidencePicture';
+import { Stack, Text } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { space, surfaces } from '../../../theme/theme';
 import { workHeadline } from '../../outbox/parcelWords';
@@ -21,7 +18,7 @@ interface Props {
   item: Item;
 }
 
-/** A held action beside what the record says of one of its items, and who signed it. */
+/** A held action beside what the record says of one of its items. */
 export function HeldComparison({ held: { action, items }, item }: Props): ReactElement {
   const ledger = useLedger();
   const entries = action.entries.filter(({ itemId }) => itemId === item.id);
@@ -85,9 +82,6 @@ export function HeldComparison({ held: { action, items }, item }: Props): ReactE
           It covers {countText(items.length, 'item')}. Applying or dismissing it settles them all.
         </Text>
       )}
-      <SectionHeading title="Signed" aside={dateTimeText(action.at, ledger.company.timeZone)} />
-      <SignedBy signer={action.actor} />
-      {action.witness && <SignedBy signer={action.witness} />}
     </>
   );
 }
@@ -95,35 +89,7 @@ export function HeldComparison({ held: { action, items }, item }: Props): ReactE
 /** The item's state but for the quarantine, which the held action itself brought on. */
 const stateAside = (item: Item): Item['state'] => stateOf({ ...item, openDiscrepancies: 0 });
 
-function SignedBy({ signer }: { signer: Signer }): ReactElement {
-  const name = useLedger().staff.get(signer.staffId)?.name;
-  return (
-    <Inline gap="gap">
-      {signer.photoUrl && (
-        <EvidencePicture
-          kind="person"
-          url={signer.photoUrl}
-          label={`Photo of ${name}`}
-          height={64}
-        />
-      )}
-      <EvidencePicture
-        kind="signature"
-        url={signer.signatureUrl}
-        label={`Signature of ${name}`}
-        height={64}
-        width={128}
-      />
-      <View style={styles.words}>
-        <Text variant="strong">{name}</Text>
-        {signer.statement ? <Text variant="caption">{signer.statement}</Text> : null}
-      </View>
-    </Inline>
-  );
-}
-
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.md },
   cell: { flex: 1 },
-  words: { flexBasis: 200, flexGrow: 1, flexShrink: 1 },
 });

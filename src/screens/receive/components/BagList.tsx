@@ -2,8 +2,9 @@ import { LIMITS } from '@vialtrail/core/limits';
 import type { DrugForm } from '@vialtrail/core/vocabulary';
 import { formNoun, numberText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { FieldRow, IconButton, NumberField } from '../../../components/shared';
+import { IconButton, Inline, NumberField, useIsWide } from '../../../components/shared';
 import type { Bag } from '../receiptFields';
 
 export function quantityProblem({ qty }: Bag): string | undefined {
@@ -20,13 +21,15 @@ interface Props {
 }
 
 export function BagList({ value: bags, onChange, error, drugForm }: Props): ReactElement {
+  const wide = useIsWide();
   return (
-    <FieldRow>
+    <Inline gap="md" style={styles.grid}>
       {bags.map((bag, index) => {
         const name = bag.seal ?? `container ${index + 1}`;
         return (
           <NumberField
             key={bag.key}
+            style={wide ? styles.half : styles.whole}
             label={`Quantity in ${name}`}
             suffix={formNoun(drugForm)}
             value={bag.qty}
@@ -47,6 +50,12 @@ export function BagList({ value: bags, onChange, error, drugForm }: Props): Reac
           />
         );
       })}
-    </FieldRow>
+    </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'flex-start', justifyContent: 'space-between' },
+  half: { width: '47.5%' },
+  whole: { width: '100%' },
+});

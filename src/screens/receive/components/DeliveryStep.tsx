@@ -47,6 +47,7 @@ export function DeliveryStep({ form, drug, received }: Props): ReactElement {
   return (
     <FormStep
       title="From where, and to whom?"
+      problem={form.failure}
       validate={() =>
         form.check({
           vendorId: hasSupplier(source) && !vendorId && `Choose the ${supplier}`,

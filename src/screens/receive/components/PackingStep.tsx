@@ -24,7 +24,7 @@ const WAYS: { value: Packing['way']; label: string; hint: string; needs?: Capabi
   {
     value: 'sealed',
     label: 'Sealed bags',
-    hint: 'Scan each bag’s seal, and say how many are in it.',
+    hint: 'Scan each seal, and enter what its bag holds.',
   },
   {
     value: 'numbered',
@@ -70,6 +70,7 @@ export function PackingStep({ form, drugForm, packCount }: Props): ReactElement 
     <FormStep
       title={ways.length > 1 ? 'How is it kept?' : 'Seal the bags'}
       hint={WAYS.find(({ value }) => value === way)?.hint}
+      problem={form.failure}
       validate={validate}
       secondary={total > 0 && <Text variant="strong">{quantityText(total, drugForm)} in all</Text>}
     >

@@ -1,26 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ChoiceChips, FieldRow, Select } from '../../../components/shared';
+import { ChoiceChips, FieldRow, Notice, Select } from '../../../components/shared';
 import { useHolderChoices } from '../../../hooks/ledger/useHolderChoices';
-import { BadgeScanner, type Flow, FormStep } from '../../witnessing';
+import { BadgeScanner, type Flow, FormStep, type Stock } from '../../witnessing';
 import type { Destination } from '../hooks/useDestination';
 
 export const RECEIVER_STEP = 'receiver';
 
 const WAYS = [
   { value: true, label: 'Face to face' },
-  { value: false, label: 'Send, to be accepted later' },
+  { value: false, label: 'Accepted later' },
 ];
 const ANYONE = { value: null, label: 'Anyone at the unit' };
 
 interface Props {
   flow: Flow;
   destination: Destination;
-  custodianId: string | undefined;
+  stock: Stock;
 }
 
-export function ReceiverStep({ flow, destination, custodianId }: Props): ReactElement {
+export function ReceiverStep({ flow, destination, stock }: Props): ReactElement {
   const { form, faceToFace, toStaffId, toUnitId } = destination;
+  const { navigate } = useNavigation();
   const { units, people } = useHolderChoices();
 
   // A badge that was shown for the old choice says nothing of the new one.
@@ -37,6 +39,7 @@ export function ReceiverStep({ flow, destination, custodianId }: Props): ReactEl
           ? 'Scan the receiver’s badge, or choose them below.'
           : 'It stays the releaser’s responsibility until it is accepted.'
       }
+      problem={form.failure}
       validate={() =>
         form.check({
           toStaffId: faceToFace && !toStaffId && 'Scan a badge or choose the receiver',
@@ -44,6 +47,14 @@ export function ReceiverStep({ flow, destination, custodianId }: Props): ReactEl
         })
       }
     >
+      {stock.kit?.opened && (
+        <Notice
+          tone="amber"
+          title={`${stock.name} has been opened since it was sealed`}
+          message="Tap to put a new seal on first."
+          onPress={() => navigate('ReplaceSeal', { kitId: stock.id })}
+        />
+      )}
       <ChoiceChips
         label="How"
         options={WAYS}
@@ -54,7 +65,9 @@ export function ReceiverStep({ flow, destination, custodianId }: Props): ReactEl
         <BadgeScanner
           compact
           objectionTo={({ id, name }) =>
-            id === custodianId ? `${name} holds it now. Scan the badge of whoever takes it.` : null
+            id === stock.items[0].custodianId
+              ? `${name} holds it now. Scan the badge of whoever takes it.`
+              : null
           }
           onShown={(signer) => {
             form.change({ toStaffId: signer.staffId });

@@ -1,16 +1,18 @@
 import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { formNoun, numberText } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Card, Keypad, Row, Stack, Text } from '../../../components/shared';
+import { Button, Keypad, ListCard, Row, Stack, Text } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { space } from '../../../theme/theme';
 import type { CountLine, Figures, Question, Round } from '../logic/tally';
 
 import { StepPane } from './StepPane';
 
+const FEW = 3;
 const LINES_IN_VIEW = 7;
+const LINE_HEIGHT = 63;
 
 const WORDS: Record<Round, { title: string; hint: string }> = {
   first: { title: 'Count what you see', hint: 'The record stays hidden until you have counted.' },
@@ -28,6 +30,7 @@ interface Props {
 export function CountStep({ question, prompt, onAnswer }: Props): ReactElement | null {
   const { round, lines } = question;
   const { items } = useLedger();
+  const { fontScale } = useWindowDimensions();
   const [figures, setFigures] = useState<Figures>({});
   const [currentKey, setCurrentKey] = useState<string>();
   const [problem, setProblem] = useState<string | null>(null);
@@ -37,7 +40,6 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
   const figure = figures[line.key];
   const place = lines.indexOf(line);
   const uncounted = lines.filter((other) => other !== line && figures[other.key] === undefined);
-  const firstInView = Math.max(0, Math.min(place - 3, lines.length - LINES_IN_VIEW));
 
   const whichOne = ({ itemId }: CountLine): string | undefined => {
     if (round !== 'byItem') return undefined;
@@ -48,6 +50,9 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
     setFigures({ ...figures, [line.key]: value ?? undefined });
     setProblem(null);
   };
+  // A tray of numbered vials is a long run of ones with a gap in it.
+  const repeatFigure = (): void =>
+    setFigures({ ...figures, ...Object.fromEntries(uncounted.map(({ key }) => [key, figure])) });
   const goOn = (): void => {
     if (figure === undefined) setProblem('Enter the count, or 0 if there are none.');
     else if (uncounted[0]) setCurrentKey(uncounted[0].key);
@@ -60,13 +65,23 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
       hint={WORDS[round].hint}
       problem={problem}
       secondary={
-        place > 0 && (
-          <Button
-            variant="secondary"
-            label="Previous"
-            onPress={() => setCurrentKey(lines[place - 1]?.key)}
-          />
-        )
+        <>
+          {place > 0 && (
+            <Button
+              variant="secondary"
+              label="Previous"
+              onPress={() => setCurrentKey(lines[place - 1]?.key)}
+            />
+          )}
+          {round === 'byItem' && uncounted.length > FEW && (
+            <Button
+              variant="secondary"
+              label="Same for the rest"
+              disabled={figure === undefined}
+              onPress={repeatFigure}
+            />
+          )}
+        </>
       }
       primary={{ label: uncounted.length > 0 ? 'Next' : 'Confirm count', onPress: goOn }}
     >
@@ -90,21 +105,27 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
           />
         </Stack>
         {lines.length > 1 && (
-          <Card flush style={styles.lines}>
-            {lines.slice(firstInView, firstInView + LINES_IN_VIEW).map((other) => {
-              const entered = figures[other.key];
-              return (
+          <View
+            style={[
+              styles.lines,
+              { height: Math.min(lines.length, LINES_IN_VIEW) * LINE_HEIGHT * fontScale + 2 },
+            ]}
+          >
+            <ListCard
+              rows={lines.map((other) => ({ ...other, entered: figures[other.key] }))}
+              keyOf={({ key }) => key}
+              renderRow={({ entered, ...other }) => (
                 <Row
-                  key={other.key}
                   title={other.drugName}
                   subtitle={whichOne(other) ?? other.concentration}
                   value={entered === undefined ? undefined : numberText(entered)}
-                  selected={other === line}
+                  selected={other.key === line.key}
                   onPress={() => setCurrentKey(other.key)}
                 />
-              );
-            })}
-          </Card>
+              )}
+              empty={{ title: 'Nothing to count' }}
+            />
+          </View>
         )}
       </View>
     </StepPane>

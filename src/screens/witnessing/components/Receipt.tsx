@@ -26,7 +26,7 @@ import type { ReceiptPlan } from '../logic/plan';
 
 import { StepPane } from './StepPane';
 
-const MOST_LISTED = 4;
+const MOST_ROWS = 4;
 
 const STANDINGS: Record<Parcel['status'], { label: string; icon: IconName; tone: Tone }> = {
   recorded: { label: 'Saved on the server', icon: 'checkmark', tone: 'green' },
@@ -52,7 +52,8 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
   const stands = status === 'recorded' || status === 'waiting';
   const opened = changes.discrepancies.filter((discrepancy) => discrepancy.status === 'open');
   const items = [...changes.items].sort((a, b) => b.openDiscrepancies - a.openDiscrepancies);
-  const unlisted = items.length - MOST_LISTED;
+  const listed = items.length > MOST_ROWS ? items.slice(0, MOST_ROWS - 1) : items;
+  const unlisted = items.length - listed.length;
 
   const review = (discrepancyId?: string): void =>
     openPlace(inCustody({ screen: 'Discrepancies', params: { discrepancyId } }));
@@ -106,7 +107,7 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
         )}
         {stands && (
           <Card flush>
-            {items.slice(0, MOST_LISTED).map((item) => (
+            {listed.map((item) => (
               <ItemRow key={item.id} item={item} />
             ))}
             {unlisted > 0 && <Row title={`And ${countText(unlisted, 'more item')}`} />}

@@ -107,7 +107,7 @@ export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): R
         <Button
           variant="secondary"
           icon="lock-open-outline"
-          label="Seal is cut or missing"
+          label={only?.sealWord === 'label' ? 'Label is missing' : 'Seal is cut or missing'}
           onPress={() => reseal(only)}
         />
       }

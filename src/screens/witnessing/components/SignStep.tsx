@@ -16,6 +16,9 @@ import type { Part } from '../logic/signers';
 import { SignerIdentity } from './SignerIdentity';
 import { StepPane } from './StepPane';
 
+const SHORTEST_PAD = 140;
+const WARNING_HEIGHT = 64;
+
 interface Props {
   flow: Flow;
   part: Part;
@@ -48,6 +51,7 @@ export function SignStep({
 
   const lacksPhoto = needsPhoto && !draft.photo;
   const wasWithdrawn = flow.signers[party].signature && !draft.signature;
+  const padRoom = Math.round(height * (wide ? 0.3 : 0.23)) - (warning ? WARNING_HEIGHT : 0);
   const variant = wide ? 'lead' : 'body';
   const keep = (change: SignerDraft): void =>
     flow.changeSigner(party, { staffId: person.id, confirmed: false, ...change });
@@ -92,7 +96,7 @@ export function SignStep({
       <Notice tone="amber" message={warning} />
       <SignatureBox
         key={draft.attested}
-        height={Math.round(height * (wide ? 0.3 : 0.18)) - (warning && wide ? 64 : 0)}
+        height={Math.max(SHORTEST_PAD, padRoom)}
         caption={dotted(person.name, dateTimeText(now, timeZone, wide ? 'long' : 'short'))}
         value={draft.signature ?? null}
         error={

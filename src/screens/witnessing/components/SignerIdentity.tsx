@@ -2,7 +2,7 @@ import type { BadgedStaff } from '@vialtrail/core/contract/staff';
 import { ROLE_LABELS } from '@vialtrail/core/words/labels';
 import { dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PhotoCapture } from '../../../components/capture/PhotoCapture';
 import type { Photo } from '../../../components/capture/usePhotoCapture';
@@ -32,7 +32,8 @@ function proofOf({ badge }: SignerDraft): PillProps {
 export function SignerIdentity({ role, person, draft, onPhoto, photoError }: Props): ReactElement {
   const { units } = useLedger();
   const wide = useIsWide();
-  const size = wide ? 132 : 84;
+  const { width } = useWindowDimensions();
+  const size = wide ? Math.min(132, Math.round(width / 7)) : 84;
 
   return (
     <View style={[styles.identity, { gap: wide ? space.md : space.sm }]}>

@@ -36,7 +36,7 @@ function StepNode({ step, isCurrent }: { step: FlowStep; isCurrent: boolean }): 
 export function StepRail({ steps, current, levels, compact }: Props): ReactElement {
   const stops = steps.map((step) => {
     const isCurrent = step === current;
-    const summary = step.done && step.summary;
+    const summary = step.done ? step.summary : step.preview;
     return (
       <Pressable
         key={step.key}
@@ -75,7 +75,7 @@ export function StepRail({ steps, current, levels, compact }: Props): ReactEleme
     return (
       <View>
         <View style={styles.dots}>{stops}</View>
-        <LevelList compact levels={levels} />
+        {Object.values(levels).flat().length > 1 && <LevelList compact levels={levels} />}
       </View>
     );
   }

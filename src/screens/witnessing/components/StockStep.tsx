@@ -35,7 +35,7 @@ export function StockStep({
     rows
       .flatMap(({ id }) => (obstacleOf(id) ? [] : (stockById(ledger, id) ?? [])))
       .map((stock) => ({ value: stock.id, label: stock.name, detail: whereabouts(ledger, stock) }))
-      .sort((a, b) => (a.label + a.detail < b.label + b.detail ? -1 : 1));
+      .sort((a, b) => ((a.label === b.label ? a.detail < b.detail : a.label < b.label) ? -1 : 1));
 
   const read = (raw: Scan): void => {
     const scan = asSeal(raw);
@@ -73,7 +73,7 @@ export function StockStep({
   return (
     <StepPane
       title="Scan the seal"
-      hint={`The seal or label on the ${capabilities.includes('kits') ? `bag or ${words.kit}` : 'stock'} tells us what it is and who holds it.`}
+      hint={`The seal or label on the ${capabilities.includes('kits') ? `bag or ${words.kit}` : 'stock'} says what it is and who holds it.`}
       secondary={
         <Button
           variant="secondary"

@@ -87,6 +87,7 @@ export function signerStep(
     title: `${part.role} signs`,
     icon: 'create',
     summary: person?.name,
+    preview: person?.name,
     done: !isLast && draft.confirmed === true && (!photos || draft.photo !== undefined),
     reopen: () => flow.changeSigner(party, { confirmed: false }),
     body: person ? (

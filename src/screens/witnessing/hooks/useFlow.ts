@@ -1,10 +1,17 @@
 import { useState } from 'react';
 
 import type { Picture } from '../../../device/device';
+import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useSubmit } from '../../../hooks/ledger/useSubmit';
 import { newId } from '../../../sync/ids';
 import type { SignedWork } from '../../../sync/outbox/work';
-import { type FlowState, type Party, type SignerDraft, UNTOUCHED } from '../logic/flowState';
+import {
+  type FlowState,
+  type Party,
+  type SignerDraft,
+  standingScans,
+  UNTOUCHED,
+} from '../logic/flowState';
 
 export interface Flow extends FlowState {
   touched: boolean;
@@ -35,6 +42,7 @@ function idMaker(): Flow['idFor'] {
 
 /** A flow's memory. The screen holds it, so its own steps can read and add to it. */
 export function useFlow(): Flow {
+  const ledger = useLedger();
   const submit = useSubmit();
   const [idFor] = useState(idMaker);
   const [state, setState] = useState(UNTOUCHED);
@@ -52,6 +60,7 @@ export function useFlow(): Flow {
 
   return {
     ...state,
+    ...standingScans(state, ledger),
     touched: state !== UNTOUCHED,
     stage,
     failure,

@@ -1,6 +1,7 @@
 // Puts the flow's evidence on a screen's entries.
 import type { Entry } from '@vialtrail/core/contract/actions';
 import type { LedgerEvent } from '@vialtrail/core/contract/events';
+import type { Refusal } from '@vialtrail/core/custody/refusals';
 import { requirementsOf } from '@vialtrail/core/custody/requirements';
 import { LIMITS } from '@vialtrail/core/limits';
 import { dotted } from '@vialtrail/core/words/phrases';
@@ -76,4 +77,11 @@ export function countOver(
       return count && balance !== undefined ? withCount(entry, balance, count) : entry;
     }),
   };
+}
+
+/** Says which item a refusal is about, where the action has several. */
+export function namingItem(refusal: Refusal, entries: Entry[], { items }: Ledger): Refusal {
+  const item = items.get(refusal.itemId ?? '');
+  if (!item || entries.every(({ itemId }) => itemId === item.id)) return refusal;
+  return { ...refusal, message: `${item.bagSeal}: ${refusal.message}` };
 }

@@ -1,9 +1,12 @@
 import type { AbandonedCount } from '@vialtrail/core/contract/actions';
+import { sealKey } from '@vialtrail/core/custody/seals';
 
 import type { Scan } from '../../../components/capture/Scanner';
 import type { Photo } from '../../../components/capture/usePhotoCapture';
 import type { Signature } from '../../../device/device';
+import type { Ledger } from '../../../sync/ledger/ledger';
 
+import { stockById } from './stock';
 import { NO_TALLY, type Tally } from './tally';
 
 export type Party = 'actor' | 'witness';
@@ -44,6 +47,19 @@ export const UNTOUCHED: FlowState = {
   tally: NO_TALLY,
   mismatches: [],
 };
+
+/** A scan stands only while its seal is the one on the record. */
+export function standingScans(
+  state: FlowState,
+  ledger: Ledger,
+): Pick<FlowState, 'seals' | 'openedWith'> {
+  const seals = Object.fromEntries(
+    Object.entries(state.seals).filter(
+      ([id, scan]) => scan && sealKey(scan.code) === sealKey(stockById(ledger, id)?.seal ?? ''),
+    ),
+  );
+  return { seals, openedWith: seals[state.openedWith ?? ''] ? state.openedWith : null };
+}
 
 export function hasSignedOrCounted({ signers, tally }: FlowState): boolean {
   return signers.actor.signature !== undefined || Object.keys(tally.first).length > 0;

@@ -14,6 +14,8 @@ export interface FlowStep {
   icon: IconName;
   /** Under the title in the rail, once the step is done. Never a book figure. */
   summary?: string;
+  /** Under the title until then. */
+  preview?: string;
   done: boolean;
   /** Done, with a result that needs attention. */
   flagged?: boolean;

@@ -1,7 +1,7 @@
 import { scannedText } from '@vialtrail/core/codes/gs1';
 import type { Item, Kit } from '@vialtrail/core/contract/stock';
 import { LIMITS } from '@vialtrail/core/limits';
-import { dotted, drugLabel, midSentence } from '@vialtrail/core/words/phrases';
+import { capitalised, dotted, drugLabel, midSentence } from '@vialtrail/core/words/phrases';
 
 import type { Scan } from '../../../components/capture/Scanner';
 import type { Ledger } from '../../../sync/ledger/ledger';
@@ -45,13 +45,13 @@ export function placeOf(item: Item): { itemId: string; fromUnitId: string; fromS
   return { itemId: item.id, fromUnitId: item.unitId, fromStaffId: item.custodianId };
 }
 
-/** "S-0412 · lot 39-118 · Station 1 · Captain E". It holds no figure, so it can precede a count. */
+/** "Seal S-0412 · lot 39-118 · Station 1 · Captain E". With no figure, it can precede a count. */
 export function whereabouts(
   { units, staff }: Pick<Ledger, 'units' | 'staff'>,
-  { seal, kit, items: [item] }: Stock,
+  { seal, sealWord, kit, items: [item] }: Stock,
 ): string {
   return dotted(
-    seal,
+    seal && `${capitalised(sealWord)} ${seal}`,
     !kit && `lot ${item.lotNo}`,
     units.get(item.unitId)?.name,
     staff.get(item.custodianId)?.name,
