@@ -1,18 +1,11 @@
 import type { Item } from '@vialtrail/core/contract/stock';
 
-import { useDevice } from '../../device/useDevice';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { labelSheet } from '../../print/labels';
-import { showToast } from '../shared';
+import { usePrint } from '../../print/usePrint';
 
-export function usePrintLabels(): (items: Item[]) => Promise<void> {
-  const { documents } = useDevice();
+export function usePrintLabels(): (items: Item[]) => void {
   const { drugs } = useLedger();
-  return async (items) => {
-    try {
-      await documents.print({ html: await labelSheet(items, drugs) });
-    } catch {
-      showToast('The labels did not print. Check the printer and try again.', 'red');
-    }
-  };
+  const { print } = usePrint();
+  return (items) => print(() => labelSheet(items, drugs));
 }

@@ -1,5 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-
+import { useLeaveQuestion } from '../../../components/directory/useLeaveQuestion';
 import { askToConfirm, showToast } from '../../../components/shared';
 import { useSubmit } from '../../../hooks/ledger/useSubmit';
 
@@ -7,11 +6,10 @@ import type { Flow } from './useFlow';
 
 /** Asks before a flow is left unsaved, and logs a count that is left standing on a mismatch. */
 export function useLeaveGuard(flow: Flow, dirty: boolean): void {
-  const navigation = useNavigation();
   const submit = useSubmit();
   const { mismatches: counts } = flow;
 
-  usePreventRemove(flow.stage === 'open' && (flow.touched || dirty), async ({ data }) => {
+  useLeaveQuestion(flow.stage === 'open' && (flow.touched || dirty), async () => {
     const leaves = await askToConfirm({
       title: 'Leave without saving?',
       message:
@@ -22,13 +20,12 @@ export function useLeaveGuard(flow: Flow, dirty: boolean): void {
       cancelLabel: 'Keep going',
       danger: true,
     });
-    if (!leaves) return;
-    if (counts.length > 0) {
+    if (leaves && counts.length > 0) {
       const body = { id: flow.idFor('abandoned count'), at: new Date().toISOString(), counts };
       submit({ kind: 'abandonedCount', body }, []).catch((error: Error) =>
         showToast(error.message, 'red'),
       );
     }
-    navigation.dispatch(data.action);
+    return leaves;
   });
 }
