@@ -410,7 +410,8 @@ test.describe('on a phone', () => {
 
     await button(page, 'Transfer').click();
     await enterSeal(page, 'S-0001');
-    await showBadge(page, medic);
+    await choose(page, 'Receiver', medic.name);
+    await goOn(page);
     await signAs(page, admin);
     await enterCount(page, 8);
     await enterCount(page, 9);

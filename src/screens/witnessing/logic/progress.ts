@@ -66,10 +66,14 @@ export function progressOf(
   const toScan = stockToScan(ledger, state.seals, described);
   const onRecord = toScan.map(({ id, seal }) => [id, { code: seal ?? '', typed: false }] as const);
   const seals = { ...Object.fromEntries(onRecord), ...state.seals };
-  const hear = (entries: Entry[], actor: BadgedStaff, witness?: BadgedStaff): Decision | null =>
+  const hear = (
+    entries: Entry[],
+    actor: BadgedStaff,
+    witness = cast.witnessTo(actor),
+  ): Decision | null =>
     entries.length > 0 ? rehearse(facts, withSeals(ledger, seals, entries), actor, witness) : null;
 
-  const uncounted = verdictOf(hear(described, cast.acting, cast.witness));
+  const uncounted = verdictOf(hear(described, cast.acting));
   const { expected, counts, entries } = countOver(
     described,
     (entry) => alwaysCounts || requirementsOf([entry], policy).count,
@@ -86,12 +90,8 @@ export function progressOf(
     });
     const { role } = plans[party];
     const part = { party, role, statement, person: cast[party], draft: state.signers[party] };
-    // A witness who is only presumed gives way if that same person takes the first part.
-    const shownWitness = state.signers.witness.staffId ? cast.witness : undefined;
     const hearWith = (person: BadgedStaff): Decision | null =>
-      party === 'actor'
-        ? hear(entriesBy(person), person, shownWitness)
-        : hear(described, cast.acting, person);
+      party === 'actor' ? hear(entriesBy(person), person) : hear(described, cast.acting, person);
     return {
       ...standingPart(part, seesCount ? entries : described),
       plan: plans[party],
@@ -103,7 +103,7 @@ export function progressOf(
   };
 
   return {
-    ...(counts.length > 0 ? verdictOf(hear(entries, cast.acting, cast.witness)) : uncounted),
+    ...(counts.length > 0 ? verdictOf(hear(entries, cast.acting)) : uncounted),
     required: { ...required, count: required.count || alwaysCounts },
     toScan,
     countsFirst,

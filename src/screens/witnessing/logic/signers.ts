@@ -34,6 +34,8 @@ function identifiedSigner(
 interface Cast extends Record<Party, BadgedStaff | undefined> {
   /** The actor or, until one is known, the likeliest. */
   acting: BadgedStaff;
+  /** The witness or, until one is known, whoever is expected beside that actor. */
+  witnessTo: (actor: BadgedStaff) => BadgedStaff | undefined;
 }
 
 export function castOf(
@@ -45,11 +47,20 @@ export function castOf(
   const likeliest = expected?.active ? expected : ledger.account;
   const actor = identifiedSigner(ledger, plans.actor, drafts.actor, likeliest.id);
   const acting = actor ?? likeliest;
-  const secondId = plans.witness.expectedId === acting.id ? undefined : plans.witness.expectedId;
+  // Someone who is only expected to sign second gives way by signing first.
+  const expectedBeside = ({ id }: BadgedStaff): BadgedStaff | undefined =>
+    plans.witness.expectedId === id ? undefined : ledger.staff.get(plans.witness.expectedId ?? '');
+  const witness = identifiedSigner(
+    ledger,
+    plans.witness,
+    drafts.witness,
+    expectedBeside(acting)?.id,
+  );
   return {
     actor,
     acting,
-    witness: identifiedSigner(ledger, plans.witness, drafts.witness, secondId),
+    witness,
+    witnessTo: (first) => (drafts.witness.staffId && witness) || expectedBeside(first),
   };
 }
 
