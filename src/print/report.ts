@@ -39,15 +39,14 @@ const CSS = `
   th, td { padding: 3pt 4pt; text-align: left; vertical-align: top; }
   th { border-bottom: 1pt solid ${palette.ink}; vertical-align: bottom; overflow-wrap: normal; }
   td { border-bottom: 0.5pt solid ${palette.line}; }
-  tfoot td { padding: 6pt 0 0; border: 0; }
+  .foot { padding: 5pt 0 14pt; border: 0; font-size: 7pt; color: ${palette.muted}; }
   small { display: block; font-size: 7.5pt; font-weight: 400; letter-spacing: 0; text-transform: none; color: ${palette.muted}; }
   img { max-width: 100%; height: 40pt; margin: 3pt 3pt 0 0; object-fit: contain; border: 0.5pt solid ${palette.line}; border-radius: 3pt; }
   .number { text-align: right; }
   .number + :not(.number) { padding-left: 12pt; }
   .strong { font-weight: 600; }
   .line td:first-child { padding-left: 14pt; }
-  .section { break-after: avoid; }
-  .section td { padding: 5pt 4pt; font-size: 10pt; font-weight: 700; background: ${palette.wash}; }
+  .section { padding: 5pt 4pt; font-size: 10pt; font-weight: 700; background: ${palette.wash}; }
   .own-page { break-before: page; }
 `;
 
@@ -75,57 +74,65 @@ function rowOf(
 }
 
 function headOf(groups: ColumnGroup[]): Html[] {
-  return groups.map(([{ kind, label, width }, ...under]) => {
+  return groups.map(([{ kind, label }, ...under]) => {
     // One unmarked value under another needs naming; a run of details speaks for itself.
     const second =
       under.length === 1
         ? under.find((column) => column.kind === 'text' && !column.prefix)
         : undefined;
-    const share = (100 * width) / leastWidth(groups);
-    return html`<th class="${kind}" style="width: ${share}%">
-      ${label}${second && html`<small>${second.label}</small>`}
-    </th>`;
+
+    return html`<th class="${kind}">${label}${second && html`<small>${second.label}</small>`}</th>`;
   });
 }
 
+function sectionsOf(rows: ReportRow[]): ReportRow[][] {
+  const sections: ReportRow[][] = [];
+  for (const row of rows) {
+    if (row.heading || sections.length === 0) sections.push([]);
+    sections.at(-1)?.push(row);
+  }
+  return sections;
+}
+
+/** Each section is a table of its own, because a table's head and foot repeat on every page. */
 function tableOf(table: ReportTable, report: PrintableReport, foot?: string): Html {
   const groups = groupColumns(table.columns);
-  const across = (content: Html | string): Html =>
-    html`<td colspan="${groups.length}">${content}</td>`;
-  const rows = table.rows.map((row) => [
-    row.heading &&
-      html`<tr class="section">
-        ${across(row.heading)}
-      </tr>`,
+  const widths = groups.map(
+    ([{ width }]) => html`<col style="width: ${(100 * width) / leastWidth(groups)}%" />`,
+  );
+  const across = (kind: string, text: string | undefined): Html | undefined =>
+    text
+      ? html`<tr>
+          <td class="${kind}" colspan="${groups.length}">${text}</td>
+        </tr>`
+      : undefined;
+  const withLines = (row: ReportRow): Html[] => [
     rowOf(groups, row, report),
-    linesOf(row, groups).map((line) => rowOf(groups, line, report, 'line')),
-  ]);
+    ...linesOf(row, groups).map((line) => rowOf(groups, line, report, 'line')),
+  ];
+  const sections = sectionsOf(table.rows).map(
+    (rows) =>
+      html`<table aria-label="${table.title}">
+        <colgroup>
+          ${widths}
+        </colgroup>
+        <thead>
+          ${across('section', rows[0]?.heading)}
+          <tr>
+            ${headOf(groups)}
+          </tr>
+        </thead>
+        <tbody>
+          ${rows.map(withLines)}
+        </tbody>
+        <tfoot>
+          ${across('foot', foot)}
+        </tfoot>
+      </table>`,
+  );
   return html`<h2>${table.title}</h2>
     ${table.note && html`<p class="muted">${table.note}</p>`}
-    <table aria-label="${table.title}">
-      <thead>
-        <tr>
-          ${headOf(groups)}
-        </tr>
-      </thead>
-      <tbody>
-        ${
-          rows.length > 0
-            ? rows
-            : html`<tr>
-                ${across(report.overview.table.empty)}
-              </tr>`
-        }
-      </tbody>
-      ${
-        foot &&
-        html`<tfoot>
-          <tr>
-            ${across(html`<small>${foot}</small>`)}
-          </tr>
-        </tfoot>`
-      }
-    </table>`;
+    ${sections.length > 0 ? sections : html`<p>${report.overview.table.empty}.</p>`}`;
 }
 
 function headerOf({

@@ -1,14 +1,18 @@
 import type { DayFigures } from '../contract/reports';
-import { countText, numberText } from '../words/quantities';
+import { countText } from '../words/quantities';
 
-/** "4 used, 2 wasted, 1 broken, 0 expired, 0 lost, 1 discrepancy" */
+/** "4 used, 2 wasted, 1 discrepancy" */
 export function dayTotalsText(day: DayFigures): string {
-  return [
-    `${numberText(day.usage)} used`,
-    `${numberText(day.waste)} wasted`,
-    `${numberText(day.breakage)} broken`,
-    `${numberText(day.expired)} expired`,
-    `${numberText(day.lost)} lost`,
-    countText(day.discrepancies, 'discrepancy', 'discrepancies'),
-  ].join(', ');
+  const totals: [count: number, one: string, many?: string][] = [
+    [day.usage, 'used'],
+    [day.waste, 'wasted'],
+    [day.breakage, 'broken'],
+    [day.expired, 'expired'],
+    [day.lost, 'lost'],
+    [day.discrepancies, 'discrepancy', 'discrepancies'],
+  ];
+  const parts = totals
+    .filter(([count]) => count > 0)
+    .map(([count, one, many = one]) => countText(count, one, many));
+  return parts.join(', ') || 'No units used or lost, and no discrepancies';
 }

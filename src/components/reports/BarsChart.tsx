@@ -16,7 +16,7 @@ const SERIES_COLOURS = [
 ];
 const HEIGHT = 120;
 const SECTIONS = 3;
-const WIDEST_BAR = 44;
+const WIDEST_BAR = 96;
 const LABEL_WIDTH = 64;
 const DIGIT_WIDTH = 8;
 
@@ -81,7 +81,7 @@ export function BarsChart({
             noOfSections={SECTIONS}
             barWidth={barWidth}
             spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={axisWidth}
             yAxisLabelTexts={ticks}
@@ -100,11 +100,7 @@ export function BarsChart({
             <Text
               key={index}
               numberOfLines={2}
-              style={[
-                styles.tick,
-                { width: slot * barsPerLabel },
-                barsPerLabel === 1 && styles.centred,
-              ]}
+              style={[styles.tick, styles.label, { width: slot * barsPerLabel }]}
             >
               {label}
             </Text>
@@ -121,5 +117,5 @@ const styles = StyleSheet.create({
   swatch: { borderRadius: 3, height: 10, width: 10 },
   tick: { ...textStyles.caption, fontSize: 11, lineHeight: 14 },
   labels: { flexDirection: 'row' },
-  centred: { paddingHorizontal: 2, textAlign: 'center' },
+  label: { paddingRight: space.xs },
 });

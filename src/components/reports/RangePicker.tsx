@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useToday } from '../../hooks/useNow';
 import { DateField } from '../capture/DateField';
-import { Button, Chip, FieldRow, Inline, Sheet, useFormFields } from '../shared';
+import { Button, FieldRow, FilterChips, Sheet, useFormFields } from '../shared';
 
 const FIRST_DAYS = {
   '7 days': (today: string) => addDays(today, -6),
@@ -13,6 +13,11 @@ const FIRST_DAYS = {
   '2 years': (today: string) => addYears(today, -2),
 };
 type QuickRange = keyof typeof FIRST_DAYS;
+
+const OTHER_DATES = 'Dates…';
+const OPTIONS = ([...(Object.keys(FIRST_DAYS) as QuickRange[]), OTHER_DATES] as const).map(
+  (value) => ({ value, label: value }),
+);
 
 /** A quick range ends today, whichever day that is. */
 export type RangeChoice = QuickRange | DateRange;
@@ -56,26 +61,16 @@ function DatesSheet({ value, onChange, onClose }: Props & { onClose: () => void 
 export function RangePicker({ value, onChange }: Props): ReactElement {
   const [choosing, setChoosing] = useState(false);
   return (
-    <Inline role="radiogroup" aria-label="Range">
-      {(Object.keys(FIRST_DAYS) as QuickRange[]).map((range) => (
-        <Chip
-          key={range}
-          role="radio"
-          label={range}
-          selected={range === value}
-          onPress={() => onChange(range)}
-        />
-      ))}
-      <Chip
-        role="radio"
-        label="Dates"
-        icon="calendar-outline"
-        selected={typeof value !== 'string'}
-        onPress={() => setChoosing(true)}
+    <>
+      <FilterChips
+        label="Range"
+        options={OPTIONS}
+        value={typeof value === 'string' ? value : OTHER_DATES}
+        onChange={(choice) => (choice === OTHER_DATES ? setChoosing(true) : onChange(choice))}
       />
       {choosing && (
         <DatesSheet value={value} onChange={onChange} onClose={() => setChoosing(false)} />
       )}
-    </Inline>
+    </>
   );
 }

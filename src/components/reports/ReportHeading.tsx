@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReportRequest } from '../../hooks/reports/useReport';
 import { useCsvExport, usePdfExport } from '../../hooks/reports/useReportExport';
 import { space } from '../../theme/theme';
-import { Button, IconButton, Inline, Notice, Stack, Text } from '../shared';
+import { Button, IconButton, Inline, Notice, Stack, Text, useIsWide } from '../shared';
 
 export interface ReportHeadingProps {
   request: ReportRequest;
@@ -25,6 +25,7 @@ export function ReportHeading({
 }: ReportHeadingProps & { overview?: ReportOverview }): ReactElement {
   const csv = useCsvExport();
   const pdf = usePdfExport();
+  const wide = useIsWide();
   const lastTried = csv.submittedAt > pdf.submittedAt ? csv : pdf;
 
   return (
@@ -40,7 +41,7 @@ export function ReportHeading({
         <Inline>
           <Button
             variant="secondary"
-            icon="grid-outline"
+            icon={wide ? 'grid-outline' : undefined}
             label="CSV"
             spokenLabel="Export CSV"
             disabled={!overview}
@@ -48,7 +49,7 @@ export function ReportHeading({
             onPress={() => overview && csv.mutate({ ...request, fileName: overview.fileName })}
           />
           <Button
-            icon="share-outline"
+            icon={wide ? 'share-outline' : undefined}
             label="PDF"
             spokenLabel="Export PDF"
             disabled={!overview}
@@ -65,5 +66,5 @@ export function ReportHeading({
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.inset, paddingTop: space.inset },
-  words: { flexBasis: 180, flexGrow: 1, flexShrink: 1 },
+  words: { flexBasis: 140, flexGrow: 1, flexShrink: 1 },
 });

@@ -10,6 +10,8 @@ import { ColumnHeads } from './ColumnCells';
 import { ReportTableRow } from './ReportTableRow';
 import { layOutTable } from './tableLayout';
 
+const FACT_WIDTH = 112;
+
 function TableTitle({ title, note }: Pick<ReportTable, 'title' | 'note'>): ReactElement {
   return (
     <View style={styles.tableTitle}>
@@ -31,6 +33,10 @@ interface Props {
 /** All that stands above a report's rows: its figures, its chart and its summary tables. */
 export function ReportSummary({ overview, width, room }: Props): ReactElement {
   const { facts, chart, summaries, table, timeZone } = overview;
+  const factsPerRow =
+    room >= facts.length * FACT_WIDTH
+      ? facts.length
+      : Math.min(Math.ceil(facts.length / 2), Math.max(1, Math.floor(room / FACT_WIDTH)));
   return (
     <>
       {facts.length > 0 && (
@@ -42,7 +48,7 @@ export function ReportSummary({ overview, width, room }: Props): ReactElement {
                 accessible
                 role="group"
                 aria-label={`${label}: ${value}`}
-                style={styles.fact}
+                style={{ width: `${Math.floor(100 / factsPerRow)}%` }}
               >
                 <Text variant="caps">{label}</Text>
                 <Text variant={chart ? 'heading' : 'strong'}>{value}</Text>
@@ -75,13 +81,13 @@ const styles = StyleSheet.create({
   figures: { paddingHorizontal: space.inset, paddingTop: space.md },
   facts: {
     ...surfaces.well,
-    columnGap: space.md,
+
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingVertical: space.gap,
     rowGap: space.sm,
   },
-  fact: { flexGrow: 1, flexShrink: 1, minWidth: 64 },
+
   tableTitle: {
     borderBottomColor: palette.line,
     borderBottomWidth: 1,

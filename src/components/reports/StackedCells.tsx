@@ -18,34 +18,38 @@ export function StackedCells({ layout, row, isLine }: CellsProps): ReactElement 
   const [subject, ...others] = cells.filter((cell) => cell !== time && cell.kind !== 'number');
 
   return (
-    <View style={[styles.stack, isLine && styles.indent]}>
-      <View>
-        {time && <Text variant="caption">{dotted(time.text, time.detail)}</Text>}
-        <Text variant={isLine ? 'body' : 'strong'}>{subject?.text}</Text>
-        {subject?.detail ? <Text variant="caption">{subject.detail}</Text> : null}
-        {cells.length === 1 && !isLine && <Text variant="caption">Nothing to report</Text>}
-      </View>
-      {figures.length > 0 && (
-        <View style={styles.wrap}>
+    <View style={isLine && styles.indent}>
+      {time && <Text variant="caption">{dotted(time.text, time.detail)}</Text>}
+      <View style={[styles.wrap, styles.spread]}>
+        <Text variant={isLine ? 'body' : 'strong'} style={styles.shrink}>
+          {subject?.text}
+        </Text>
+        <View style={[styles.wrap, styles.shrink]}>
           {figures.map(({ key, label, text }) => (
             <Text key={key} variant="caption">
-              {label} <Text variant="strong">{text}</Text>
+              {label} <Text variant={isLine ? 'body' : 'strong'}>{text}</Text>
             </Text>
           ))}
+          {cells.length === 1 && !isLine && <Text variant="caption">Nothing to report</Text>}
         </View>
-      )}
-      {others.map(({ key, label, text, detail }) => (
-        <Text key={key} variant="caption">
-          {label}: <Text variant="label">{text}</Text>
-          {detail ? ` · ${detail}` : ''}
-        </Text>
-      ))}
+      </View>
+      {subject?.detail ? <Text variant="caption">{subject.detail}</Text> : null}
+      <View style={styles.wrap}>
+        {others.map(({ key, label, text, detail }) => (
+          <Text key={key} variant="caption" style={styles.other}>
+            {label}: <Text variant="label">{text}</Text>
+            {detail ? ` · ${detail}` : ''}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: 2 },
   indent: { paddingLeft: space.gap },
-  wrap: { columnGap: space.md, flexDirection: 'row', flexWrap: 'wrap' },
+  wrap: { alignItems: 'baseline', columnGap: space.gap, flexDirection: 'row', flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  shrink: { flexShrink: 1 },
+  other: { flexBasis: 370, flexShrink: 1, marginTop: 2 },
 });

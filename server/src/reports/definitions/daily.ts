@@ -22,7 +22,7 @@ export const dailyUsage = defineReport({
     note: 'In whole units. What was left in an opened unit is listed as a remainder.',
     empty: 'No days in this range',
     columns: [
-      column.date('date', 'Date', { width: 170 }),
+      column.date('date', 'Date', { width: 220 }),
       column.text('drug', 'Drug', { under: true, csvBlank: 'All drugs' }),
       REMAINDERS_COLUMN,
       ...FIGURE_COLUMNS,

@@ -46,7 +46,7 @@ export const storedDailyReport = defineReport({
           title: 'Totals in whole units',
           note: `Made ${dateTimeText(createdAt, scope.company.timeZone)}, with ledger checkpoint ${checkpoint}.`,
           columns: [
-            column.text('drug', 'Drug', { width: 170 }),
+            column.text('drug', 'Drug', { width: 220 }),
             REMAINDERS_COLUMN,
             ...FIGURE_COLUMNS,
           ],
