@@ -58,7 +58,7 @@ test.each([
   },
   {
     entries: (world) => [world.receipt('a', 1), world.receipt('b', 1, { drugId: 'oxycodone' })],
-    action: '2 drugs received',
+    action: 'Fentanyl and oxycodone received',
     event: '1 tablet received',
   },
   {

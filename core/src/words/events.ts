@@ -2,7 +2,7 @@ import type { CustodyEvent } from '../contract/events';
 import type { EventType } from '../vocabulary';
 
 import { CAUSE_LABELS } from './labels';
-import { dotted, midSentence } from './phrases';
+import { capitalised, dotted, listText, midSentence } from './phrases';
 import { amountText, countText, numberText, quantityText } from './quantities';
 
 const VERBS: Record<EventType, string> = {
@@ -26,6 +26,7 @@ const VERBS: Record<EventType, string> = {
 
 const LOSSES: readonly EventType[] = ['wasted', 'broken', 'lost'];
 const WHOLE_KIT: readonly EventType[] = ['transfer_out', 'transfer_in', 'count', 'packed'];
+const MOST_DRUGS_NAMED = 2;
 const LONGEST_REASON_IN_HEADLINE = 48;
 
 function verbOf({ type, details }: CustodyEvent): string {
@@ -152,7 +153,10 @@ export function actionHeadline(events: ActionEvents): string {
   if (ofKit && lead.kitName && alike.every((event) => event.kitId === lead.kitId))
     return `${lead.kitName} ${verb}`;
   if (alike.some((event) => event.drugId !== lead.drugId)) {
-    return `${countText(new Set(alike.map((event) => event.drugId)).size, 'drug')} ${verb}`;
+    const names = [...new Set(alike.map((event) => midSentence(event.drugName)))].sort();
+    const drugs =
+      names.length > MOST_DRUGS_NAMED ? countText(names.length, 'drug') : listText(names);
+    return `${capitalised(drugs)} ${verb}`;
   }
 
   const total = (field: 'qty' | 'amount'): number =>
@@ -177,7 +181,7 @@ export function actionByline(events: ActionEvents): string {
   ) {
     return dotted(`${lead.fromUnitName} to ${lead.toUnitName ?? lead.toStaffName}`, lead.actorName);
   }
-  return details.reference ? dotted(lead.actorName, details.reference) : eventByline(lead);
+  return eventByline(lead);
 }
 
 export interface ActionSummary {

@@ -59,6 +59,7 @@ export function ListCard<Entry>({
     <Card flush {...card} style={[styles.card, style]}>
       <FlashList
         ref={list}
+        tabIndex={0}
         data={rows}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderRow(item, index)}

@@ -45,29 +45,33 @@ export function Row({
   onPress,
   children,
 }: RowProps): ReactElement {
+  // In a narrow row, a pill on its own drops under the words so as not to squeeze them.
+  const lonePill = pill && !value && !meta;
   const content = (
     <>
       {leading ?? (icon && <IconNode icon={icon} tone={tone} />)}
-      <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        {children}
-      </View>
-      {value || meta || pill ? (
-        <View style={styles.figures}>
-          {value ? (
-            <Text variant="strong" style={styles.right}>
-              {value}
-            </Text>
-          ) : null}
-          {meta ? (
-            <Text variant="caption" style={styles.right}>
-              {meta}
-            </Text>
-          ) : null}
-          {pill && <Pill {...pill} />}
+      <View style={[styles.line, lonePill && styles.wrapping]}>
+        <View style={[styles.words, lonePill && styles.unsqueezed]}>
+          <Text variant="strong">{title}</Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          {children}
         </View>
-      ) : null}
+        {value || meta || pill ? (
+          <View style={lonePill ? styles.pill : styles.figures}>
+            {value ? (
+              <Text variant="strong" style={styles.right}>
+                {value}
+              </Text>
+            ) : null}
+            {meta ? (
+              <Text variant="caption" style={styles.right}>
+                {meta}
+              </Text>
+            ) : null}
+            {pill && <Pill {...pill} />}
+          </View>
+        ) : null}
+      </View>
       {chevron && <Icon name="chevron-forward" size={18} color={palette.muted} />}
     </>
   );
@@ -118,7 +122,11 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   pressed: { backgroundColor: palette.page },
-  words: { flex: 1, gap: 1 },
+  line: { alignItems: 'center', columnGap: space.gap, flex: 1, flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap', rowGap: space.xs },
+  words: { flexBasis: 0, flexGrow: 1, flexShrink: 1, gap: 1 },
+  unsqueezed: { flexBasis: 150 },
+  pill: { maxWidth: '100%' },
   figures: { alignItems: 'flex-end', gap: 1, maxWidth: '48%' },
   right: { textAlign: 'right' },
   trailing: {

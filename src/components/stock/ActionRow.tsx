@@ -1,6 +1,7 @@
 import { dateIn } from '@vialtrail/core/time';
 import { dateText, timeText } from '@vialtrail/core/words/dates';
 import type { ActionSummary } from '@vialtrail/core/words/events';
+import { dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
 
 import { useLedger } from '../../hooks/ledger/useLedger';
@@ -17,14 +18,15 @@ interface Props {
 }
 
 export function ActionRow({ action: { lead, headline, byline }, onPress }: Props): ReactElement {
-  const { timeZone } = useLedger().company;
+  const { timeZone, policy } = useLedger().company;
   const today = useToday();
   const date = dateIn(timeZone, lead.effectiveAt);
+  const { reference } = lead.details;
   return (
     <Row
       {...eventNode(lead)}
       title={headline}
-      subtitle={byline}
+      subtitle={dotted(byline, reference && `${policy.words.reference} ${reference}`)}
       meta={date === today ? timeText(lead.effectiveAt, timeZone) : dateText(date, 'short')}
       pill={isPending(lead) ? PENDING_PILL : undefined}
       onPress={onPress}

@@ -6,7 +6,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { space, surfaces, type Tone } from '../../theme/theme';
-import { Inline, Pill, type PillProps } from '../shared';
+import { Inline, Pill, type PillProps, useIsWide } from '../shared';
 
 import { EvidencePicture } from './EvidencePicture';
 import { EvidenceSheet } from './EvidenceSheet';
@@ -40,6 +40,7 @@ function pillsOf(event: CustodyEvent): PillProps[] {
 export function EventEvidence({ event }: { event: CustodyEvent }): ReactElement {
   // The event itself is kept, because a list may hand this row to another event meanwhile.
   const [opened, setOpened] = useState<CustodyEvent | null>(null);
+  const signatureWidth = useIsWide() ? 84 : 68;
   const thumbnail = (key: string, label: string, pictures: ReactNode): ReactElement => (
     <Pressable
       key={key}
@@ -66,7 +67,7 @@ export function EventEvidence({ event }: { event: CustodyEvent }): ReactElement 
               kind="signature"
               url={signatureUrl}
               label={`Signature of ${name}`}
-              width={84}
+              width={signatureWidth}
             />
           </>,
         ),

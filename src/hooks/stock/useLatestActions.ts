@@ -5,8 +5,8 @@ import { type ActionSummary, byAction, summaryOf } from '@vialtrail/core/words/e
 
 import { fetchEvents } from '../../api/endpoints/stock';
 
-const ENOUGH_ACTIONS = 8;
-const EVENTS_PER_PAGE = 60;
+const ENOUGH_ACTIONS = 12;
+const EVENTS_PER_PAGE = 100;
 
 const justBefore = (event: CustodyEvent): string =>
   toInstant(new Date(Date.parse(event.effectiveAt) - 1));

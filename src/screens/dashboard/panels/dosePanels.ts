@@ -2,7 +2,7 @@ import type { Dose } from '@vialtrail/core/contract/stock';
 import { isWasteOverdue } from '@vialtrail/core/stock/deadlines';
 import { whenText } from '@vialtrail/core/words/dates';
 import { paperworkLabels } from '@vialtrail/core/words/labels';
-import { dotted, listText, midSentence } from '@vialtrail/core/words/phrases';
+import { dotted } from '@vialtrail/core/words/phrases';
 import { doseText } from '@vialtrail/core/words/quantities';
 
 import { inCustody } from '../../../navigation/places';
@@ -53,10 +53,7 @@ export function incompleteDoses(outlook: Outlook): PanelContent {
     icon: 'document-text',
     tone: 'amber',
     title: doseText(dose, drugs.get(dose.drugId)),
-    subtitle: dotted(
-      giverAndTime(dose, outlook),
-      `missing ${listText(dose.missing.map((field) => midSentence(labels[field])))}`,
-    ),
+    subtitle: `${giverAndTime(dose, outlook)}\nMissing: ${dose.missing.map((field) => labels[field]).join(', ')}`,
     place: inCustody({ screen: 'Doses', params: { view: 'incomplete', doseId: dose.id } }),
   });
   return {

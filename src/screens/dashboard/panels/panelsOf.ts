@@ -26,6 +26,10 @@ export function panelsOf(outlook: Outlook): TitledPanel[] {
     ...CONTENTS[panel](outlook),
   }));
   if (shown.length === 0) shown.push({ title: 'Needs attention', ...needsAttention(outlook) });
+  // The lead panel stays first. After it, those with nothing to report go last.
+  const [lead] = shown;
+  const isQuiet = (panel: TitledPanel): boolean => panel !== lead && panel.total === 0;
+  shown.sort((a, b) => Number(isQuiet(a)) - Number(isQuiet(b)));
 
   const leavers = { title: 'Held by people who left', ...heldByLeavers(outlook) };
   return leavers.total > 0 ? [leavers, ...shown] : shown;

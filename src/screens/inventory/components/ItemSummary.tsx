@@ -94,7 +94,7 @@ export function ItemSummary({ item }: { item: Item }): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { padding: space.inset, paddingBottom: space.sm },
-  header: { alignItems: 'center', flexDirection: 'row', gap: space.gap },
+  header: { alignItems: 'flex-start', flexDirection: 'row', gap: space.gap },
   words: { flex: 1, gap: 2 },
   title: { rowGap: 2 },
   name: { flexShrink: 1 },

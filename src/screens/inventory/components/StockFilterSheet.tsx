@@ -1,7 +1,7 @@
 import { drugLabel } from '@vialtrail/core/words/phrases';
-import { naturalOrder } from '@vialtrail/core/words/search';
 import { type ReactElement, useMemo } from 'react';
 
+import { sortedBy } from '../../../components/directory/sortedBy';
 import {
   Button,
   type Choice,
@@ -21,9 +21,7 @@ function byLabel<Entry extends { id: string }>(
   rows: ReadonlyMap<string, Entry>,
   labelOf: (row: Entry) => string,
 ): Choice<string>[] {
-  return [...rows.values()]
-    .map((row) => ({ value: row.id, label: labelOf(row) }))
-    .sort((a, b) => naturalOrder(a.label, b.label));
+  return sortedBy(rows.values(), labelOf).map((row) => ({ value: row.id, label: labelOf(row) }));
 }
 
 interface Props {

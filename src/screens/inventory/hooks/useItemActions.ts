@@ -3,8 +3,10 @@ import type { Item } from '@vialtrail/core/contract/stock';
 import { isOffered, type Move } from '@vialtrail/core/custody/conditions';
 import { isPastExpiry } from '@vialtrail/core/custody/expiry';
 
+import { usePrintLabels } from '../../../components/labels/usePrintLabels';
 import type { SheetAction } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useCustodyRecordExport } from '../../../hooks/reports/useReportExport';
 import { useToday } from '../../../hooks/useNow';
 import { inCustody, useOpenPlace } from '../../../navigation/places';
 
@@ -18,6 +20,8 @@ export function useItemActions(item: Item): { buttons: SheetAction[]; more: Shee
   const open = useOpenPlace();
   const { company, kits, openDiscrepancies } = useLedger();
   const outOfDate = isPastExpiry(item.expiry, useToday());
+  const printLabels = usePrintLabels();
+  const exportRecord = useCustodyRecordExport();
   const { capabilities } = company.policy;
   const itemId = item.id;
   const kit = kits.get(item.kitId ?? '');
@@ -122,6 +126,18 @@ export function useItemActions(item: Item): { buttons: SheetAction[]; more: Shee
       hint: 'Every item and dose of it, for a recall',
       icon: 'search-outline',
       onPress: () => open(inCustody({ screen: 'Recall', params: { lotNo: item.lotNo } })),
+    },
+    item.unsealed &&
+      item.qtyUnits > 0 && {
+        label: 'Print label',
+        icon: 'qr-code-outline',
+        onPress: () => printLabels([item]),
+      },
+    {
+      label: 'Custody record (PDF)',
+      hint: 'With every signature and photo',
+      icon: 'document-text-outline',
+      onPress: () => exportRecord(itemId),
     },
   ];
 
