@@ -92,6 +92,11 @@ test.each([
     action: 'box1 packed',
     event: 'box1 resealed with K-1',
   },
+  {
+    entries: (world) => world.entry('split', 'bag', { qty: 4, newItemId: 'part', newSeal: 'S-2' }),
+    action: '4 vials of fentanyl split off',
+    event: '4 vials split from another item',
+  },
 ])('tells "$action"', ({ entries, action, event }) => {
   const world = worldWithBag();
   const newestFirst = world.act(entries(world)).changes.events.map(named).reverse();

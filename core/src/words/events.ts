@@ -44,6 +44,9 @@ function measureOf(event: CustodyEvent): string {
 
 const isMiscount = (event: CustodyEvent): boolean => event.flags.includes('count_mismatch');
 
+/** A split has an event on each of its two items. This is the one on the new item. */
+const isSplitOffPart = (event: CustodyEvent): boolean => event.type === 'split' && event.delta > 0;
+
 /** "Counted 8", or "Counted 3 of 4" where the book said otherwise */
 export function countedText(event: CustodyEvent): string {
   const counted = `Counted ${numberText(event.countedQty ?? event.balance)}`;
@@ -79,7 +82,7 @@ export function eventHeadline(event: CustodyEvent): string {
         ? `${kitName} resealed with ${details.newKitSeal}`
         : `Resealed with ${details.newSeal}`;
     case 'split':
-      return event.delta > 0 ? `${measureOf(event)} split from another item` : plain;
+      return isSplitOffPart(event) ? `${measureOf(event)} split from another item` : plain;
     case 'packed':
       return `${details.unpacked ? 'Taken out of' : 'Packed into'} ${kitName ?? 'its kit'}`;
     case 'amended':
@@ -144,7 +147,9 @@ export function actionHeadline(events: ActionEvents): string {
   const lead = leadEvent(events);
   const drug = midSentence(lead.drugName);
   const verb = verbOf(lead);
-  const alike = events.filter((event) => event.type === lead.type && verbOf(event) === verb);
+  const alike = events.filter(
+    (event) => event.type === lead.type && verbOf(event) === verb && !isSplitOffPart(event),
+  );
   const ofKit = WHOLE_KIT.includes(lead.type) || lead.details.newKitSeal !== undefined;
 
   if (lead.type === 'resolved') return `${lead.drugName} discrepancy resolved`;

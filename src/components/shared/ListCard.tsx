@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Card, type CardProps } from './Card';
 import { EmptyState, type EmptyStateProps, LoadFailure, Skeleton } from './ListStates';
 import { Notice } from './Notice';
+import { useRowsInReach } from './useRowsInReach';
 
 // New rows arrive at the top and must be seen, not scrolled past.
 const STAY_AT_OFFSET = { disabled: true };
@@ -49,6 +50,8 @@ export function ListCard<Entry>({
   style,
   ...card
 }: Props<Entry>): ReactElement {
+  const { data, onViewableItemsChanged } = useRowsInReach(rows);
+  const canLoadMore = data === rows && !loadingMore && !error;
   const list = useRef<FlashListRef<Entry>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -60,10 +63,11 @@ export function ListCard<Entry>({
       <FlashList
         ref={list}
         tabIndex={0}
-        data={rows}
+        data={data}
+        onViewableItemsChanged={onViewableItemsChanged}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderRow(item, index)}
-        onEndReached={loadingMore || error ? undefined : () => onEndReached?.()}
+        onEndReached={canLoadMore ? () => onEndReached?.() : undefined}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         stickyHeaderIndices={stickyFirstRow && rows?.length ? FIRST_ROW : undefined}

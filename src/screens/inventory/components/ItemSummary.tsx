@@ -36,28 +36,28 @@ export function ItemSummary({ item }: { item: Item }): ReactElement {
 
   return (
     <Stack gap="gap" style={styles.summary}>
-      <View style={styles.header}>
-        <View style={styles.words}>
+      <View>
+        <View style={styles.header}>
           <Inline style={styles.title}>
             <Text role="heading" aria-level={2} variant="heading" style={styles.name}>
               {itemWords(item, ledger).title}
             </Text>
             <Pill {...itemPill(item, today)} />
           </Inline>
-          <Text variant="caption">
-            {dotted(
-              drug && SCHEDULE_LABELS[drug.schedule],
-              `${onHand ? 'held' : 'last held'} by ${holder}`,
-              kit && `in ${kit.name}`,
-              item.releasedAt && `on its way to ${destinationOf(item, ledger)}`,
-            )}
+          <Text variant="title">
+            {numberText(item.qtyUnits)}{' '}
+            <Text variant="caption" style={styles.form}>
+              {formNoun(drug?.form ?? 'unit', item.qtyUnits)}
+            </Text>
           </Text>
         </View>
-        <Text variant="title">
-          {numberText(item.qtyUnits)}{' '}
-          <Text variant="caption" style={styles.form}>
-            {formNoun(drug?.form ?? 'unit', item.qtyUnits)}
-          </Text>
+        <Text variant="caption">
+          {dotted(
+            drug && SCHEDULE_LABELS[drug.schedule],
+            `${onHand ? 'held' : 'last held'} by ${holder}`,
+            kit && `in ${kit.name}`,
+            item.releasedAt && `on its way to ${destinationOf(item, ledger)}`,
+          )}
         </Text>
       </View>
       <FactsStrip
@@ -95,8 +95,7 @@ export function ItemSummary({ item }: { item: Item }): ReactElement {
 const styles = StyleSheet.create({
   summary: { padding: space.inset, paddingBottom: space.sm },
   header: { alignItems: 'flex-start', flexDirection: 'row', gap: space.gap },
-  words: { flex: 1, gap: 2 },
-  title: { rowGap: 2 },
+  title: { flex: 1, paddingVertical: 3, rowGap: 2 },
   name: { flexShrink: 1 },
   form: { fontWeight: '400', letterSpacing: 0 },
   chain: { justifyContent: 'center', minHeight: space.xl },
