@@ -3,7 +3,7 @@ import { dose, equip } from '../../server/test/support/custody';
 import { signIn } from './support/tablet';
 import { expect, test } from './support/test';
 
-test('check 10: a reported victim appears within 5 seconds, without a refresh', async ({
+test('acceptance check 10: a reported victim appears within 5 seconds, without a refresh', async ({
   page,
   agency,
 }) => {

@@ -8,7 +8,10 @@ import { Pill, Row, type RowProps } from '../shared';
 import { itemWords } from './itemWords';
 import { itemPill, PENDING_PILL } from './pills';
 
-export function ItemRow({ item, ...row }: { item: Item } & Partial<RowProps>): ReactElement {
+export function ItemRow({
+  item,
+  ...row
+}: { item: Item } & Partial<Omit<RowProps, 'children'>>): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   return (
