@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Setup } from '@vialtrail/core/contract/setups';
 import type { CredentialedStaff } from '@vialtrail/core/contract/staff';
-import { addHours } from '@vialtrail/core/time';
+import { addDays, addHours } from '@vialtrail/core/time';
 import type { Role } from '@vialtrail/core/vocabulary';
 
+import { createAnnouncer } from '../../server/src/announcer';
 import { buildServer } from '../../server/src/buildServer';
+import { runCompanyJobs } from '../../server/src/jobs/runJobs';
 import type { Services } from '../../server/src/services';
 import { openAccounts } from '../../server/src/staff/create';
 import { staff } from '../../server/src/staff/tables';
@@ -18,10 +20,11 @@ import { hospital } from './hospital.mts';
 import { enrol, NEWCOMER, SAMPLE_PASSWORD, SIMULATED_CREW } from './logins.mts';
 import { Organisation } from './organisation.mts';
 import { pharmacy } from './pharmacy.mts';
-import { HISTORY_DAYS, type Plan, type Sample } from './sample.mts';
+import { DAYS_AGO, HISTORY_DAYS, type Plan, type Sample } from './sample.mts';
 
 const SAMPLES = [fire, ems, hospital, pharmacy];
 const HOURS_INTO_SHIFT = 3;
+const AFTER_REPORT_TIME = '13:00:30.000Z';
 
 type Store = Pick<Services, 'db' | 'secret'>;
 type PastServer = Pick<Services, 'db' | 'clock'> & { url: string };
@@ -85,14 +88,21 @@ async function loadMissing({ db, secret }: Store): Promise<void> {
   const steps: { at: string; run: () => Promise<unknown> }[] = [];
   const plan: Plan = (daysAgo, hour, run) => steps.push({ at: timeOf(daysAgo, hour), run });
 
-  const app = await buildServer({ db, secret, clock });
+  const services = { db, secret, clock, announcer: createAnnouncer() };
+  const app = await buildServer({ ...services, scheduleJobs: false });
   try {
     const server = { db, clock, url: await app.listen({ host: '127.0.0.1', port: 0 }) };
     const newcomer = await openAdmin(server, NEWCOMER);
     if (newcomer) await enrol(server.url, newcomer);
     for (const sample of SAMPLES) {
       const admin = await openAdmin(server, sample.admin);
-      if (admin) await sample.prepare(await found(server, sample, admin), plan);
+      if (!admin) continue;
+      const org = await found(server, sample, admin);
+      await sample.prepare(org, plan);
+      for (const daysAgo of DAYS_AGO) {
+        const at = `${addDays(present.slice(0, 10), -daysAgo)}T${AFTER_REPORT_TIME}`;
+        steps.push({ at, run: () => runCompanyJobs(services, org.company.id) });
+      }
     }
     for (const step of steps
       .filter(({ at }) => at <= present)

@@ -109,6 +109,7 @@ export const pharmacy: Sample = {
     }
     for (const place of [SAFE, SHELVES])
       plan(HISTORY_DAYS, 1, () => count(org, place, [org.admin]));
+    plan(HISTORY_DAYS, 1.5, () => org.api.post('/inventories', { moment: 'opening' }));
     plan(7, 0, () =>
       org.record([org.admin], [{ type: 'expired', ...on(org.itemIn(SAFE, SLOW_SELLER)) }]),
     );

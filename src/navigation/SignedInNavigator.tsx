@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { DailyReportReminder } from '../components/reports/DailyReportReminder';
 import { useAlertTaps } from '../hooks/alerts/useOpenSubject';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { AmendScreen } from '../screens/amend/AmendScreen';
@@ -28,28 +29,31 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 export function SignedInNavigator(): ReactElement {
   useAlertTaps();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Outbox" component={OutboxScreen} />
-      <Stack.Screen name="Alerts" component={AlertsScreen} />
-      {/* A pen stroke must never swipe a flow away. */}
-      <Stack.Group screenOptions={{ gestureEnabled: false }}>
-        <Stack.Screen name="Receive" component={ReceiveScreen} />
-        <Stack.Screen name="Transfer" component={TransferScreen} />
-        <Stack.Screen name="AcceptTransfer" component={AcceptTransferScreen} />
-        <Stack.Screen name="RecordLoss" component={RecordLossScreen} />
-        <Stack.Screen name="ReplaceSeal" component={ReplaceSealScreen} />
-        <Stack.Screen name="Resolve" component={ResolveScreen} />
-        <Stack.Screen name="Count" component={CountScreen} />
-        <Stack.Screen name="Split" component={SplitScreen} />
-        <Stack.Screen name="PackKit" component={PackKitScreen} />
-        <Stack.Screen name="SendRestock" component={SendRestockScreen} />
-        <Stack.Screen name="RecordDose" component={RecordDoseScreen} />
-        <Stack.Screen name="WasteRemainder" component={WasteRemainderScreen} />
-        <Stack.Screen name="Amend" component={AmendScreen} />
-        <Stack.Screen name="Dispense" component={DispenseScreen} />
-        <Stack.Screen name="Dispose" component={DisposeScreen} />
-      </Stack.Group>
-    </Stack.Navigator>
+    <>
+      <DailyReportReminder />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Outbox" component={OutboxScreen} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} />
+        {/* A pen stroke must never swipe a flow away. */}
+        <Stack.Group screenOptions={{ gestureEnabled: false }}>
+          <Stack.Screen name="Receive" component={ReceiveScreen} />
+          <Stack.Screen name="Transfer" component={TransferScreen} />
+          <Stack.Screen name="AcceptTransfer" component={AcceptTransferScreen} />
+          <Stack.Screen name="RecordLoss" component={RecordLossScreen} />
+          <Stack.Screen name="ReplaceSeal" component={ReplaceSealScreen} />
+          <Stack.Screen name="Resolve" component={ResolveScreen} />
+          <Stack.Screen name="Count" component={CountScreen} />
+          <Stack.Screen name="Split" component={SplitScreen} />
+          <Stack.Screen name="PackKit" component={PackKitScreen} />
+          <Stack.Screen name="SendRestock" component={SendRestockScreen} />
+          <Stack.Screen name="RecordDose" component={RecordDoseScreen} />
+          <Stack.Screen name="WasteRemainder" component={WasteRemainderScreen} />
+          <Stack.Screen name="Amend" component={AmendScreen} />
+          <Stack.Screen name="Dispense" component={DispenseScreen} />
+          <Stack.Screen name="Dispose" component={DisposeScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </>
   );
 }
