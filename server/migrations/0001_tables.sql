@@ -500,6 +500,7 @@ CREATE INDEX "doses_by_time" ON "doses" USING btree ("company_id","at","id");-->
 CREATE INDEX "doses_of_item" ON "doses" USING btree ("item_id","at","id");--> statement-breakpoint
 CREATE INDEX "doses_of_victim" ON "doses" USING btree ("victim_id") WHERE "doses"."victim_id" is not null;--> statement-breakpoint
 CREATE INDEX "doses_of_fill" ON "doses" USING btree ("company_id","fill_key") WHERE "doses"."fill_key" is not null;--> statement-breakpoint
+CREATE INDEX "doses_of_reference" ON "doses" USING btree ("company_id",ltrim(upper("paperwork" ->> 'reference'), '0'),"at","id");--> statement-breakpoint
 CREATE INDEX "doses_owed" ON "doses" USING btree ("company_id","at","id") WHERE "doses"."owed" > 0;--> statement-breakpoint
 CREATE INDEX "doses_incomplete" ON "doses" USING btree ("company_id","at","id") WHERE "doses"."missing" <> '{}';--> statement-breakpoint
 CREATE INDEX "doses_changed" ON "doses" USING btree ("company_id","changed");--> statement-breakpoint

@@ -50,6 +50,7 @@ export const doseQuery = pageQuery.extend({
   victimId: id.optional(),
   lotNo: lotNo.optional(),
   drugId: id.optional(),
+  reference: text(LIMITS.name).optional().describe('The whole incident, run, record or Rx number'),
   incomplete: z.stringbool().optional().describe('Whether its amount or paperwork is missing'),
 });
 export type DoseQuery = z.infer<typeof doseQuery>;

@@ -18,18 +18,21 @@ export function paperworkOf(entry: Paperwork): Paperwork {
   return Object.fromEntries(filled.map((field) => [field, entry[field]]));
 }
 
-function missingFrom(dose: Dose, policy: Policy): Dose['missing'] {
+export function missingPaperwork(
+  dose: Pick<Dose, 'type' | 'paperwork' | 'victimId'>,
+  policy: Policy,
+): Dose['missing'] {
   const isFill = dose.type === 'dispensed';
   // A pharmacy's own system holds the rest of a fill's record.
   const required = policy.dosePaperwork.filter((field) => !isFill || field === 'reference');
-  const missing = required.filter(
+  return required.filter(
     (field) => !dose.paperwork[field] && !(field === 'patientRef' && dose.victimId),
   );
-  return dose.drawn !== null && dose.given === null ? ['amount', ...missing] : missing;
 }
 
 /** Brings the derived fields up to date after a change. */
 export function restate(dose: Dose, policy: Policy): void {
   dose.owed = dose.given === null ? 0 : remainderOf(dose);
-  dose.missing = missingFrom(dose, policy);
+  const missing = missingPaperwork(dose, policy);
+  dose.missing = dose.drawn !== null && dose.given === null ? ['amount', ...missing] : missing;
 }

@@ -2,13 +2,17 @@ import type { Paperwork } from '../contract/actions';
 import type { Dose } from '../contract/stock';
 import { dateIn } from '../time';
 
-/** What a fill is known by, its drug aside. Null without an Rx number. */
-export function fillKey(fill: Paperwork, at: string, timeZone: string): string | null {
-  // A spreadsheet drops an Rx number's leading zeros.
-  const rxNumber = fill.reference
-    ?.trim()
+/** A reference as it compares. A spreadsheet drops an Rx number's leading zeros. */
+export function referenceKey(reference = ''): string {
+  return reference
+    .trim()
     .toUpperCase()
     .replace(/^0+(?=.)/, '');
+}
+
+/** What a fill is known by, its drug aside. Null without an Rx number. */
+export function fillKey(fill: Paperwork, at: string, timeZone: string): string | null {
+  const rxNumber = referenceKey(fill.reference);
   if (!rxNumber) return null;
   return `${rxNumber}|${fill.fillNo ?? 0}|${fill.fillDate ?? dateIn(timeZone, at)}`;
 }

@@ -5,7 +5,7 @@ import type {
   WasteOwed,
   WasteOwedQuery,
 } from '@vialtrail/core/contract/history';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Caller } from '../auth/access';
 import type { Queryable } from '../db/connection';
@@ -18,7 +18,7 @@ import { victims } from '../victims/tables';
 
 import { isIncomplete, isOwed } from './conditions';
 import { isOfLot } from './items';
-import { doses, items } from './tables';
+import { doses, items, searchable } from './tables';
 
 const newestFirst = keyset({ at: doses.at, id: doses.id }, 'desc');
 const oldestFirst = keyset({ at: doses.at, id: doses.id });
@@ -62,6 +62,10 @@ export async function listDoses(
         eq(doses.companyId, companyId),
         query.lotNo ? and(eq(items.companyId, companyId), isOfLot(query.lotNo)) : undefined,
         ...equalIfGiven(doses, query, ['itemId', 'victimId', 'drugId']),
+        eq(
+          searchable(sql`${doses.paperwork} ->> 'reference'`),
+          searchable(sql`${query.reference}`),
+        ).if(query.reference),
         whether(query.incomplete, isIncomplete),
         newestFirst.after(query.cursor),
       ),

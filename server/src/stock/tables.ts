@@ -2,7 +2,7 @@ import type { Paperwork } from '@vialtrail/core/contract/actions';
 import type { Par } from '@vialtrail/core/contract/directory';
 import type { Dose } from '@vialtrail/core/contract/stock';
 import type { EndState, ItemState } from '@vialtrail/core/vocabulary';
-import { isNotNull, sql } from 'drizzle-orm';
+import { isNotNull, type SQL, sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -20,6 +20,9 @@ import { companies } from '../company/tables';
 import { changed, instant } from '../db/columns';
 import { drugs, units, vendors } from '../directory/tables';
 import { staff } from '../staff/tables';
+
+/** A dose's reference as a search compares it: in any case, with or without leading zeros. */
+export const searchable = (reference: SQL): SQL => sql`ltrim(upper(${reference}), '0')`;
 
 const amount = () => numeric({ mode: 'number' });
 
@@ -159,6 +162,12 @@ export const doses = pgTable(
     index('doses_of_item').on(table.itemId, table.at, table.id),
     index('doses_of_victim').on(table.victimId).where(isNotNull(table.victimId)),
     index('doses_of_fill').on(table.companyId, table.fillKey).where(isNotNull(table.fillKey)),
+    index('doses_of_reference').on(
+      table.companyId,
+      searchable(sql`${table.paperwork} ->> 'reference'`),
+      table.at,
+      table.id,
+    ),
     index('doses_owed')
       .on(table.companyId, table.at, table.id)
       .where(sql`${table.owed} > 0`),

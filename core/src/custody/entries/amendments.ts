@@ -1,6 +1,7 @@
 import type { EntryOf } from '../../contract/actions';
 import type { Item } from '../../contract/stock';
 import { paperworkOf, restate } from '../doseRecord';
+import { fillKey } from '../fills';
 import type { Hearing } from '../hearing';
 import { refuse } from '../refusals';
 
@@ -15,6 +16,8 @@ function amendDose(hearing: Hearing, entry: EntryOf<'amended'>, item: Item, dose
     stateAmount(hearing, dose, entry.amount);
   }
   dose.paperwork = { ...dose.paperwork, ...paperworkOf(entry) };
+  if (dose.type === 'dispensed')
+    dose.fillKey = fillKey(dose.paperwork, dose.at, hearing.facts.company.timeZone);
   dose.victimId = entry.victimId ?? dose.victimId;
   restate(dose, hearing.facts.company.policy);
 }
