@@ -8,6 +8,7 @@ import { AmendScreen } from '../screens/amend/AmendScreen';
 import { CountScreen } from '../screens/counts/CountScreen';
 import { ResolveScreen } from '../screens/discrepancies/ResolveScreen';
 import { DispenseScreen } from '../screens/dispensing/DispenseScreen';
+import { ReturnFillScreen } from '../screens/dispensing/ReturnFillScreen';
 import { DisposeScreen } from '../screens/disposal/DisposeScreen';
 import { RecordDoseScreen } from '../screens/doses/RecordDoseScreen';
 import { WasteRemainderScreen } from '../screens/doses/WasteRemainderScreen';
@@ -51,6 +52,7 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="WasteRemainder" component={WasteRemainderScreen} />
           <Stack.Screen name="Amend" component={AmendScreen} />
           <Stack.Screen name="Dispense" component={DispenseScreen} />
+          <Stack.Screen name="ReturnFill" component={ReturnFillScreen} />
           <Stack.Screen name="Dispose" component={DisposeScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -68,6 +68,7 @@ export type RootRoutes = Routes<{
   WasteRemainder: { doseId: string };
   Amend: { itemId: string; doseId?: string };
   Dispense: StockTarget | undefined;
+  ReturnFill: { doseId: string };
   Dispose: { itemIds: string[]; recall?: boolean };
 }>;
 

@@ -112,6 +112,13 @@ export function useCustodyLinks(): Record<'actions' | 'places', CustodyLink[]> {
         onPress: () => navigate('Doses'),
       },
       {
+        title: 'Fills',
+        subtitle: 'Find one, or return it to stock',
+        icon: 'receipt',
+        needs: 'dispensing',
+        onPress: () => navigate('Doses', { view: 'all' }),
+      },
+      {
         title: 'Import fills',
         subtitle: 'From the dispensing system’s file',
         icon: 'document-attach',

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { LIMITS } from '@vialtrail/core/limits';
 import { numberText } from '@vialtrail/core/words/quantities';
-import { getDocumentAsync } from 'expo-document-picker';
 import type { ReactElement } from 'react';
 
-import { Card, EmptyState, Notice, Page, Row, showToast } from '../../components/shared';
+import { chooseDocument } from '../../components/capture/chooseDocument';
+import { Card, EmptyState, Notice, Page, Row } from '../../components/shared';
 import { useStaffPreview } from '../../hooks/staff/useStaffImport';
 
 import { ImportReview } from './components/ImportReview';
@@ -13,12 +13,7 @@ export function StaffImportScreen(): ReactElement {
   const navigation = useNavigation();
   const preview = useStaffPreview();
 
-  // Any type may be picked: devices label CSV files in many ways, and the server names what is wrong.
-  const choose = (): Promise<void> =>
-    getDocumentAsync().then(
-      ({ assets }) => assets?.[0] && preview.mutate(assets[0]),
-      () => showToast('That file didn’t open. Save it to this device and try again.', 'red'),
-    );
+  const choose = (): Promise<void> => chooseDocument(preview.mutate);
 
   if (preview.isSuccess) {
     return (

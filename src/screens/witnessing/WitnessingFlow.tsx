@@ -12,12 +12,13 @@ import { namingItem } from './logic/entries';
 import { levelsOf } from './logic/levels';
 import type { ActionPlan, FlowStep } from './logic/plan';
 import { progressOf } from './logic/progress';
+import { withFetched } from './logic/rehearse';
 
 /** Takes any custody action through the screen's own steps, then through what the rules require. */
 export function WitnessingFlow({ flow, plan }: { flow: Flow; plan: ActionPlan }): ReactElement {
   const facts = useFacts();
   const ledger = useLedger();
-  const progress = progressOf(plan, flow, ledger, facts());
+  const progress = progressOf(plan, flow, ledger, withFetched(facts(), plan));
   const { changes, countsFirst } = progress;
   const refusal = progress.refusal && namingItem(progress.refusal, progress.entries, ledger);
 

@@ -8,6 +8,7 @@ export { StepPane } from './components/StepPane';
 export { useAmountStep } from './hooks/useAmountStep';
 export { type Flow, useFlow } from './hooks/useFlow';
 export { useStock } from './hooks/useStock';
+export { hasSignedOrCounted } from './logic/flowState';
 export type { ActionPlan, OwnStep, SignerPlan } from './logic/plan';
 export { verdictOf } from './logic/rehearse';
 export { signerOf, standingPart } from './logic/signers';

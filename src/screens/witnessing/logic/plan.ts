@@ -1,4 +1,5 @@
 import type { Entry } from '@vialtrail/core/contract/actions';
+import type { Dose, Item } from '@vialtrail/core/contract/stock';
 import type { Changes } from '@vialtrail/core/custody/decision';
 import type { EntryOutline } from '@vialtrail/core/custody/requirements';
 import type { ReactNode } from 'react';
@@ -77,6 +78,8 @@ export interface ActionPlan {
   outline: EntryOutline[];
   /** Empty until enough is known. The flow adds each one's id, scanned seal and count. */
   entries: Entry[] | ((actorId: string) => Entry[]);
+  /** Records that the entries name and that may have left the working set. */
+  fetched?: { items: Item[]; doses: Dose[] };
   /** The pictures whose `uri` an entry has as its `photoUrl`. */
   pictures?: Picture[];
   count?: CountPlan;

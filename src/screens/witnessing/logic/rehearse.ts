@@ -5,6 +5,8 @@ import type { Facts, Person } from '@vialtrail/core/custody/facts';
 import type { Refusal } from '@vialtrail/core/custody/refusals';
 import { requirementsOf } from '@vialtrail/core/custody/requirements';
 
+import type { ActionPlan } from './plan';
+
 const ANY_WITNESS: Person = {
   id: 'witness',
   role: 'field',
@@ -15,6 +17,15 @@ const ANY_WITNESS: Person = {
 
 function asSigner({ id, badge }: Person): Signer {
   return { staffId: id, badge, signatureUrl: `signature of ${id}`, photoUrl: `photo of ${id}` };
+}
+
+export function withFetched(facts: Facts, { fetched }: ActionPlan): Facts {
+  const { items = [], doses = [] } = fetched ?? {};
+  return {
+    ...facts,
+    items: { get: (id) => facts.items.get(id) ?? items.find((item) => item.id === id) },
+    doses: { get: (id) => facts.doses.get(id) ?? doses.find((dose) => dose.id === id) },
+  };
 }
 
 /** Asks the rules about an action before it is signed, as if the evidence still to come were there. */

@@ -1,0 +1,120 @@
+import { LIMITS } from '@vialtrail/core/limits';
+import { PAPERWORK_FIELDS } from '@vialtrail/core/vocabulary';
+import { whenText } from '@vialtrail/core/words/dates';
+import { ORDER_TYPE_LABELS, paperworkLabels } from '@vialtrail/core/words/labels';
+import { dotted, listText, midSentence } from '@vialtrail/core/words/phrases';
+import { amountText, countText, doseText } from '@vialtrail/core/words/quantities';
+import type { ReactElement } from 'react';
+
+import { AmountFields } from '../../../components/doses/AmountFields';
+import { missingText, paperworkValues, statedIn } from '../../../components/doses/paperwork';
+import { PaperworkFields } from '../../../components/doses/PaperworkFields';
+import { Notice, TextField, useFormFields } from '../../../components/shared';
+import type { DosePart } from '../../../hooks/doses/useFill';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useNow } from '../../../hooks/useNow';
+import { attest, FormStep, placeOf, plain, useFlow, WitnessingFlow } from '../../witnessing';
+
+export function DoseAmendment({ parts }: { parts: [DosePart, ...DosePart[]] }): ReactElement {
+  const { company, drugs, staff, victims } = useLedger();
+  const now = useNow();
+  const flow = useFlow();
+  const [{ dose }] = parts;
+  const recorded = paperworkValues(dose);
+  const paperwork = useFormFields(recorded);
+  const extras = useFormFields({ amount: null as number | null, note: '' });
+
+  const { words } = company.policy;
+  const labels = paperworkLabels(words);
+  const drug = drugs.get(dose.drugId);
+  const stated = statedIn(paperwork.values, recorded);
+  const amount = extras.values.amount || undefined;
+  const note = extras.values.note.trim() || undefined;
+  const changes = [
+    drug && amount && `${amountText(amount, drug)} given`,
+    ...PAPERWORK_FIELDS.filter((field) => field !== 'orderType').map(
+      (field) => stated[field] && `${midSentence(labels[field])} ${stated[field]}`,
+    ),
+    stated.orderType && `a ${midSentence(ORDER_TYPE_LABELS[stated.orderType])}`,
+    stated.victimId && `victim ${victims.get(stated.victimId)?.tag}`,
+    note && `the note “${note}”`,
+  ].flatMap((change) => change || []);
+  const isEmpty = changes.length === 0;
+
+  const body = (
+    <FormStep
+      title="What should it say?"
+      hint="The original stays on the record, with this beside it."
+      problem={isEmpty ? extras.errors.note : null}
+      validate={(refusal) =>
+        extras.check({
+          amount: refusal?.code === 'amount_exceeded' && refusal.message,
+          note: isEmpty && 'Fill in or change a detail. To withdraw one, say so in the note.',
+        })
+      }
+    >
+      {dose.missing.length > 0 && (
+        <Notice tone="amber" message={`It is missing ${missingText(dose.missing, words)}.`} />
+      )}
+      {drug && dose.missing.includes('amount') && (
+        <AmountFields drug={drug} label={labels.amount} {...extras.field('amount')} />
+      )}
+      <PaperworkFields form={paperwork} recorded={recorded} />
+      <TextField
+        label="Note"
+        optional
+        maxLength={LIMITS.note}
+        {...extras.field('note')}
+        error={undefined}
+      />
+    </FormStep>
+  );
+
+  return (
+    <WitnessingFlow
+      flow={flow}
+      plan={{
+        title: dose.missing.length > 0 ? 'Complete record' : 'Amend record',
+        subtitle: dotted(
+          doseText({ ...dose, qty: parts.reduce((sum, part) => sum + part.dose.qty, 0) }, drug),
+          staff.get(dose.staffId)?.name,
+          whenText(dose.at, company.timeZone, now),
+        ),
+        steps: [
+          {
+            key: 'details',
+            title: 'Details',
+            icon: 'document-text',
+            summary: countText(changes.length, 'change'),
+            body,
+          },
+        ],
+        outline: [{ type: 'amended' }],
+        entries: (isEmpty ? [] : parts).map((part) => ({
+          type: 'amended',
+          ...placeOf(part.item),
+          ...stated,
+          doseId: part.dose.id,
+          amount,
+          note,
+        })),
+        fetched: { items: parts.map((part) => part.item), doses: parts.map((part) => part.dose) },
+        actor: {
+          role: 'Author',
+          statement: () => attest`I amend this record to show ${listText(changes)}.`,
+        },
+        witness: {
+          role: 'Witness',
+          statement: ({ actorName }) =>
+            attest`I confirm with ${plain(actorName)} that this record should show ${listText(changes)}.`,
+        },
+        confirmLabel: 'Save amendment',
+        receipt: {
+          title: 'Record amended',
+          message: amount ? 'Whatever was not given is now owed as waste.' : undefined,
+        },
+        dirty: paperwork.dirty || extras.dirty,
+      }}
+    />
+  );
+}

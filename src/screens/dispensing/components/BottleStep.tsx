@@ -1,0 +1,92 @@
+import { drugMatcher } from '@vialtrail/core/codes/catalogue';
+import { readPackage } from '@vialtrail/core/codes/scan';
+import type { Item } from '@vialtrail/core/contract/stock';
+import { groupBy } from '@vialtrail/core/stock/balances';
+import { midSentence } from '@vialtrail/core/words/phrases';
+import { type ReactElement, useState } from 'react';
+
+import { type Scan, Scanner } from '../../../components/capture/Scanner';
+import { sortedBy } from '../../../components/directory/sortedBy';
+import { Button, type Choice, ChoiceSheet } from '../../../components/shared';
+import { itemWords } from '../../../components/stock/itemWords';
+import { itemPill } from '../../../components/stock/pills';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useToday } from '../../../hooks/useNow';
+import { asSeal, StepPane } from '../../witnessing';
+import { shelfOf } from '../shelf';
+
+interface Props {
+  bottles: Item[];
+  onChoose: (itemId: string, label?: Scan) => void;
+}
+
+const firstOfEachShelf = (bottles: Item[]): Item[] =>
+  [...groupBy(bottles, shelfOf).values()].flatMap((shelf) => shelf.slice(0, 1));
+
+/** Finds the bottle to start from: by our label, by the maker's barcode, or by its drug. */
+export function BottleStep({ bottles, onChoose }: Props): ReactElement {
+  const ledger = useLedger();
+  const today = useToday();
+  const [problem, setProblem] = useState<string | null>(null);
+  const [listed, setListed] = useState<Item[] | null>(null);
+
+  const readLabel = (item: Item, scan: Scan): void => {
+    if (bottles.includes(item)) return onChoose(item.id, scan);
+    const kit = ledger.kits.get(item.kitId ?? '');
+    const state = kit ? `packed in ${kit.name}` : midSentence(itemPill(item, today).label);
+    setProblem(`That one is ${state}. Scan another, or choose the drug.`);
+  };
+
+  const readPack = (code: string): void => {
+    const pack = readPackage(code, drugMatcher(ledger.drugs.values()));
+    if (!pack?.drugIds.length)
+      return setProblem('That code is not on the record. Scan again, or choose the drug.');
+    const ofDrug = bottles.filter(({ drugId }) => pack.drugIds.includes(drugId));
+    const ofLot = ofDrug.filter(({ lotNo }) => lotNo.toUpperCase() === pack.lot?.toUpperCase());
+    const fitting = firstOfEachShelf(ofLot.length > 0 ? ofLot : ofDrug);
+    if (fitting.length > 1) setListed(fitting);
+    else if (fitting[0]) onChoose(fitting[0].id);
+    else
+      setProblem('None of that drug is fit to dispense. Receive it, or resolve its discrepancy.');
+  };
+
+  const read = (scan: Scan): void => {
+    const label = asSeal(scan);
+    const item = ledger.itemBySeal(label.code);
+    setProblem(null);
+    if (item) readLabel(item, label);
+    else readPack(scan.code);
+  };
+
+  const choiceOf = (item: Item): Choice<string> => ({
+    value: item.id,
+    label: itemWords(item, ledger).title,
+    detail: ledger.units.get(item.unitId)?.name,
+  });
+
+  return (
+    <StepPane
+      title="Scan the bottle"
+      hint="Its own label, or the maker’s barcode."
+      secondary={
+        <Button
+          variant="secondary"
+          icon="list"
+          label="Choose the drug"
+          onPress={() => setListed(firstOfEachShelf(bottles))}
+        />
+      }
+    >
+      <Scanner label="Label or barcode" error={problem} onScan={read} />
+      {listed && (
+        <ChoiceSheet
+          title="Choose the drug"
+          options={sortedBy(listed.map(choiceOf), ({ label }) => label)}
+          emptyMessage="Nothing on hand is fit to dispense. Receive some stock first."
+          onChange={(id) => onChoose(id)}
+          onClose={() => setListed(null)}
+        />
+      )}
+    </StepPane>
+  );
+}

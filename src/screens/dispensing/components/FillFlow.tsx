@@ -1,0 +1,92 @@
+import { fillName } from '@vialtrail/core/words/fills';
+import { dotted, drugLabel, midSentence } from '@vialtrail/core/words/phrases';
+import { quantityText } from '@vialtrail/core/words/quantities';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import type { Scan } from '../../../components/capture/Scanner';
+import { Button } from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useToday } from '../../../hooks/useNow';
+import { attest, hasSignedOrCounted, useFlow, WitnessingFlow } from '../../witnessing';
+import { useFillDraft } from '../hooks/useFillDraft';
+import { bottlesAmong } from '../shelf';
+
+import { BottleStep } from './BottleStep';
+import { PrescriptionStep } from './PrescriptionStep';
+
+interface Props {
+  itemId: string | undefined;
+  onAnother: () => void;
+}
+
+export function FillFlow({ itemId, onAnother }: Props): ReactElement {
+  const { drugs, items, units } = useLedger();
+  const today = useToday();
+  const flow = useFlow();
+  const [firstId, setFirstId] = useState(itemId);
+  const bottles = useMemo(() => bottlesAmong(items.values(), today), [items, today]);
+  const first = bottles.find(({ id }) => id === firstId);
+  const draft = useFillDraft(first, bottles);
+
+  const { qty, backCount } = draft.form.values;
+  const drug = drugs.get(first?.drugId ?? '');
+  const howMany = quantityText(qty ?? 0, drug?.form ?? 'unit');
+  const what = drug && `${howMany} of ${midSentence(drug.name)} ${drug.concentration}`;
+  const name = fillName(draft.fill);
+  const hasCounted = hasSignedOrCounted(flow);
+
+  const choose = (id: string | undefined, label?: Scan): void => {
+    setFirstId(id);
+    flow.update(() => ({ passed: [], seals: id && label ? { [id]: label } : {} }));
+  };
+
+  return (
+    <WitnessingFlow
+      flow={flow}
+      plan={{
+        title: 'Dispense',
+        subtitle: drug && dotted(drugLabel(drug), units.get(first?.unitId ?? '')?.name),
+        steps: [
+          {
+            key: 'bottle',
+            title: 'Scan the bottle',
+            icon: 'scan',
+            summary: drug && drugLabel(drug),
+            done: first !== undefined,
+            reopen: hasCounted ? undefined : () => choose(undefined),
+            body: <BottleStep bottles={bottles} onChoose={choose} />,
+          },
+          {
+            key: 'prescription',
+            title: 'Prescription',
+            icon: 'receipt',
+            summary: dotted(name, howMany),
+            body: drug && (
+              <PrescriptionStep draft={draft} drugForm={drug.form} hasCounted={hasCounted} />
+            ),
+          },
+        ],
+        outline: [{ type: 'dispensed' }],
+        entries: draft.entries,
+        count: {
+          always: backCount,
+          prompt: `Count what is left${draft.counted.length > 1 ? ', in every bottle' : ''}`,
+        },
+        actor: {
+          role: 'Pharmacist',
+          statement: ({ counted }) =>
+            attest`I dispensed ${what} on ${name}${counted && attest`, and counted ${counted} left`}.`,
+        },
+        confirmLabel: 'Save fill',
+        receipt: {
+          title: `${howMany} dispensed`,
+          message: name,
+          followUp: () => (
+            <Button variant="secondary" icon="add" label="Next fill" onPress={onAnother} />
+          ),
+        },
+        dirty: draft.form.dirty,
+      }}
+    />
+  );
+}

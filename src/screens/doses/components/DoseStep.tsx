@@ -1,0 +1,91 @@
+import type { Drug } from '@vialtrail/core/contract/directory';
+import type { Item } from '@vialtrail/core/contract/stock';
+import { missingPaperwork } from '@vialtrail/core/custody/doseRecord';
+import { isPastExpiry } from '@vialtrail/core/custody/expiry';
+import { drawUnits } from '@vialtrail/core/stock/drawing';
+import { dateText } from '@vialtrail/core/words/dates';
+import { amountText, formNoun, quantityText } from '@vialtrail/core/words/quantities';
+import type { ReactElement } from 'react';
+
+import { AmountFields } from '../../../components/doses/AmountFields';
+import { missingText, statedIn } from '../../../components/doses/paperwork';
+import { PaperworkFields } from '../../../components/doses/PaperworkFields';
+import { Notice, NumberField, SectionHeading, Text } from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useToday } from '../../../hooks/useNow';
+import { FormStep } from '../../witnessing';
+import type { DoseDraft } from '../hooks/useDoseDraft';
+
+import { FurtherStock } from './FurtherStock';
+
+function outcomeText({ units, leftOver }: DoseDraft, drug: Drug): string {
+  const takes =
+    units > 0 ? `Takes ${quantityText(units, drug.form)}.` : 'Comes from what was left over.';
+  return `${takes} ${leftOver > 0 ? amountText(leftOver, drug) : 'Nothing'} is left to waste.`;
+}
+
+interface Props {
+  draft: DoseDraft;
+  drug: Drug;
+  item: Item;
+}
+
+export function DoseStep({ draft, drug, item }: Props): ReactElement {
+  const { policy } = useLedger().company;
+  const outOfDate = isPastExpiry(item.expiry, useToday());
+  const { measure, paperwork, nearby, units, lacking } = draft;
+  const { given } = measure.values;
+  const isTooMuch = drawUnits(units, [item, ...nearby]).lacking > 0;
+  const missing = missingPaperwork(
+    {
+      type: 'administered',
+      paperwork: statedIn(paperwork.values),
+      victimId: paperwork.values.victimId,
+    },
+    policy,
+  );
+
+  const validate = (): boolean =>
+    measure.check({
+      given: given
+        ? isTooMuch &&
+          `That takes ${quantityText(units, drug.form)}, more than the record holds here`
+        : 'Enter how much was given',
+      furtherIds: lacking > 0 && 'Choose where the rest came from',
+    });
+
+  return (
+    <FormStep title="How much was given?" validate={validate}>
+      {outOfDate && (
+        <Notice
+          tone="amber"
+          message={`This stock expired on ${dateText(item.expiry)}. The dose will be flagged.`}
+        />
+      )}
+      {drug.amountPerUnit ? (
+        <AmountFields autoFocus drug={drug} label="Amount given" {...measure.field('given')} />
+      ) : (
+        <NumberField
+          autoFocus
+          label="Amount given"
+          suffix={formNoun(drug.form)}
+          {...measure.field('given')}
+        />
+      )}
+      {given && !isTooMuch ? (
+        <>
+          <Notice tone="accent" icon="flask" message={outcomeText(draft, drug)} />
+          <FurtherStock draft={draft} item={item} />
+        </>
+      ) : null}
+      <SectionHeading title="Paperwork" />
+      <PaperworkFields form={paperwork} />
+      {missing.length > 0 && (
+        <Text variant="caption">
+          You can go on without {missingText(missing, policy.words)}. The record is then listed as
+          incomplete.
+        </Text>
+      )}
+    </FormStep>
+  );
+}
