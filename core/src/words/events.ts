@@ -133,7 +133,7 @@ const SUPPORTING: readonly EventType[] = [
 ];
 
 /** The event that says most about its action. A count that is off outranks everything. */
-export function leadEvent(events: ActionEvents): CustodyEvent {
+function leadEvent(events: ActionEvents): CustodyEvent {
   return (
     events.find(isMiscount) ??
     events.reduce((lead, event) =>
@@ -172,7 +172,7 @@ export function actionHeadline(events: ActionEvents): string {
 }
 
 /** Who and where, under an action's headline. */
-export function actionByline(events: ActionEvents): string {
+function actionByline(events: ActionEvents): string {
   const lead = leadEvent(events);
   const { type, details } = lead;
   if (type === 'received') {

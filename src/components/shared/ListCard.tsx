@@ -82,7 +82,7 @@ export function ListCard<Entry>({
       {error && rows?.length ? (
         <View style={styles.stale}>
           <View style={styles.card}>
-            <Notice tone="amber" message="This list may be out of date." />
+            <Notice tone="amber" message="Part of this list didn’t load." />
           </View>
           {onRetry && <Button variant="secondary" label="Retry" onPress={onRetry} />}
         </View>
