@@ -9,6 +9,7 @@ import { CountScreen } from '../screens/counts/CountScreen';
 import { ResolveScreen } from '../screens/discrepancies/ResolveScreen';
 import { DispenseScreen } from '../screens/dispensing/DispenseScreen';
 import { ReturnFillScreen } from '../screens/dispensing/ReturnFillScreen';
+import { ConfirmExpiryScreen } from '../screens/disposal/ConfirmExpiryScreen';
 import { DisposeScreen } from '../screens/disposal/DisposeScreen';
 import { RecordDoseScreen } from '../screens/doses/RecordDoseScreen';
 import { WasteRemainderScreen } from '../screens/doses/WasteRemainderScreen';
@@ -53,6 +54,7 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="Amend" component={AmendScreen} />
           <Stack.Screen name="Dispense" component={DispenseScreen} />
           <Stack.Screen name="ReturnFill" component={ReturnFillScreen} />
+          <Stack.Screen name="ConfirmExpiry" component={ConfirmExpiryScreen} />
           <Stack.Screen name="Dispose" component={DisposeScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -60,7 +60,7 @@ export type RootRoutes = Routes<{
   RecordLoss: (StockTarget & { type?: 'wasted' | 'broken' | 'expired' | 'lost' }) | undefined;
   ReplaceSeal: (StockTarget & { found?: { code: string; typed: boolean } }) | undefined;
   Resolve: { discrepancyId: string; heldAction?: 'apply' | 'dismiss' };
-  Count: (StockTarget & { unitId?: string }) | undefined;
+  Count: (StockTarget & { unitId?: string; drugId?: string }) | undefined;
   Split: StockTarget | undefined;
   PackKit: { kitId: string; mode: 'fillToPar' | 'pack' | 'unpack' };
   SendRestock: { fromUnitId: string; toUnitIds: string[] };
@@ -69,6 +69,7 @@ export type RootRoutes = Routes<{
   Amend: { itemId: string; doseId?: string };
   Dispense: StockTarget | undefined;
   ReturnFill: { doseId: string };
+  ConfirmExpiry: { itemIds: string[] };
   Dispose: { itemIds: string[]; recall?: boolean };
 }>;
 

@@ -4,6 +4,7 @@ import { count, type Custody, dose, handOver } from '../../server/test/support/c
 
 import { test } from './steps/equipped';
 import { chooseLot, sealBags } from './steps/receiving';
+import { tapsDuring } from './steps/taps';
 import {
   button,
   choose,
@@ -26,17 +27,6 @@ const eventsOf = async ({ admin }: Custody, item: { id: string }) =>
   (await admin.read(`/custody-events?itemId=${item.id}`)).rows;
 
 const openCustodyTab = (page: Page) => page.getByRole('tab', { name: 'Custody' }).click();
-
-async function tapsDuring(page: Page, work: () => Promise<void>) {
-  const tally = await page.evaluateHandle(() => {
-    const seen = { taps: 0 };
-    const count = ({ target }: Event) => (seen.taps += target instanceof HTMLCanvasElement ? 0 : 1);
-    document.addEventListener('pointerdown', count, true);
-    return seen;
-  });
-  await work();
-  return (await tally.jsonValue()).taps;
-}
 
 test('acceptance check 5: a hand-over counted one short is quarantined', async ({
   page,

@@ -6,6 +6,7 @@ import type {
   Unit,
   Vendor,
 } from '@vialtrail/core/contract/directory';
+import type { Kit, NewKit } from '@vialtrail/core/contract/stock';
 
 import { client } from '../client';
 
@@ -13,6 +14,7 @@ interface Resources {
   units: { row: Unit; fields: NewUnit };
   vendors: { row: Vendor; fields: NewVendor };
   drugs: { row: Drug; fields: NewDrug };
+  kits: { row: Kit; fields: NewKit };
 }
 
 export type Resource = keyof Resources;

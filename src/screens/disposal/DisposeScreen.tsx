@@ -1,3 +1,88 @@
-export function DisposeScreen(): null {
-  return null;
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { LIMITS } from '@vialtrail/core/limits';
+import { DISPOSAL_METHOD_LABELS } from '@vialtrail/core/words/labels';
+import { dotted } from '@vialtrail/core/words/phrases';
+import { numberText } from '@vialtrail/core/words/quantities';
+import type { ReactElement } from 'react';
+
+import { useFormFields } from '../../components/shared';
+import { useLedger } from '../../hooks/ledger/useLedger';
+import type { RootRoutes } from '../../navigation/routes';
+import { drugsIn } from '../picking/pickWords';
+import { attest, plain, useFlow, WitnessingFlow } from '../witnessing';
+
+import { DisposalStep } from './components/DisposalStep';
+import { disposalEntries, type DisposalFields } from './disposalFields';
+
+export function DisposeScreen({
+  route: { params },
+}: NativeStackScreenProps<RootRoutes, 'Dispose'>): ReactElement {
+  const { itemIds, recall } = params;
+  const ledger = useLedger();
+  const flow = useFlow();
+  const items = itemIds
+    .flatMap((id) => ledger.items.get(id) ?? [])
+    .filter(({ qtyUnits }) => qtyUnits > 0);
+  const [first] = items;
+  const unit = ledger.units.get(first?.unitId ?? '');
+  const form = useFormFields<DisposalFields>({
+    method: recall ? 'return_to_vendor' : 'reverse_distributor',
+    vendorId: (recall && first?.vendorId) || null,
+    orderNo: '',
+    manner: '',
+    place: [unit?.name, unit?.address ?? ledger.company.address]
+      .filter(Boolean)
+      .join(', ')
+      .replace(/\s+/g, ' ')
+      .slice(0, LIMITS.name),
+    qty: null,
+    note: recall ? `Recall of lot ${first?.lotNo}` : '',
+  });
+  const { method, vendorId, manner, qty } = form.values;
+
+  const destroyed = method === 'destroyed';
+  const party = ledger.vendors.get(vendorId ?? '')?.name;
+  const share = qty ? `${numberText(qty)} of them` : 'all of it';
+  const how = destroyed ? attest`${share} by ${manner.trim()}` : attest`${share} to ${party}`;
+
+  return (
+    <WitnessingFlow
+      flow={flow}
+      plan={{
+        title: recall ? 'Return a recalled lot' : 'Dispose of stock',
+        subtitle: dotted(drugsIn(items, ledger), recall && `lot ${first?.lotNo}`),
+        steps: [
+          {
+            key: 'disposal',
+            title: 'Where it goes',
+            icon: 'exit',
+            summary: dotted(DISPOSAL_METHOD_LABELS[method], !destroyed && party),
+            body: <DisposalStep form={form} items={items} />,
+          },
+        ],
+        outline: [{ type: 'disposed' }],
+        entries: disposalEntries(items, form.values),
+        count: {
+          first: true,
+          prompt: qty ? 'Count it all, before any leaves' : 'Count what is leaving',
+        },
+        actor: {
+          role: 'Disposer',
+          statement: ({ counted }) =>
+            attest`I counted ${counted}, and ${plain(destroyed ? 'destroyed' : 'released')} ${how}.`,
+        },
+        witness: {
+          role: 'Witness',
+          statement: ({ actorName, counted }) =>
+            attest`I counted ${counted}, and watched ${plain(`${actorName} ${destroyed ? 'destroy' : 'release'}`)} ${how}.`,
+        },
+        confirmLabel: destroyed ? 'Confirm destruction' : 'Confirm release',
+        receipt: {
+          title: destroyed ? 'Destruction recorded' : `Released to ${party}`,
+          message: 'Its record can be printed from Reports.',
+        },
+        dirty: form.dirty,
+      }}
+    />
+  );
 }

@@ -1,3 +1,132 @@
-export function RestockScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Shortfall } from '@vialtrail/core/stock/par';
+import { dotted } from '@vialtrail/core/words/phrases';
+import { countText, numberText } from '@vialtrail/core/words/quantities';
+import type { ReactElement } from 'react';
+
+import { Columns } from '../../components/directory/Columns';
+import { Button, Card, EmptyState, Page, Select, Stack, useIsWide } from '../../components/shared';
+import { TickRow } from '../../components/stock/TickRow';
+import { useLedger } from '../../hooks/ledger/useLedger';
+import { useNow } from '../../hooks/useNow';
+import { inSettings, useOpenPlace } from '../../navigation/places';
+import type { CustodyRoutes } from '../../navigation/routes';
+import { usePrint } from '../../print/usePrint';
+import { TransitCard } from '../custody/components/TransitCard';
+
+import { DeliveryCards } from './components/DeliveryCards';
+import { OtherShortfalls } from './components/OtherShortfalls';
+import { useRestock } from './hooks/useRestock';
+import { pickListPage } from './pickListPage';
+
+const MOST_DRUGS_NAMED = 3;
+
+export function RestockScreen({
+  route,
+}: NativeStackScreenProps<CustodyRoutes, 'Restock'>): ReactElement {
+  const navigation = useNavigation();
+  const open = useOpenPlace();
+  const ledger = useLedger();
+  const now = useNow();
+  const wide = useIsWide();
+  const { print } = usePrint();
+  const { source, low, lowStore, lowKits, deliveries, tick } = useRestock(route.params?.unitId);
+  const from = ledger.units.get(source.unitId ?? '');
+  const toUnitIds = deliveries.filter(({ picks }) => picks.length > 0).map(({ unit }) => unit.id);
+
+  const lowText = (lines: Shortfall[]): string =>
+    dotted(
+      ...lines
+        .slice(0, MOST_DRUGS_NAMED)
+        .map(
+          ({ drugId, onHand, par }) =>
+            `${ledger.drugs.get(drugId)?.name} ${numberText(onHand)} of ${numberText(par)}`,
+        ),
+      lines.length > MOST_DRUGS_NAMED && `${lines.length - MOST_DRUGS_NAMED} more`,
+    );
+
+  const choices =
+    low.length > 0 ? (
+      <>
+        <Card flush heading="Below par" aside={`${deliveries.length} of ${low.length} ticked`}>
+          {low.map(({ unit, shortfalls }) => (
+            <TickRow
+              key={unit.id}
+              label={unit.name}
+              hint={lowText(shortfalls)}
+              value={deliveries.some((delivery) => delivery.unit === unit)}
+              onChange={(ticked) => tick(unit.id, ticked)}
+            />
+          ))}
+        </Card>
+        <Card>
+          <Select
+            label="Take from"
+            hint="The earliest expiry goes first."
+            options={source.options}
+            emptyMessage="No unit has loose stock."
+            action={{
+              label: 'Receive stock',
+              icon: 'add',
+              onPress: () => navigation.navigate('Receive'),
+            }}
+            value={source.unitId}
+            onChange={source.choose}
+          />
+        </Card>
+      </>
+    ) : (
+      <Card>
+        <EmptyState
+          icon="checkmark"
+          tone="green"
+          title="No unit needs a delivery"
+          message="A unit is listed here when it falls below its par levels. Stock on its way counts."
+          action={{ label: 'Set par levels', onPress: () => open(inSettings({ screen: 'Units' })) }}
+        />
+      </Card>
+    );
+  const picks = <DeliveryCards deliveries={deliveries} />;
+  const others = <OtherShortfalls store={lowStore} kits={lowKits} />;
+
+  return (
+    <Page
+      scroll
+      title="Restock"
+      subtitle={`${low.length + lowKits.length + (lowStore ? 1 : 0) || 'None'} below par`}
+      onBack={navigation.goBack}
+      actions={
+        from &&
+        toUnitIds.length > 0 && (
+          <>
+            <Button
+              compactOnPhone
+              variant="secondary"
+              icon="print-outline"
+              label="Print pick list"
+              onPress={() => print(async () => pickListPage(from.name, deliveries, ledger, now))}
+            />
+            <Button
+              icon="navigate-outline"
+              label={wide ? `Send to ${countText(toUnitIds.length, 'unit')}` : 'Send'}
+              onPress={() => navigation.navigate('SendRestock', { fromUnitId: from.id, toUnitIds })}
+            />
+          </>
+        )
+      }
+    >
+      <Columns>
+        <Stack>
+          {choices}
+          {wide && others}
+        </Stack>
+        <Stack>
+          {picks}
+          {!wide && others}
+          <TransitCard />
+        </Stack>
+      </Columns>
+    </Page>
+  );
 }

@@ -16,18 +16,19 @@ import {
   Stack,
   Text,
 } from '../../../components/shared';
+import { ActionButtons } from '../../../components/stock/ActionButtons';
 import { destinationOf, itemWords } from '../../../components/stock/itemWords';
 import { itemPill } from '../../../components/stock/pills';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useItemVerification } from '../../../hooks/stock/useItems';
 import { useToday } from '../../../hooks/useNow';
 import { space } from '../../../theme/theme';
-
-import { ItemActions } from './ItemActions';
+import { useItemActions } from '../hooks/useItemActions';
 
 export function ItemSummary({ item }: { item: Item }): ReactElement {
   const ledger = useLedger();
   const today = useToday();
+  const offers = useItemActions(item);
   const verification = useItemVerification(item, !ledger.pendingItemIds.has(item.id)).data;
   const drug = ledger.drugs.get(item.drugId);
   const kit = ledger.kits.get(item.kitId ?? '');
@@ -72,7 +73,7 @@ export function ItemSummary({ item }: { item: Item }): ReactElement {
           { label: 'Vendor', value: ledger.vendors.get(item.vendorId ?? '')?.name },
         ]}
       />
-      <ItemActions item={item} />
+      <ActionButtons {...offers} subject={item.bagSeal} />
       <View style={styles.chain}>
         <SectionHeading
           title="Chain of custody"

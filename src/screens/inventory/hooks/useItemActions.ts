@@ -4,18 +4,14 @@ import { isOffered, type Move } from '@vialtrail/core/custody/conditions';
 import { isPastExpiry } from '@vialtrail/core/custody/expiry';
 
 import { usePrintLabels } from '../../../components/labels/usePrintLabels';
-import type { SheetAction } from '../../../components/shared';
+import { arrangeOffers, type Offer, type Offers } from '../../../components/stock/offers';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useCustodyRecordExport } from '../../../hooks/reports/useReportExport';
 import { useToday } from '../../../hooks/useNow';
 import { inCustody, useOpenPlace } from '../../../navigation/places';
 
-const MOST_BUTTONS = 3;
-
-type Offer = SheetAction | false | undefined;
-
 /** What can be done with an item: buttons, the most pressing first, and the rest for a menu. */
-export function useItemActions(item: Item): { buttons: SheetAction[]; more: SheetAction[] } {
+export function useItemActions(item: Item): Offers {
   const { navigate } = useNavigation();
   const open = useOpenPlace();
   const { company, kits, openDiscrepancies } = useLedger();
@@ -141,9 +137,5 @@ export function useItemActions(item: Item): { buttons: SheetAction[]; more: Shee
     },
   ];
 
-  const offered = (offers: Offer[]): SheetAction[] => offers.flatMap((offer) => offer || []);
-  return {
-    buttons: offered(common).slice(0, MOST_BUTTONS),
-    more: [...offered(common).slice(MOST_BUTTONS), ...offered(rare)],
-  };
+  return arrangeOffers(common, rare);
 }

@@ -1,4 +1,4 @@
-import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
+import { capitalised, dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { formNoun, numberText } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -41,8 +41,8 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
   const place = lines.indexOf(line);
   const uncounted = lines.filter((other) => other !== line && figures[other.key] === undefined);
 
-  const whichOne = ({ itemId }: CountLine): string | undefined => {
-    if (round !== 'byItem') return undefined;
+  const whichOne = ({ itemId, pile }: CountLine): string | undefined => {
+    if (round !== 'byItem') return pile && capitalised(pile);
     const item = items.get(itemId);
     return item ? dotted(item.bagSeal, `lot ${item.lotNo}`) : 'The part just taken from stock';
   };
@@ -61,7 +61,10 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
 
   return (
     <StepPane
-      title={(round === 'first' && prompt) || WORDS[round].title}
+      title={
+        (round === 'first' && (line.pile ? `Count what is ${line.pile}` : prompt)) ||
+        WORDS[round].title
+      }
       hint={WORDS[round].hint}
       problem={problem}
       secondary={

@@ -51,7 +51,9 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
   const { label, icon, tone } = STANDINGS[status];
   const stands = status === 'recorded' || status === 'waiting';
   const opened = changes.discrepancies.filter((discrepancy) => discrepancy.status === 'open');
-  const items = [...changes.items].sort((a, b) => b.openDiscrepancies - a.openDiscrepancies);
+  const items = changes.items
+    .filter((item) => item.openDiscrepancies > 0 || (plan.lists?.(item) ?? true))
+    .sort((a, b) => b.openDiscrepancies - a.openDiscrepancies);
   const listed = items.length > MOST_ROWS ? items.slice(0, MOST_ROWS - 1) : items;
   const unlisted = items.length - listed.length;
 

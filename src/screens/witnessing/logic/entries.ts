@@ -1,14 +1,16 @@
 // Puts the flow's evidence on a screen's entries.
-import type { Entry } from '@vialtrail/core/contract/actions';
+import type { Entry, EntryOf } from '@vialtrail/core/contract/actions';
 import type { LedgerEvent } from '@vialtrail/core/contract/events';
 import type { Refusal } from '@vialtrail/core/custody/refusals';
 import { requirementsOf } from '@vialtrail/core/custody/requirements';
 import { LIMITS } from '@vialtrail/core/limits';
 import { dotted } from '@vialtrail/core/words/phrases';
+import { numberText } from '@vialtrail/core/words/quantities';
 
 import type { Ledger } from '../../../sync/ledger/ledger';
 
 import type { FlowState } from './flowState';
+import type { CountPlan } from './plan';
 import { type Stock, stockById } from './stock';
 import { type Expectation, type ItemCount, itemCounts, nextQuestion, type Tally } from './tally';
 
@@ -23,9 +25,14 @@ function sealBearer(ledger: Ledger, seals: Seals, { type, itemId }: Entry): stri
 }
 
 /** The stock whose seals the rules want scanned, whether or not they have been. */
-export function stockToScan(ledger: Ledger, seals: Seals, entries: Entry[]): Stock[] {
+export function stockToScan(
+  ledger: Ledger,
+  seals: Seals,
+  entries: Entry[],
+  always = false,
+): Stock[] {
   const ids = entries
-    .filter((entry) => requirementsOf([entry], ledger.company.policy).seal)
+    .filter((entry) => always || requirementsOf([entry], ledger.company.policy).seal)
     .map((entry) => sealBearer(ledger, seals, entry));
   return [...new Set(ids)].flatMap((id) => stockById(ledger, id) ?? []);
 }
@@ -45,9 +52,22 @@ export function withSeals(ledger: Ledger, seals: Seals, entries: Entry[]): Entry
   });
 }
 
+/** Only what was found can leave. Any shortage stays on the book, and so opens a discrepancy. */
+function disposalOf(entry: EntryOf<'disposed'>, { counted, first, note }: ItemCount): Entry {
+  const recount =
+    first !== undefined && `Counted ${numberText(first)}, then ${numberText(counted)}`;
+  const qty = Math.min(entry.qty, counted);
+  const found = {
+    countedQty: counted - qty,
+    note: dotted(entry.note, note, recount).slice(0, LIMITS.note) || undefined,
+  };
+  return qty > 0 ? { ...entry, ...found, qty } : { ...entry, ...found, type: 'count' };
+}
+
 /** An item is counted once, so each of its entries gets its own balance plus that count's difference. */
 function withCount(entry: Entry, balanceAfter: number, count: ItemCount): Entry {
   if (entry.type === 'received') return entry;
+  if (entry.type === 'disposed') return disposalOf(entry, count);
   const shifted = (figure: number): number => Math.max(0, figure + balanceAfter - count.balance);
   return {
     ...entry,
@@ -63,11 +83,19 @@ export function countOver(
   isCounted: (entry: Entry) => boolean,
   events: LedgerEvent[],
   tally: Tally,
+  pileOf?: CountPlan['pileOf'],
 ): { expected: Expectation[]; counts: ItemCount[]; entries: Entry[] } {
   const countedIds = new Set(entries.filter(isCounted).map(({ id }) => id));
   const counted = events.filter(({ id }) => countedIds.has(id));
   const balances = new Map(counted.map(({ id, balance }) => [id, balance]));
-  const expected = [...new Map(counted.map((event) => [event.itemId, event])).values()];
+  const expected = [...new Map(counted.map((event) => [event.itemId, event])).values()].map(
+    (event) => ({
+      ...event,
+      // Stock that leaves the company is counted before it goes.
+      balance: event.balance + (event.type === 'disposed' ? event.qty : 0),
+      pile: pileOf?.(event.itemId),
+    }),
+  );
   const counts = itemCounts(nextQuestion(expected, tally) ? [] : expected, tally);
   return {
     expected,

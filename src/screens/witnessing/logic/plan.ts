@@ -54,6 +54,8 @@ export interface CountPlan {
   always?: boolean;
   /** What to count: "Count what is left in the bag". */
   prompt?: string;
+  /** "left in S-0412", for an item that is counted apart from the rest and left out of `counted`. */
+  pileOf?: (itemId: string) => string | undefined;
   /** Takes the keypad's place where the count is not of units: see `useAmountStep`. */
   step?: OwnStep;
 }
@@ -62,6 +64,8 @@ export interface ReceiptPlan {
   /** "Handed over to Medic C" */
   title: string;
   message?: string;
+  /** Which of the changed items to list. By default, all. */
+  lists?: (item: Item) => boolean;
   /** Buttons beside Done. */
   followUp?: (changes: Changes) => ReactNode;
 }
@@ -74,6 +78,8 @@ export interface ActionPlan {
   steps: (OwnStep | false | null | undefined)[];
   /** Asks for the seals ahead of the own step with this key, instead of after them all. */
   sealsBefore?: string;
+  /** Asks for the seals also on entries that the rules would take without. */
+  alwaysScans?: boolean;
   /** The kinds of entry to come, so that the rail is right before there are any. */
   outline: EntryOutline[];
   /** Empty until enough is known. The flow adds each one's id, scanned seal and count. */

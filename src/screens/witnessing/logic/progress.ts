@@ -63,7 +63,7 @@ export function progressOf(
   const alwaysCounts = plan.count?.always === true;
   const countsFirst = plan.count?.first === true || !required.witness;
 
-  const toScan = stockToScan(ledger, state.seals, described);
+  const toScan = stockToScan(ledger, state.seals, described, plan.alwaysScans);
   const onRecord = toScan.map(({ id, seal }) => [id, { code: seal ?? '', typed: false }] as const);
   const seals = { ...Object.fromEntries(onRecord), ...state.seals };
   const hear = (
@@ -79,6 +79,7 @@ export function progressOf(
     (entry) => alwaysCounts || requirementsOf([entry], policy).count,
     uncounted.changes?.events ?? [],
     state.tally,
+    plan.count?.pileOf,
   );
 
   const partOf = (party: Party): PlannedPart => {
@@ -86,7 +87,7 @@ export function progressOf(
     const statement = plans[party].statement({
       actorId: cast.acting.id,
       actorName: cast.acting.name,
-      counted: seesCount ? countedWords(counts) : null,
+      counted: seesCount ? countedWords(counts.filter(({ pile }) => !pile)) : null,
     });
     const { role } = plans[party];
     const part = { party, role, statement, person: cast[party], draft: state.signers[party] };

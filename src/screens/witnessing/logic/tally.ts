@@ -9,10 +9,10 @@ import { countText, numberText, quantityText } from '@vialtrail/core/words/quant
 export type Expectation = Pick<
   LedgerEvent,
   'itemId' | 'drugId' | 'drugName' | 'concentration' | 'form' | 'balance'
->;
+> & { pile?: string };
 
 export type Round = 'first' | 'again' | 'byItem';
-/** By drug id, or in the last round by item id. */
+/** By drug and pile, or in the last round by item id. */
 export type Figures = Partial<Record<string, number>>;
 export type Tally = Record<Round, Figures>;
 
@@ -29,10 +29,12 @@ export interface Question {
 }
 
 function drugLines(expected: Expectation[]): (CountLine & { items: Expectation[] })[] {
-  return [...groupBy(expected, (item) => item.drugId)].flatMap(([key, items]) => {
-    const balance = items.reduce((sum, item) => sum + item.balance, 0);
-    return items[0] ? [{ ...items[0], key, balance, items }] : [];
-  });
+  return [...groupBy(expected, ({ drugId, pile = '' }) => drugId + pile)].flatMap(
+    ([key, items]) => {
+      const balance = items.reduce((sum, item) => sum + item.balance, 0);
+      return items[0] ? [{ ...items[0], key, balance, items }] : [];
+    },
+  );
 }
 
 /** What to ask next, or null once the count is over. It follows a book that moves meanwhile. */

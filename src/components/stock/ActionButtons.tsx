@@ -1,12 +1,15 @@
-import type { Item } from '@vialtrail/core/contract/stock';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionSheet, Button, IconButton, Inline, useIsWide } from '../../../components/shared';
-import { useItemActions } from '../hooks/useItemActions';
+import { ActionSheet, Button, IconButton, Inline, useIsWide } from '../shared';
 
-export function ItemActions({ item }: { item: Item }): ReactElement {
-  const { buttons, more } = useItemActions(item);
+import type { Offers } from './offers';
+
+export function ActionButtons({
+  buttons,
+  more,
+  subject,
+}: Offers & { subject: string }): ReactElement {
   const [showingMore, setShowingMore] = useState(false);
   const wide = useIsWide();
   const MoreButton = buttons.length > 0 ? IconButton : Button;
@@ -31,15 +34,17 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
           />
         ),
       )}
-      <MoreButton
-        variant="secondary"
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={() => setShowingMore(true)}
-      />
+      {more.length > 0 && (
+        <MoreButton
+          variant="secondary"
+          icon="ellipsis-horizontal"
+          label="More actions"
+          onPress={() => setShowingMore(true)}
+        />
+      )}
       {showingMore && (
         <ActionSheet
-          title={`More for ${item.bagSeal}`}
+          title={`More for ${subject}`}
           actions={more}
           onClose={() => setShowingMore(false)}
         />

@@ -1,0 +1,150 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Item } from '@vialtrail/core/contract/stock';
+import { stampText } from '@vialtrail/core/words/dates';
+import { SCHEDULE_LABELS } from '@vialtrail/core/words/labels';
+import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
+import { countText, doseText, numberText, quantityText } from '@vialtrail/core/words/quantities';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { sortedBy } from '../../../components/directory/sortedBy';
+import { Button, FactsStrip, FilterChips, ListCard, Row, Stack } from '../../../components/shared';
+import { DetailHeading } from '../../../components/stock/DetailHeading';
+import { ItemRow } from '../../../components/stock/ItemRow';
+import { useLotDoses } from '../../../hooks/doses/useLotDoses';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useItems } from '../../../hooks/stock/useItems';
+import { useNow } from '../../../hooks/useNow';
+import type { Paged } from '../../../hooks/usePagedQuery';
+import { atItem, useOpenPlace } from '../../../navigation/places';
+import { space } from '../../../theme/theme';
+import type { Lot } from '../hooks/useLots';
+import { useTicks } from '../hooks/useTicks';
+
+import { TickedItemRow } from './TickedItemRow';
+
+type Part = 'onHand' | 'doses' | 'gone';
+
+/** A list that has not loaded gives no figure, so that it never reads as none. */
+function tallied(label: string, { rows, hasMore, isLoading, error }: Paged<unknown>): string {
+  return isLoading || error ? label : `${label} (${numberText(rows.length)}${hasMore ? '+' : ''})`;
+}
+
+export function LotDetail({ lot: { lotNo, drug, onHand, qty } }: { lot: Lot }): ReactElement {
+  const { navigate } = useNavigation();
+  const open = useOpenPlace();
+  const { company, kits, units, staff, vendors } = useLedger();
+  const now = useNow();
+  const [part, setPart] = useState<Part>(qty > 0 ? 'onHand' : 'doses');
+  const doses = useLotDoses(lotNo, drug.id);
+  const gone = useItems({ lotNo, drugId: drug.id, onHand: false });
+  const ticks = useTicks(onHand, 'disposed');
+
+  const placeName = (item: Item): string =>
+    (kits.get(item.kitId ?? '') ?? units.get(item.unitId))?.name ?? '';
+  const tickedQty = onHand.filter(ticks.isTicked).reduce((sum, { qtyUnits }) => sum + qtyUnits, 0);
+
+  const header = (
+    <Stack gap="gap" style={styles.summary}>
+      <DetailHeading
+        title={`Lot ${lotNo}`}
+        subtitle={dotted(drugLabel(drug), SCHEDULE_LABELS[drug.schedule])}
+      />
+      <FactsStrip
+        facts={[
+          { label: 'Left', value: quantityText(qty, drug.form) },
+          {
+            label: 'Kept in',
+            value: qty > 0 ? countText(new Set(onHand.map(placeName)).size, 'place') : null,
+          },
+          {
+            label: 'Vendor',
+            value: vendors.get((onHand[0] ?? gone.rows[0])?.vendorId ?? '')?.name,
+          },
+        ]}
+      />
+      {qty > 0 && (
+        <Button
+          icon="exit-outline"
+          label={`Return ${quantityText(tickedQty, drug.form)}`}
+          disabled={tickedQty === 0}
+          onPress={() => navigate('Dispose', { itemIds: ticks.ids, recall: true })}
+        />
+      )}
+      <FilterChips<Part>
+        label="Show"
+        options={[
+          { value: 'onHand', label: `On hand (${numberText(onHand.length)})` },
+          { value: 'doses', label: tallied('Doses', doses) },
+          { value: 'gone', label: tallied('Gone', gone) },
+        ]}
+        value={part}
+        onChange={setPart}
+      />
+    </Stack>
+  );
+  const listOf = <Entry extends { id: string }>(paged: Paged<Entry>) => ({
+    header,
+    rows: paged.rows,
+    keyOf: ({ id }: Entry) => id,
+    loading: paged.isLoading,
+    error: paged.error,
+    onRetry: paged.refetch,
+    onEndReached: paged.loadMore,
+    loadingMore: paged.isLoadingMore,
+  });
+
+  if (part === 'doses') {
+    return (
+      <ListCard
+        {...listOf(doses)}
+        empty={{ icon: 'checkmark', tone: 'green', title: 'No dose was given from this lot' }}
+        renderRow={({ paperwork, ...dose }) => (
+          <Row
+            title={
+              dotted(
+                paperwork.reference,
+                paperwork.patientRef,
+                dose.victimTag && `tag ${dose.victimTag}`,
+              ) || 'No reference'
+            }
+            subtitle={dotted(doseText(dose, drug), `${dose.staffName} at ${dose.unitName}`)}
+            meta={stampText(dose.at, company.timeZone, now)}
+            onPress={() => open(atItem(dose.itemId))}
+          />
+        )}
+      />
+    );
+  }
+  if (part === 'gone') {
+    return (
+      <ListCard
+        {...listOf(gone)}
+        empty={{ title: 'No item of this lot is used up' }}
+        renderRow={(item) => (
+          <ItemRow item={item} value={undefined} onPress={() => open(atItem(item.id))} />
+        )}
+      />
+    );
+  }
+  return (
+    <ListCard
+      header={header}
+      rows={sortedBy(onHand, (item) => `${placeName(item)} ${item.bagSeal}`)}
+      keyOf={({ id }) => id}
+      empty={{ icon: 'checkmark', tone: 'green', title: 'None of this lot is left' }}
+      renderRow={(item) => (
+        <TickedItemRow
+          item={item}
+          label={placeName(item)}
+          hint={dotted(item.bagSeal, staff.get(item.custodianId)?.name)}
+          ticks={ticks}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: space.inset, paddingBottom: space.sm },
+});

@@ -1,0 +1,30 @@
+import type { Item } from '@vialtrail/core/contract/stock';
+import type { Want } from '@vialtrail/core/stock/picking';
+import { dateText } from '@vialtrail/core/words/dates';
+import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
+import { quantityText } from '@vialtrail/core/words/quantities';
+
+import type { Ledger } from '../../sync/ledger/ledger';
+import { contentsOf } from '../transfer/shipments';
+
+/** "Fentanyl 100 mcg/2 mL" and "4 vials" */
+export function wantWords(
+  { drugId, qty }: Want,
+  drugs: Ledger['drugs'],
+): { title: string; value: string } {
+  const drug = drugs.get(drugId);
+  return { title: drug ? drugLabel(drug) : '', value: quantityText(qty, drug?.form ?? 'unit') };
+}
+
+/** "S-0412 · lot 39-118 · expires Mar 31, 2028" */
+export function shelfWords({ bagSeal, lotNo, expiry }: Item): string {
+  return dotted(bagSeal, `lot ${lotNo}`, `expires ${dateText(expiry)}`);
+}
+
+/** Names the drugs themselves, even where they are in a kit, and gives no quantity. */
+export function drugsIn(items: Item[], ledger: Ledger): string {
+  return contentsOf(
+    items.map((item) => ({ ...item, kitId: null })),
+    ledger,
+  );
+}

@@ -1,0 +1,51 @@
+import { type KitStatus, kitStatuses } from '@vialtrail/core/stock/kitStatus';
+import { type LowUnit, unitsBelowPar } from '@vialtrail/core/stock/par';
+import { useMemo, useState } from 'react';
+
+import { sortedBy } from '../../../components/directory/sortedBy';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useNow, useToday } from '../../../hooks/useNow';
+import { type Source, useSource } from '../../picking/useSource';
+import { deliveriesFor, type Delivery } from '../deliveries';
+
+interface Restock {
+  source: Source;
+  /** The units that the source could refill. */
+  low: LowUnit[];
+  lowStore: LowUnit | undefined;
+  lowKits: KitStatus[];
+  /** One for each unit that is ticked. */
+  deliveries: Delivery[];
+  tick: (unitId: string, ticked: boolean) => void;
+}
+
+/** What is low and how to refill it. Every unit starts ticked, unless a link named one. */
+export function useRestock(linkedUnitId: string | undefined): Restock {
+  const { units, kits, items, company } = useLedger();
+  const now = useNow();
+  const today = useToday();
+  const source = useSource();
+  const [ticks, setTicks] = useState<Partial<Record<string, boolean>>>({});
+
+  const belowPar = useMemo(
+    () => sortedBy(unitsBelowPar(units.values(), items.values(), today), ({ unit }) => unit.name),
+    [units, items, today],
+  );
+  const lowStore = belowPar.find(({ unit }) =>
+    source.unitId ? unit.id === source.unitId : unit.type === 'vault',
+  );
+  const low = belowPar.filter((each) => each !== lowStore);
+  const linked = low.find(({ unit }) => unit.id === linkedUnitId);
+  const ticked = low.filter((each) => ticks[each.unit.id] ?? (!linked || each === linked));
+
+  return {
+    source,
+    low,
+    lowStore,
+    lowKits: kitStatuses(kits.values(), items, company, now).filter(
+      ({ kit, shortfalls }) => shortfalls.length > 0 && !kit.inTransit,
+    ),
+    deliveries: deliveriesFor(ticked, source.stock, today),
+    tick: (unitId, value) => setTicks({ ...ticks, [unitId]: value }),
+  };
+}

@@ -1,0 +1,69 @@
+import { dateTimeText } from '@vialtrail/core/words/dates';
+import { dotted } from '@vialtrail/core/words/phrases';
+
+import { type Html, html } from '../../print/html';
+import { printPage } from '../../print/page';
+import type { Ledger } from '../../sync/ledger/ledger';
+import { palette } from '../../theme/theme';
+import { shelfWords, wantWords } from '../picking/pickWords';
+
+import type { Delivery } from './deliveries';
+
+const CSS = `
+h1 { margin: 0; font-size: 18pt; }
+h2 { margin: 18pt 0 4pt; font-size: 12pt; break-after: avoid; }
+table { width: 100%; border-collapse: collapse; table-layout: fixed; }
+th, td { padding: 5pt 4pt; border-bottom: 1px solid ${palette.line}; text-align: left; overflow-wrap: anywhere; }
+tr { break-inside: avoid; }
+.tick { width: 22pt; }
+.drug { width: 32%; }
+.take { width: 16%; text-align: right; font-weight: 700; }
+.box { width: 11pt; height: 11pt; border: 1px solid; }
+`;
+
+function sectionOf({ unit, picks, unmet }: Delivery, drugs: Ledger['drugs']): Html {
+  const taken = picks.map(({ item, qty }) => {
+    const { title, value } = wantWords({ drugId: item.drugId, qty }, drugs);
+    return html`<tr>
+      <td><div class="box"></div></td>
+      <td>${title}</td>
+      <td>${shelfWords(item)}</td>
+      <td class="take">${value}</td>
+    </tr>`;
+  });
+  const lacking = unmet.map((want) => {
+    const { title, value } = wantWords(want, drugs);
+    return html`<tr class="muted">
+      <td></td>
+      <td>${title}</td>
+      <td colspan="2">Not enough in stock: ${value} short</td>
+    </tr>`;
+  });
+  return html`<h2>${unit.name}</h2>
+    <table>
+      <thead>
+        <tr>
+          <th class="tick"></th>
+          <th class="drug">Drug</th>
+          <th>From</th>
+          <th class="take">Take</th>
+        </tr>
+      </thead>
+      ${taken}${lacking}
+    </table>`;
+}
+
+export function pickListPage(
+  source: string,
+  deliveries: Delivery[],
+  { company, drugs }: Ledger,
+  now: string,
+): string {
+  return printPage({
+    title: 'Pick list',
+    css: CSS,
+    body: html`<h1>Pick list from ${source}</h1>
+      <div class="muted">${dotted(company.name, dateTimeText(now, company.timeZone))}</div>
+      ${deliveries.map((delivery) => sectionOf(delivery, drugs))}`,
+  });
+}

@@ -1,0 +1,66 @@
+import { test } from './steps/equipped';
+import { moreActions, openInCustody, packAndSeal } from './steps/kits';
+import { button, choose, closeReceipt, enterCount, field, goOn, signAs } from './steps/witnessing';
+import { signIn, typeCode } from './support/tablet';
+import { expect } from './support/test';
+
+test.use({ companyFields: { setup: 'ems' } });
+
+test('a new pouch is filled, packed and unpacked offline, and it all arrives', async ({
+  page,
+  context,
+  custody,
+}) => {
+  const { admin, medic } = custody;
+  const vial = (bagSeal: string, expiry: string) =>
+    custody.receive({ bagSeal, expiry, qty: 1, unsealed: true });
+  const late = await vial('F-1', '2099-12-31');
+  const early = await vial('F-2', '2098-01-31');
+  const middle = await vial('F-3', '2098-06-30');
+  await signIn(page, admin);
+
+  await openInCustody(page, 'Pouches');
+  await button(page, 'Add your first pouch').click();
+  await page.getByLabel('Name', { exact: true }).fill('Pouch 9');
+  await choose(page, 'Home unit', 'HQ vault');
+  await button(page, 'Add a par level').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Fentanyl' }).click();
+  await page.getByRole('textbox', { name: 'Fentanyl' }).fill('2');
+  await button(page, 'Save').click();
+  await expect(page.getByText('0 of 2 vials')).toBeVisible();
+  await context.setOffline(true);
+
+  await button(page, 'Fill to par').click();
+  await packAndSeal(page, { newSeal: 'P-1', count: { Fentanyl: 2 }, signers: [admin, medic] });
+  await closeReceipt(page, 'Pending sync');
+
+  await moreActions(page, 'Pack');
+  await typeCode(field(page, 'Seal or label'), 'F-2');
+  await expect(page.getByText('That is in Pouch 9 already')).toBeVisible();
+  await typeCode(field(page, 'Seal or label'), 'F-1');
+  await packAndSeal(page, {
+    oldSeal: 'P-1',
+    newSeal: 'P-2',
+    count: { Fentanyl: 3 },
+    signers: [admin, medic],
+  });
+  await closeReceipt(page, 'Pending sync');
+
+  await moreActions(page, 'Unpack');
+  await page.getByRole('checkbox').filter({ hasText: 'F-2' }).click();
+  await goOn(page);
+  await typeCode(field(page, 'Old seal number'), 'P-2');
+  await typeCode(field(page, 'New seal number'), 'P-3');
+  await enterCount(page, 2);
+  await signAs(page, admin);
+  await signAs(page, medic, 'Unpack');
+  await context.setOffline(false);
+  await closeReceipt(page);
+
+  await expect(page.getByText('Pouch 9 unpacked').filter({ visible: true })).toBeVisible();
+  expect((await admin.read('/kits')).rows).toMatchObject([
+    { seal: 'P-3', opened: false, itemIds: [middle.id, late.id] },
+  ]);
+  expect(await custody.current(early)).toMatchObject({ kitId: null, state: 'in_stock' });
+  expect((await admin.read('/custody-events?flag=seal_mismatch')).rows).toEqual([]);
+});
