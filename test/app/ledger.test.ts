@@ -8,6 +8,8 @@ import {
   count,
   type Custody,
   handOver,
+  newSeal,
+  on,
 } from '../../server/test/support/custody';
 import { startServer, type TestServer } from '../../server/test/support/server';
 import { ApiError, noConnection } from '../../src/api/apiError';
@@ -126,6 +128,17 @@ test('offline after a restart, seals and badges resolve and waiting work shows',
   expect(ledger?.staffByBadge(agency.medic.badge)?.id).toBe(agency.medic.id);
   expect(ledger?.pendingItemIds).toEqual(new Set([item.id]));
   expect(ledger?.pendingEvents).toMatchObject([{ type: 'broken', witnessName: 'Morgan Medic' }]);
+});
+
+test('a replaced seal stops resolving while its reseal is still waiting', async () => {
+  const { outbox, ledger, item, network } = await setUp();
+  network.mockImplementation(OFFLINE);
+  const reseal = { ...on(item), newSeal: newSeal(), countedQty: 10, note: 'Torn' };
+  await outbox.submit(
+    ...signed([{ type: 'seal_replaced', ...reseal }], agency.admin, agency.medic),
+  );
+  expect(ledger.getState()?.itemBySeal(item.bagSeal)).toBeUndefined();
+  expect(ledger.getState()?.itemBySeal(reseal.newSeal)?.id).toBe(item.id);
 });
 
 test('a discrepancy is opened and resolved offline, and the server agrees', async () => {

@@ -1,7 +1,7 @@
 import type { Facts } from '@vialtrail/core/custody/facts';
 
-import { discrepanciesByItem, dosesByFill, itemsBySeal, kitsBySeal } from './indexes';
-import type { Records } from './records';
+import { discrepanciesByItem, dosesByFill, kitsBySeal } from './indexes';
+import { itemBySeal, type Records } from './records';
 
 /** The device knows no history, so retired seals and finished fills are for the server to catch. */
 export function factsOf(records: Records, account: Facts['account'], now: string): Facts {
@@ -13,7 +13,7 @@ export function factsOf(records: Records, account: Facts['account'], now: string
     openDiscrepancies: discrepanciesByItem(records.discrepancies),
     fills: { get: (key) => dosesByFill(records.doses).get(key) },
     usedSeals: {
-      has: (key) => itemsBySeal(records.items).has(key) || kitsBySeal(records.kits).has(key),
+      has: (key) => itemBySeal(records, key) !== undefined || kitsBySeal(records.kits).has(key),
     },
     movedSince: new Map(),
     // These stand only until the server makes the real ones.

@@ -1,6 +1,6 @@
 import type { Discrepancy } from '@vialtrail/core/contract/discrepancies';
 import type { BadgedStaff } from '@vialtrail/core/contract/staff';
-import type { Dose, Item, Kit } from '@vialtrail/core/contract/stock';
+import type { Dose, Kit } from '@vialtrail/core/contract/stock';
 import { badgeKey } from '@vialtrail/core/custody/badges';
 import { sealKey } from '@vialtrail/core/custody/seals';
 
@@ -22,7 +22,6 @@ function indexBy<Row>(keyOf: (row: Row) => string | null): Index<Row> {
   };
 }
 
-export const itemsBySeal = indexBy<Item>((item) => sealKey(item.bagSeal));
 export const kitsBySeal = indexBy<Kit>((kit) => kit.seal && sealKey(kit.seal));
 export const staffByBadge = indexBy<BadgedStaff>((person) => badgeKey(person.badge));
 export const discrepanciesByItem = indexBy<Discrepancy>((discrepancy) => discrepancy.itemId);

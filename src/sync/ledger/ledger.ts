@@ -7,9 +7,9 @@ import { sealKey } from '@vialtrail/core/custody/seals';
 
 import type { Parcel } from '../outbox/parcel';
 
-import { discrepanciesByItem, itemsBySeal, kitsBySeal, staffByBadge } from './indexes';
+import { discrepanciesByItem, kitsBySeal, staffByBadge } from './indexes';
 import { project } from './project';
-import type { Records } from './records';
+import { itemBySeal, type Records } from './records';
 
 /** The company as this device knows it, with the outbox's work applied. */
 export interface Ledger extends Records {
@@ -55,7 +55,7 @@ export function buildLedger(fetched: Records, parcels: Parcel[], account: Badged
     pendingEvents: waiting.map((event) => withNames(event, records)).reverse(),
     pendingDoses,
     pendingItemIds: new Set(pendingSubjects.filter((id) => records.items.has(id))),
-    itemBySeal: (code) => itemsBySeal(records.items).get(sealKey(code))?.[0],
+    itemBySeal: (code) => itemBySeal(records, code),
     kitBySeal: (code) => kitsBySeal(records.kits).get(sealKey(code))?.[0],
     staffByBadge: (code) => staffByBadge(records.staff).get(badgeKey(code))?.[0],
   };

@@ -1,4 +1,6 @@
+import type { Item } from '@vialtrail/core/contract/stock';
 import type { WorkingSet } from '@vialtrail/core/contract/workingSet';
+import { sealKey } from '@vialtrail/core/custody/seals';
 
 const TABLES = [
   'units',
@@ -15,10 +17,13 @@ const TABLES = [
 /** The working set by id. A map keeps its identity until one of its rows changes. */
 export type Records = Pick<WorkingSet, 'company'> & {
   [Table in (typeof TABLES)[number]]: ReadonlyMap<string, WorkingSet[Table][number]>;
+} & {
+  /** By seal key, the item last seen with it. Versions share it, so no change rebuilds it. */
+  sealHints: Map<string, string>;
 };
 
 type StockRows = Pick<WorkingSet, 'kits' | 'items' | 'discrepancies' | 'doses'>;
-type Stock = Pick<Records, keyof StockRows>;
+type Stock = Pick<Records, keyof StockRows | 'sealHints'>;
 
 function merge<Row extends { id: string }>(
   table: ReadonlyMap<string, Row> | undefined,
@@ -36,7 +41,10 @@ function merge<Row extends { id: string }>(
 
 /** An emptied item stays until the next whole set, since a receipt or a dose may still name it. */
 export function mergeStock(stock: Stock | null, rows: StockRows): Stock {
+  const sealHints = stock?.sealHints ?? new Map<string, string>();
+  for (const { id, bagSeal } of rows.items) sealHints.set(sealKey(bagSeal), id);
   return {
+    sealHints,
     kits: merge(stock?.kits, rows.kits),
     items: merge(stock?.items, rows.items),
     discrepancies: merge(stock?.discrepancies, rows.discrepancies, (row) => row.status === 'open'),
@@ -57,6 +65,11 @@ export function mergeWorkingSet(before: Records | null, set: WorkingSet): Record
     victims: merge(records?.victims, set.victims, (victim) => victim.status !== 'closed'),
     ...mergeStock(records, set),
   };
+}
+
+export function itemBySeal({ items, sealHints }: Records, code: string): Item | undefined {
+  const item = items.get(sealHints.get(sealKey(code)) ?? '');
+  return item && sealKey(item.bagSeal) === sealKey(code) ? item : undefined;
 }
 
 export function rowCount(set: WorkingSet): number {

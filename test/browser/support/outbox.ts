@@ -32,15 +32,32 @@ export async function leaveWaiting(page: Page, maker: Sender, works: ReturnType<
     parcels: works.map((work) => parcelOf(maker, work)),
     png: [...(await drawSignature())],
   };
-  await page.evaluate(async ({ parcels, png }) => {
+  await (
+    await filesOf(page)
+  ).evaluate(async (files, { parcels, png }) => {
     for (const parcel of parcels)
       localStorage.setItem(`outbox/${parcel.id}`, JSON.stringify(parcel));
-    const opening = indexedDB.open('vialtrail');
-    await new Promise((opened) => (opening.onsuccess = opened));
-    const writing = opening.result.transaction('files', 'readwrite');
+    const writing = files.transaction('files', 'readwrite');
     const picture = new Blob([new Uint8Array(png)], { type: 'image/png' });
     for (const name of parcels.flatMap(({ pictures }) => pictures))
       writing.objectStore('files').put(picture, name);
     await new Promise((written) => (writing.oncomplete = written));
   }, stored);
+}
+
+/** The text of one of the tablet's files; empty if there is none. */
+export async function storedFile(page: Page, name: string) {
+  return (await filesOf(page)).evaluate(async (files, name): Promise<string> => {
+    const reading = files.transaction('files').objectStore('files').get(name);
+    await new Promise((read) => (reading.onsuccess = read));
+    return reading.result ?? '';
+  }, name);
+}
+
+function filesOf(page: Page) {
+  return page.evaluateHandle(async () => {
+    const opening = indexedDB.open('vialtrail');
+    await new Promise((opened) => (opening.onsuccess = opened));
+    return opening.result;
+  });
 }
