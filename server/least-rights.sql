@@ -10,6 +10,6 @@ GRANT SELECT, INSERT, UPDATE ON ALL TABLES IN SCHEMA public TO :"role";
 REVOKE UPDATE ON events, actions, used_seals, checkpoints, checkpoint_heads, activity, media_files
   FROM :"role";
 GRANT DELETE ON credentials, sign_ins, password_guesses, drug_barcodes, media, drug_totals,
-  staff_totals TO :"role";
+  staff_totals, review_tallies, review_pairings, review_hits TO :"role";
 
 COMMIT;

@@ -181,6 +181,23 @@ CREATE TABLE "job_runs" (
 	"ran_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "loss_cases" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"event_ids" uuid[] NOT NULL,
+	"item_ids" uuid[] NOT NULL,
+	"stock" text NOT NULL,
+	"units" integer NOT NULL,
+	"in_transit" boolean NOT NULL,
+	"last_counted_at" timestamp (3) with time zone NOT NULL,
+	"discovered_at" timestamp (3) with time zone NOT NULL,
+	"deadlines" jsonb NOT NULL,
+	"due_on" date NOT NULL,
+	"marks" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -285,6 +302,41 @@ CREATE TABLE "totals_progress" (
 	"company_id" uuid PRIMARY KEY NOT NULL,
 	"basis" text NOT NULL,
 	"position" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "review_hits" (
+	"company_id" uuid NOT NULL,
+	"month" date NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"measure" text NOT NULL,
+	"event_id" uuid NOT NULL,
+	CONSTRAINT "review_hits_key" PRIMARY KEY("company_id","staff_id","measure","month","event_id")
+);
+--> statement-breakpoint
+CREATE TABLE "review_pairings" (
+	"company_id" uuid NOT NULL,
+	"month" date NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"other_id" uuid NOT NULL,
+	"witnessed" integer NOT NULL,
+	"routine" integer NOT NULL,
+	CONSTRAINT "review_pairings_key" PRIMARY KEY("company_id","month","staff_id","other_id")
+);
+--> statement-breakpoint
+CREATE TABLE "review_progress" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"basis" text NOT NULL,
+	"position" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "review_tallies" (
+	"company_id" uuid NOT NULL,
+	"month" date NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"measure" text NOT NULL,
+	"hits" integer NOT NULL,
+	"occasions" integer NOT NULL,
+	CONSTRAINT "review_tallies_key" PRIMARY KEY("company_id","month","staff_id","measure")
 );
 --> statement-breakpoint
 CREATE TABLE "staff" (
@@ -443,6 +495,7 @@ ALTER TABLE "inventories" ADD CONSTRAINT "inventories_taken_by_staff_id_fk" FORE
 ALTER TABLE "inventory_lines" ADD CONSTRAINT "inventory_lines_inventory_id_inventories_id_fk" FOREIGN KEY ("inventory_id") REFERENCES "public"."inventories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_reports" ADD CONSTRAINT "daily_reports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "totals_progress" ADD CONSTRAINT "totals_progress_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_progress" ADD CONSTRAINT "review_progress_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doses" ADD CONSTRAINT "doses_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -488,6 +541,8 @@ CREATE INDEX "discrepancies_of_status" ON "discrepancies" USING btree ("company_
 CREATE INDEX "discrepancies_of_item" ON "discrepancies" USING btree ("item_id","status");--> statement-breakpoint
 CREATE INDEX "discrepancies_of_held_action" ON "discrepancies" USING btree ("held_action_id") WHERE "discrepancies"."held_action_id" is not null;--> statement-breakpoint
 CREATE INDEX "discrepancies_changed" ON "discrepancies" USING btree ("company_id","changed");--> statement-breakpoint
+CREATE INDEX "loss_cases_by_deadline" ON "loss_cases" USING btree ("company_id","status","due_on","id");--> statement-breakpoint
+CREATE INDEX "loss_cases_by_time" ON "loss_cases" USING btree ("company_id","discovered_at","id");--> statement-breakpoint
 CREATE INDEX "media_of_action" ON "media" USING btree ("action_id") WHERE "media"."action_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("company_id","kind","dedupe_key");--> statement-breakpoint
 CREATE INDEX "notifications_by_time" ON "notifications" USING btree ("company_id","created_at","id");--> statement-breakpoint

@@ -26,6 +26,7 @@ import { mediaRoutes } from './media/routes';
 import { notificationRoutes } from './notifications/routes';
 import { recordRoutes } from './records/routes';
 import { reportRoutes } from './reports/routes';
+import { reviewRoutes } from './review/routes';
 import type { Services } from './services';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
@@ -46,6 +47,7 @@ const FEATURES = [
   notificationRoutes,
   recordRoutes,
   reportRoutes,
+  reviewRoutes,
   staffRoutes,
   stockRoutes,
   verificationRoutes,

@@ -289,6 +289,48 @@ describe("after the database's owner has been at work, verification names", () =
     expect(await faults()).toEqual(changed);
   });
 
+  test('a dose whose waste owed was edited away, moved to another person or removed', async () => {
+    const bag = await agency.current({ id: itemId });
+    const witnessed = { witness: agency.medic };
+    const give = async (fields) => (await agency.record([dose(bag, fields)])).events[0].id;
+    const doseId = await give({});
+    await agency.record([{ type: 'amended', ...on(bag), doseId, amount: 25 }], witnessed);
+    await agency.record([waste(bag, 0, { doseId, amount: 5 })], witnessed);
+    await give({ doseId, qty: 0, amount: 20 });
+    await give({ doseId, amount: 60.5 });
+    const ids = [];
+    for (let given = 0; given < 5; given += 1) ids.push(await give({ amount: 75 }));
+    expect(await faults()).toEqual([]);
+
+    await tamper(`
+      update doses set owed = 0 where id = '${ids[0]}';
+      update doses set (owed, wasted) = (0, 25) where id = '${ids[1]}';
+      update doses set (owed, drawn) = (0, null) where id = '${ids[2]}';
+      update doses set staff_id = '${agency.medic.id}' where id = '${ids[3]}';
+      delete from doses where id = '${ids[4]}'`);
+    expect((await faults()).map(([record, id]) => [record, id])).toEqual(
+      ids.map((id) => ['dose', id]),
+    );
+  });
+
+  test('a discrepancy that was altered, closed without a resolution or removed', async () => {
+    const countAs = async (counted: number) =>
+      (await agency.record([count(await agency.current({ id: itemId }), counted)])).discrepancies;
+    await agency.resolve((await countAs(6))[0].id);
+    const [{ id }] = await countAs(4);
+    await countAs(4);
+    expect(await faults()).toEqual([]);
+
+    await tamper(`update discrepancies set counted = 6 where id = '${id}'`);
+    expect(await faults()).toEqual([['discrepancy', id, expect.stringContaining('figures')]]);
+    await tamper(`update discrepancies set (counted, status) = (4, 'resolved') where id = '${id}'`);
+    expect(await faults()).toEqual([
+      ['discrepancy', id, expect.stringContaining('closed without')],
+    ]);
+    await tamper(`delete from discrepancies where id = '${id}'`);
+    expect(await faults()).toEqual([['event', id, 'The discrepancy that event 6 opened is gone']]);
+  });
+
   test('a whole item removed', async () => {
     await checkpoint();
     await tamper(

@@ -36,7 +36,7 @@ function verbOf({ type, details }: CustodyEvent): string {
 }
 
 /** "50 mcg" of a dose, or "2 vials" */
-function measureOf(event: CustodyEvent): string {
+export function measureOf(event: CustodyEvent): string {
   return event.amount === null
     ? quantityText(event.qty, event.form)
     : amountText(event.amount, event);

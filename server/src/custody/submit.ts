@@ -9,6 +9,7 @@ import pg from 'pg';
 
 import { inTransaction, type Transaction } from '../db/connection';
 import { withoutQuery } from '../db/failures';
+import { openLossCases } from '../lossCases/open';
 import { notifyAdmins } from '../notifications/notify';
 import type { Services } from '../services';
 
@@ -88,12 +89,10 @@ async function decideAndWrite(
     held: heldBecause && submission.action,
   };
   const named = await writeChanges(tx, row, changes, loaded);
-  const announceNotices = await notifyAdmins(
-    tx,
-    services,
-    companyId,
-    noticesOf({ ...changed, events: named }, facts),
-  );
+  const announceNotices = await notifyAdmins(tx, services, companyId, [
+    ...noticesOf({ ...changed, events: named }, facts),
+    ...(await openLossCases(tx, companyId, facts, named)),
+  ]);
 
   return {
     answer: { ...changed, heldBecause, events: named },

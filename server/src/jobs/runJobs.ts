@@ -5,6 +5,7 @@ import { inTransaction } from '../db/connection';
 import { notifyAdmins } from '../notifications/notify';
 import { openScope } from '../reports/machinery/scope';
 import { foldTotals } from '../reports/totals/store';
+import { foldReview } from '../review/fold';
 import type { Services } from '../services';
 
 import { makeDailyReports } from './dailyReport';
@@ -41,6 +42,7 @@ export async function runCompanyJobs(services: Services, companyId: string): Pro
   if (!announce) return;
   announce();
   await foldTotals(db, companyId);
+  await foldReview(db, companyId);
 }
 
 /** One company's failure does not keep the others from their turn. */

@@ -7,6 +7,8 @@ import { items } from '../stock/tables';
 
 import { checkChains } from './checkChains';
 import { checkCheckpoints } from './checkCheckpoints';
+import { checkDiscrepancies } from './checkDiscrepancies';
+import { checkDoses } from './checkDoses';
 import { checkPictures } from './checkPictures';
 import { listCheckpoints } from './checkpoints';
 import { type Finding, Findings, type Scope } from './findings';
@@ -61,6 +63,8 @@ export async function verifyLedger(
     inSnapshot(db, stop, async (tx) => {
       await checkCheckpoints(tx, secret, scope, findings);
       await checkPictures(tx, scope, findings);
+      await checkDoses(tx, scope, findings);
+      await checkDiscrepancies(tx, scope, findings);
     }),
   ]);
   const { faults, ...counts } = findings;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { foldReview } from '../../src/review/fold';
 import { arrangeCustody, count, dose, newSeal } from '../support/custody';
 import type { TestServer } from '../support/server';
 
@@ -26,6 +27,7 @@ export async function arrangeTenant(server: TestServer, mark: string) {
   await custody.record([count(await receive(2), 1)]);
   const [short] = (await custody.record([count(await receive(2), 1)])).discrepancies;
   await custody.resolve(short.id, { note: mark });
+  await foldReview(server.db, custody.company.id);
 
   const references: [RegExp, string][] = [
     [/unitIds?$/i, vault.id],

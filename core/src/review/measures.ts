@@ -1,0 +1,21 @@
+export const MEASURES = [
+  'wholeWaste',
+  'lateWaste',
+  'breakage',
+  'shortages',
+  'sameWitness',
+  'typedCodes',
+  'libraryPhotos',
+  'selfResolved',
+] as const;
+export type Measure = (typeof MEASURES)[number];
+
+/** What a figure says beside the peers', the most telling first. */
+export const READINGS = ['standsOut', 'above', 'usual', 'tooFew', 'noPeers'] as const;
+export type Reading = (typeof READINGS)[number];
+
+/** How often something happened, out of how often it could have. */
+export interface Tally {
+  hits: number;
+  occasions: number;
+}
