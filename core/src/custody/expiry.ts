@@ -1,5 +1,5 @@
 import type { Item } from '../contract/stock';
-import { addDays } from '../time';
+import { DAY_MS } from '../time';
 
 export const EXPIRING_SOON_DAYS = 30;
 
@@ -12,7 +12,6 @@ export function isPastExpiry(expiry: string, today: string): boolean {
 
 /** Includes stock that is past its date and not yet confirmed, which needs attention most. */
 export function isExpiringSoon(item: Dated, today: string): boolean {
-  return (
-    item.qtyUnits > 0 && !item.confirmedExpired && item.expiry <= addDays(today, EXPIRING_SOON_DAYS)
-  );
+  const daysLeft = (Date.parse(item.expiry) - Date.parse(today)) / DAY_MS;
+  return item.qtyUnits > 0 && !item.confirmedExpired && daysLeft <= EXPIRING_SOON_DAYS;
 }
