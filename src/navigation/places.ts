@@ -1,7 +1,7 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import type { CustodyRoutes, SettingsRoutes, TabRoutes } from './routes';
+import type { CustodyRoutes, ReportsRoutes, SettingsRoutes, TabRoutes } from './routes';
 
 /** A screen under one of the tabs. */
 export type Place = NavigatorScreenParams<TabRoutes>;
@@ -15,6 +15,10 @@ export const atItem = (itemId: string): Place => ({ screen: 'Inventory', params:
 
 export function inCustody(target: Named<CustodyRoutes>): Place {
   return { screen: 'Custody', params: { ...target, ...OVER_HOME } };
+}
+
+export function inReports(target: Named<ReportsRoutes>): Place {
+  return { screen: 'Reports', params: { ...target, ...OVER_HOME } };
 }
 
 export function inSettings(target: Named<SettingsRoutes>): Place {

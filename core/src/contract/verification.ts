@@ -6,6 +6,7 @@ const faultSchema = z.object({
   record: z.enum(['event', 'item', 'picture', 'checkpoint', 'dose', 'discrepancy']),
   id: z.string().describe("The record's id, or a checkpoint's number"),
   itemId: id.nullable(),
+  drug: z.string().nullable(),
   seal: z.string().nullable().describe('What the item is known by, if it still exists'),
   message: z.string(),
 });

@@ -14,6 +14,12 @@ export type Measure = (typeof MEASURES)[number];
 export const READINGS = ['standsOut', 'above', 'usual', 'tooFew', 'noPeers'] as const;
 export type Reading = (typeof READINGS)[number];
 
+export const isRaised = ({ reading }: { reading: Reading }): boolean =>
+  reading === 'standsOut' || reading === 'above';
+
+/** So few events never raise a figure, whatever their rate. */
+export const HANDFUL = 5;
+
 /** How often something happened, out of how often it could have. */
 export interface Tally {
   hits: number;

@@ -3,11 +3,18 @@ import { groupBy } from '../stock/balances';
 import type { Role, UnitType } from '../vocabulary';
 import { naturalOrder } from '../words/search';
 
-import { type Measure, MEASURES, type Reading, READINGS, type Tally } from './measures';
+import {
+  HANDFUL,
+  isRaised,
+  type Measure,
+  MEASURES,
+  type Reading,
+  READINGS,
+  type Tally,
+} from './measures';
 import { comparerFor, type Comparison } from './peers';
 import { type Circle, favouredWitness, showsPartners } from './witnesses';
 
-export const HANDFUL = 5;
 const LEAST_OCCASIONS = 10;
 const LEAST_PEERS_IN_ROLE = 5;
 /** The chance that anyone honest stands out in a whole review. Its comparisons share it equally. */
@@ -77,9 +84,6 @@ function figureOf(sample: Sample, threshold: number): ReviewFigure {
   const { measure, hits, occasions, witnessId, comparison = null } = sample;
   return { measure, hits, occasions, witnessId, comparison, reading: readingOf(sample, threshold) };
 }
-
-export const isRaised = ({ reading }: { reading: Reading }): boolean =>
-  reading === 'standsOut' || reading === 'above';
 
 /** Those with a raised figure come first, the least likely at the top. Nobody else is ranked. */
 export function reviewOf(people: readonly Conduct[]): ReviewedPerson[] {

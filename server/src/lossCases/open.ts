@@ -1,7 +1,7 @@
 import type { Discrepancy } from '@vialtrail/core/contract/discrepancies';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { Facts } from '@vialtrail/core/custody/facts';
-import { isLoss } from '@vialtrail/core/custody/losses';
+import { isLoss, suggestsLoss } from '@vialtrail/core/custody/losses';
 import { deadlinesFrom } from '@vialtrail/core/lossCases/steps';
 import { groupBy } from '@vialtrail/core/stock/balances';
 import { dateIn, earlier, toInstant } from '@vialtrail/core/time';
@@ -16,9 +16,6 @@ import type { Transaction } from '../db/connection';
 import type { Notice } from '../notifications/notify';
 
 import { type LossCaseRow, lossCases } from './tables';
-
-const showsLoss = ({ kind, counted, expected }: Discrepancy): boolean =>
-  kind === 'tampering' || counted < expected;
 
 /** When its count was signed, which may be days before it reached the server. */
 async function foundAt(tx: Transaction, discrepancy: Discrepancy): Promise<string> {
@@ -39,7 +36,9 @@ async function caseOf(
   const [first] = losses;
   const itemIds = [...new Set(losses.map((event) => event.itemId))];
   const items = itemIds.flatMap((id) => facts.items.get(id) ?? []);
-  const warnings = itemIds.flatMap((id) => facts.openDiscrepancies.get(id) ?? []).filter(showsLoss);
+  const warnings = itemIds
+    .flatMap((id) => facts.openDiscrepancies.get(id) ?? [])
+    .filter(suggestsLoss);
 
   // The clocks run from the first sign of the loss, however long it then took to write it off.
   let discoveredAt = first.effectiveAt;

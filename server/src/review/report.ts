@@ -6,14 +6,14 @@ import {
 } from '@vialtrail/core/contract/reports';
 import type { ReviewedPerson } from '@vialtrail/core/contract/review';
 import { rangeText } from '@vialtrail/core/records/ranges';
-import { MEASURES } from '@vialtrail/core/review/measures';
+import { isRaised, MEASURES } from '@vialtrail/core/review/measures';
 import { wholeMonths } from '@vialtrail/core/review/months';
-import { isRaised } from '@vialtrail/core/review/review';
 import {
   MEASURE_WORDS,
   rateText,
   READING_LABELS,
   REVIEW_CAUTION,
+  sampleText,
 } from '@vialtrail/core/review/words';
 import { dateIn } from '@vialtrail/core/time';
 import { ROLE_LABELS } from '@vialtrail/core/words/labels';
@@ -76,7 +76,7 @@ async function standingOut(scope: Scope, people: ReviewedPerson[]): Promise<Repo
       name,
       measure: MEASURE_WORDS[measure].label,
       witness: witnessId && names[witnessId],
-      sample: `${numberText(hits)} of ${numberText(occasions)} ${MEASURE_WORDS[measure].outOf}`,
+      sample: sampleText({ measure, hits, occasions }),
       rate: rateText(hits / occasions),
       peerRate: comparison && rateText(comparison.peerRate),
       peers: comparison?.peers,

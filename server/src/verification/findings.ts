@@ -5,7 +5,7 @@ import type { Transaction } from '../db/connection';
 
 const FAULTS_KEPT = 1000;
 
-export type Finding = Omit<Fault, 'seal'>;
+export type Finding = Omit<Fault, 'drug' | 'seal'>;
 
 /** A company's whole ledger, or one item of it. */
 export interface Scope {

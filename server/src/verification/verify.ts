@@ -1,7 +1,9 @@
 import type { Fault, Verification } from '@vialtrail/core/contract/verification';
+import { drugLabel } from '@vialtrail/core/words/phrases';
 import { and, eq, inArray } from 'drizzle-orm';
 
 import { type Database, inTransaction, type Transaction } from '../db/connection';
+import { drugs } from '../directory/tables';
 import type { Services } from '../services';
 import { items } from '../stock/tables';
 
@@ -31,10 +33,16 @@ function inSnapshot(
   return inTransaction(db, work, { isolationLevel: 'repeatable read', accessMode: 'read only' });
 }
 
-async function withSeals(db: Database, companyId: string, faults: Finding[]): Promise<Fault[]> {
+async function withItems(db: Database, companyId: string, faults: Finding[]): Promise<Fault[]> {
   const rows = await db
-    .select({ id: items.id, bagSeal: items.bagSeal })
+    .select({
+      id: items.id,
+      bagSeal: items.bagSeal,
+      name: drugs.name,
+      concentration: drugs.concentration,
+    })
     .from(items)
+    .innerJoin(drugs, eq(drugs.id, items.drugId))
     .where(
       and(
         eq(items.companyId, companyId),
@@ -44,8 +52,11 @@ async function withSeals(db: Database, companyId: string, faults: Finding[]): Pr
         ),
       ),
     );
-  const seals = new Map<string | null, string>(rows.map(({ id, bagSeal }) => [id, bagSeal]));
-  return faults.map((fault) => ({ ...fault, seal: seals.get(fault.itemId) ?? null }));
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return faults.map((fault) => {
+    const item = byId.get(fault.itemId ?? '');
+    return { ...fault, drug: item ? drugLabel(item) : null, seal: item?.bagSeal ?? null };
+  });
 }
 
 export async function verifyLedger(
@@ -73,6 +84,6 @@ export async function verifyLedger(
     sound: faults.length === 0,
     at,
     lastCheckpoint,
-    faults: await withSeals(db, scope.companyId, faults),
+    faults: await withItems(db, scope.companyId, faults),
   };
 }

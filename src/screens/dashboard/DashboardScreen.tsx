@@ -11,6 +11,7 @@ import { radii, space } from '../../theme/theme';
 import { ActivityCard } from './components/ActivityCard';
 import { CountTiles } from './components/CountTiles';
 import { FirstRunCard } from './components/FirstRunCard';
+import { LossCasesCard } from './components/LossCasesCard';
 import { PanelCard } from './components/PanelCard';
 import { useOutlook } from './hooks/useOutlook';
 import { panelsOf } from './panels/panelsOf';
@@ -52,6 +53,7 @@ export function DashboardScreen(): ReactElement {
   );
   const cards = (
     <>
+      <LossCasesCard />
       <FirstRunCard />
       {panels.map((panel) => (
         <PanelCard key={panel.title} panel={panel} last={inColumns && panel === panels.at(-1)} />

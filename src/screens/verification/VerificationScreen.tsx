@@ -1,3 +1,31 @@
-export function VerificationScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Columns } from '../../components/directory/Columns';
+import { Page } from '../../components/shared';
+import { useVerification } from '../../hooks/verification/useVerification';
+
+import { BlindSpotsCard } from './components/BlindSpotsCard';
+import { CheckpointsCard } from './components/CheckpointsCard';
+import { FaultsCard } from './components/FaultsCard';
+import { ResultCard } from './components/ResultCard';
+
+export function VerificationScreen(): ReactElement {
+  const { goBack } = useNavigation();
+  const last = useVerification().data?.last;
+  return (
+    <Page
+      scroll
+      title="Verification"
+      subtitle="Check that no signed record was edited"
+      onBack={goBack}
+    >
+      <ResultCard />
+      {last?.sound === false && <FaultsCard result={last} />}
+      <Columns>
+        <CheckpointsCard />
+        <BlindSpotsCard />
+      </Columns>
+    </Page>
+  );
 }

@@ -1,0 +1,79 @@
+import type { LossCase } from '@vialtrail/core/contract/lossCases';
+import { whenText } from '@vialtrail/core/words/dates';
+import { dotted } from '@vialtrail/core/words/phrases';
+import { numberText } from '@vialtrail/core/words/quantities';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { lossCasePill } from '../../../components/lossCases/LossCaseRow';
+import {
+  Card,
+  Inline,
+  LoadFailure,
+  Notice,
+  Pill,
+  SectionHeading,
+  Skeleton,
+  Text,
+} from '../../../components/shared';
+import { Timeline } from '../../../components/stock/Timeline';
+import { useLedger } from '../../../hooks/ledger/useLedger';
+import { useLossCase } from '../../../hooks/lossCases/useLossCases';
+import { useNow, useToday } from '../../../hooks/useNow';
+
+import { CaseSteps } from './CaseSteps';
+import { FormFacts } from './FormFacts';
+
+function recoveryText({ units, unitsBack }: LossCase): string {
+  return unitsBack === units
+    ? 'All of it is back on the book'
+    : `${numberText(unitsBack)} of ${numberText(units)} back on the book`;
+}
+
+export function LossCasePane({ caseId }: { caseId: string }): ReactElement {
+  const { company, units } = useLedger();
+  const now = useNow();
+  const today = useToday();
+  const { data: lossCase, error, refetch } = useLossCase(caseId);
+
+  if (!lossCase)
+    return (
+      <Card scroll>{error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton />}</Card>
+    );
+
+  const { stock, status, unitId, discoveredAt, unitsBack, lines } = lossCase;
+  return (
+    <Card scroll>
+      <Inline gap="gap">
+        <View style={styles.title}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {stock}
+          </Text>
+          <Text variant="caption">
+            {dotted(
+              units.get(unitId)?.name,
+              `discovered ${whenText(discoveredAt, company.timeZone, now)}`,
+            )}
+          </Text>
+        </View>
+        {status === 'closed' && <Pill {...lossCasePill(lossCase, today)} />}
+      </Inline>
+      {unitsBack > 0 && (
+        <Notice
+          tone="green"
+          title={recoveryText(lossCase)}
+          message="A later count found more than the record. That alone closes no case."
+        />
+      )}
+      <CaseSteps lossCase={lossCase} />
+      <FormFacts lossCase={lossCase} />
+      <SectionHeading title="Evidence" />
+      {/* A case's events were all signed at once. */}
+      <Timeline events={lines.slice(0, 1).map(({ event }) => event)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexBasis: 200, flexGrow: 1, flexShrink: 1 },
+});

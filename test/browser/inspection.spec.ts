@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+
+import { addCheckpoint } from '../../server/src/verification/checkpoints';
+import { count, dose, on, waste } from '../../server/test/support/custody';
+import { runOnPostgres } from '../../server/test/support/database';
+
+import { test } from './steps/equipped';
+import { printedPage, sharedFile, signIn } from './support/tablet';
+import { expect } from './support/test';
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words).filter({ visible: true });
+
+async function openOversight(page: Page, title: string) {
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await button(page, new RegExp(`^${title}`)).click();
+}
+
+test('loss cases run on the Dashboard until they are filed or judged not significant', async ({
+  page,
+  custody,
+}) => {
+  const [stolen, short] = [await custody.receive(), await custody.receive()];
+  for (const counted of [9, 10])
+    await custody.resolve((await custody.record([count(short, counted)])).discrepancies[0].id);
+  await signIn(page, custody.admin);
+  await custody.record([{ type: 'lost', ...on(stolen), qty: 4, note: 'Locker forced' }], {
+    witness: custody.medic,
+  });
+
+  await button(page, /^4 vials of Fentanyl.*Written notice by.*Form 106 by/).click();
+  const printed = await printedPage(button(page, 'Export PDF'));
+  await expect(printed.getByRole('row', { name: /Fentanyl.*A1905.*4 vials/ })).toBeVisible();
+  await printed.close();
+  for (const step of ['Mark notice sent', 'Mark Form 106 filed']) {
+    await button(page, step).click();
+    await button(page, 'Save').click();
+  }
+  await expect(text(page, /^Form 106 filed on/)).toBeVisible();
+
+  await button(page, /^1 vial of Fentanyl.*All back on the book/).click();
+  await button(page, 'Not significant').click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Say why this loss is not significant').first()).toBeVisible();
+  await page.getByLabel('Reason').fill('Found behind the tray');
+  await button(page, 'Save').click();
+  await expect(text(page, '“Found behind the tray”')).toBeVisible();
+  await expect(text(page, 'No open cases')).toBeVisible();
+});
+
+test('verification passes, then names an edited item and opens it', async ({
+  page,
+  custody,
+  server,
+}) => {
+  const bag = await custody.receive();
+  const { code } = await addCheckpoint(
+    server.db,
+    server.secret,
+    custody.company.id,
+    server.clock.now(),
+  );
+  await signIn(page, custody.admin);
+  await openOversight(page, 'Verification');
+  await expect(text(page, code)).toBeVisible();
+  await button(page, 'Verify now').click();
+  await expect(text(page, 'No edits found')).toBeVisible();
+
+  await runOnPostgres(`update items set qty_units = 7 where id = '${bag.id}'`, server.databaseUrl);
+  await button(page, 'Verify now').click();
+  await button(
+    page,
+    new RegExp(`${bag.bagSeal}.*Its balance is 7, but its events give 10`),
+  ).click();
+  await expect(text(page, 'This record failed verification')).toBeVisible();
+});
+
+test('the diversion review sets a person beside their peers, opens the events and exports', async ({
+  page,
+  custody,
+}) => {
+  const { admin, medic, partner, ambulance } = custody;
+  const bag = await custody.receive({ qty: 100, toUnitId: ambulance.id, toStaffId: medic.id });
+  for (let left = 100; left > 92; left -= 1)
+    await custody.record([waste({ ...bag, qtyUnits: left }, 1)], {
+      actor: medic,
+      witness: partner,
+    });
+  await Promise.all(
+    [medic, medic, ...Array(20).fill(partner)].map((actor) =>
+      custody.record([dose(bag)], { actor }),
+    ),
+  );
+  await signIn(page, admin);
+  await openOversight(page, 'Diversion review');
+
+  await expect(button(page, /Worth a review/)).toHaveCount(1);
+  await button(page, /^Morgan Medic.*Worth a review/).click();
+  const { text: csv } = await sharedFile(button(page, 'Export CSV'));
+  expect(csv).toContain('Morgan Medic,Field staff,8,10,0%,Worth a review');
+  expect(csv).toContain('Avery Admin,Administrator');
+
+  await button(page, /^Whole-vial waste.*8 of 10 stock movements/).click();
+  await button(page, /^1 vial wasted.*witnessed by Parker Partner/)
+    .first()
+    .click();
+  await expect(page.getByRole('heading', { name: 'Fentanyl 100 mcg/2 mL' })).toBeVisible();
+});
