@@ -65,7 +65,7 @@ export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): R
             {dotted(subtitle, `opened ${whenText(openedAt, ledger.company.timeZone, now)}`)}
           </Text>
         </View>
-        <Pill {...(open ? discrepancyPill(open, form) : RESOLVED_PILL)} />
+        <Pill {...(resolution ? RESOLVED_PILL : discrepancyPill(discrepancy, form))} />
       </Inline>
       <Notice
         tone={open ? 'amber' : 'neutral'}

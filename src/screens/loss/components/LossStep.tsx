@@ -65,7 +65,8 @@ export function LossStep({ form, item, drugForm }: Props): ReactElement {
           <NumberField label="Quantity" suffix={formNoun(drugForm)} {...form.field('qty')} />
           {type === 'wasted' && (
             <TextField
-              label="How it was made unusable"
+              label="Method"
+              placeholder="Such as: waste bin"
               optional
               maxLength={LIMITS.name}
               {...form.field('manner')}

@@ -59,7 +59,8 @@ export function SignStep({
   return (
     <StepPane
       still={drawing}
-      problem={flow.failure}
+      // On a phone the pad, and its own message, can be out of view.
+      problem={!wide && tried && !draft.signature ? 'Sign in the box first.' : flow.failure}
       secondary={
         onSomeoneElse && (
           <Button

@@ -12,6 +12,8 @@ import { useLedger } from '../../../hooks/ledger/useLedger';
 import { space } from '../../../theme/theme';
 import type { SignerDraft } from '../logic/flowState';
 
+const LONG_NAME = 24;
+
 interface Props {
   role: string;
   person: BadgedStaff;
@@ -33,13 +35,20 @@ export function SignerIdentity({ role, person, draft, onPhoto, photoError }: Pro
   const { units } = useLedger();
   const wide = useIsWide();
   const { width } = useWindowDimensions();
+  const [larger, smaller] = wide
+    ? (['title', 'heading'] as const)
+    : (['heading', 'strong'] as const);
   const size = wide ? Math.min(132, Math.round(width / 7)) : 84;
 
   return (
     <View style={[styles.identity, { gap: wide ? space.md : space.sm }]}>
       <Stack gap="xs" style={styles.words}>
         <Text variant="caps">{role}</Text>
-        <Text role="heading" aria-level={2} variant={wide ? 'title' : 'heading'}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={person.name.length > LONG_NAME ? smaller : larger}
+        >
           {person.name}
         </Text>
         <Text variant="caption">
