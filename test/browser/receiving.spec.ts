@@ -20,7 +20,7 @@ test('acceptance check 4: a lot of 10 under seal S-0001 is in stock, signed for'
   await choose(page, 'Drug', 'Fentanyl');
   await button(page, 'Link pack').click();
   await sealBags(page, { 'S-0001': 10 });
-  await choose(page, 'Unit', 'HQ vault');
+  await expect(button(page, 'Unit: HQ vault')).toBeVisible();
   await goOn(page);
   await button(page, 'Receive stock').click();
   await expect(page.getByText('Sign above the line')).toBeVisible();

@@ -32,8 +32,9 @@ function usualPacking({ capabilities }: Policy): Packing['way'] {
 const theOnly = ([id, another]: string[]): string | null => (id && !another ? id : null);
 
 export function useReceiving(flow: Flow, known: Partial<Delivery>): Receiving {
-  const { account, company, vendors } = useLedger();
+  const { account, company, units, vendors } = useLedger();
   const unitIds = useHolderChoices().units.map(({ value }) => value);
+  const vaultIds = unitIds.filter((id) => units.get(id)?.type === 'vault');
   const today = useToday();
 
   const lot = useFormFields(UNKNOWN_LOT);
@@ -47,7 +48,7 @@ export function useReceiving(flow: Flow, known: Partial<Delivery>): Receiving {
   const delivery = useFormFields<Delivery>({
     vendorId: theOnly([...vendors.keys()]),
     orderNo: '',
-    toUnitId: unitIds.find((id) => id === account.unitId) ?? theOnly(unitIds),
+    toUnitId: unitIds.find((id) => id === account.unitId) ?? theOnly(vaultIds) ?? theOnly(unitIds),
     toStaffId: account.id,
     ...known,
     source: known.source ?? 'vendor',
