@@ -55,7 +55,9 @@ export function SignaturePad({
     if (!inHand.current) return;
     finished.current = [...finished.current, inHand.current];
     inHand.current = null;
-    onDrawn({ uri: currentTarget.toDataURL(), mimeType: 'image/png', strokes: finished.current });
+    // Like a file on a tablet, each drawing has its own address, even if it looks like another.
+    const uri = `${currentTarget.toDataURL()}#${crypto.randomUUID()}`;
+    onDrawn({ uri, mimeType: 'image/png', strokes: finished.current });
   };
 
   return (

@@ -2,6 +2,7 @@ import fastify from 'fastify';
 
 import { companies } from '../../server/src/company/tables';
 import type { Database } from '../../server/src/db/connection';
+import { portraitOf } from '../crew/pictures.mts';
 import { LOOPBACK } from '../launch/ports.mts';
 import type { SampleLogin } from '../samples/loadSamples.mts';
 
@@ -21,5 +22,6 @@ export function serveSheet(db: Database, logins: SampleLogin[], port: number): P
       reply.type('text/html; charset=utf-8');
       return sheetPage({ organisations, shownId: shown?.id, labels, logins });
     })
+    .get('/portrait.png', async (_, reply) => reply.type('image/png').send(await portraitOf('')))
     .listen({ host: LOOPBACK, port });
 }

@@ -62,7 +62,8 @@ export function sheetPage({ organisations, shownId, labels, logins }: Sheet): st
           <h1>Badges, seals and packs</h1>
           <p class="muted">
             Click a code to copy it, then paste it beside the app’s camera. Or print this page and
-            scan it. Reload for the latest seals and counts.
+            scan it. Reload for the latest seals and counts. When the app asks for a photo, choose
+            any picture, or <a href="portrait.png" download>save this one</a>.
           </p>
           <nav>${links}</nav>
           ${Object.entries(labels).map(labelSection)}

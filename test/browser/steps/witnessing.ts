@@ -41,8 +41,6 @@ export async function enterCount(page: Page, figures: number | number[] | Record
   }
 }
 
-let signatures = 0;
-
 /** A signer's step up to its last button: badge, photo where one is asked for, and signature. */
 export async function fillSignerStep(page: Page, { name, badge }: Signer) {
   const heading = currentStep(page).getByRole('heading', { name, exact: true });
@@ -56,10 +54,6 @@ export async function fillSignerStep(page: Page, { name, badge }: Signer) {
     await expect(button(page, `Retake: Photo of ${name}`)).toBeVisible();
   }
   await drawSignature(page);
-  // Two signatures that match to the pixel are one picture, so each gets a dash of its own.
-  const pad = page.getByRole('img', { name: 'Signature pad' });
-  const targetPosition = { x: 20 + ((signatures += 1) % 50) * 4, y: 20 };
-  await pad.dragTo(pad, { sourcePosition: { x: 10, y: 20 }, targetPosition });
 }
 
 /** The last signer's `ending` is the action's own button, such as "Record waste". */
