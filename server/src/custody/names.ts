@@ -35,7 +35,6 @@ export function selectNames(ids: SQL): SQL {
 export function nameEvent(event: StoredEvent, names: Names): CustodyEvent {
   const nameOf = (id: string | null): string | null => (id && names[id]) ?? null;
   return {
-    ...event,
     actorName: nameOf(event.actorId) ?? '',
     witnessName: nameOf(event.witnessId),
     fromStaffName: nameOf(event.fromStaffId),
@@ -44,6 +43,8 @@ export function nameEvent(event: StoredEvent, names: Names): CustodyEvent {
     fromUnitName: nameOf(event.fromUnitId),
     toUnitName: nameOf(event.toUnitId),
     kitName: nameOf(event.kitId),
+    // Last, because Node 20 is many times slower at adding fields after a leading spread.
+    ...event,
   };
 }
 

@@ -45,10 +45,7 @@ export const destructionRecord = defineReport({
       const { method, manner, place, orderNo, vendorId } = event.details;
       const drug = scope.drug(event.drugId);
       const recipient = vendors.get(vendorId);
-      return {
-        ...entryBasics(entry),
-        ...signaturesOf(event),
-        ...recipient,
+      return entryBasics(entry, {
         container: containerText(drug, item.gtin),
         ndc: ndcOf(drug, item.gtin) ?? 'not on file',
         qty: event.qty,
@@ -56,7 +53,9 @@ export const destructionRecord = defineReport({
         manner,
         place: [recipient?.party, place].filter(Boolean).join(', ') || event.unitName,
         orderNo,
-      };
+        ...signaturesOf(event),
+        ...recipient,
+      });
     });
     return { ...page, rows };
   },

@@ -86,8 +86,7 @@ export const doseLog = defineReport({
       const ofWastes = (read: (waste: CustodyEvent) => string | null): string =>
         [...new Set(wastesOf.get(dose.id)?.map(read))].join('; ');
       const wholeUnits = dose.drawn === null ? quantityText(dose.qty, event.form) : MISSING;
-      return {
-        ...entryBasics(entry),
+      return entryBasics(entry, {
         substance: event.drugName,
         finishedForm: `${event.concentration}, ${formText(scope.drug(event.drugId))}`,
         patient: dotted(patientRef, tag && `Tag ${tag}`) || MISSING,
@@ -104,7 +103,7 @@ export const doseLog = defineReport({
         manner: ofWastes((waste) => waste.details.manner || waste.note),
         disposer: ofWastes((waste) => waste.actorName),
         disposalWitness: ofWastes((waste) => waste.witnessName),
-      };
+      });
     });
     return { ...page, rows };
   },

@@ -173,8 +173,8 @@ export const inventoryRecord = defineReport({
       page.rows.map((line) => line.unitId),
     );
     const rows = page.rows.map((line) => ({
-      ...line,
       id: line.itemId,
+      ...line,
       drug: drugLabel(line),
       container: containerText(scope.drug(line.drugId), line.gtin),
       ndc: ndcOf(scope.drug(line.drugId), line.gtin),

@@ -118,10 +118,9 @@ export const itemRecord = defineReport({
         witnessPhotoUrl,
         witnessStatement,
       } = entry.event;
-      return {
-        ...entryRow(entry),
-        ...signaturesOf(entry.event),
+      return entryRow(entry, {
         paperwork: paperworkText(entry.event),
+        ...signaturesOf(entry.event),
         seq,
         hash,
         shortHash: hash.slice(0, PRINTED_HASH_LENGTH),
@@ -130,7 +129,7 @@ export const itemRecord = defineReport({
         actorStatement,
         witnessPhotoUrl,
         witnessStatement,
-      };
+      });
     });
     return { ...page, rows };
   },

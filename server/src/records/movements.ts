@@ -120,21 +120,20 @@ export async function pageOfMovements(
     const party = origin
       ? locationAsParty(scope, leaves ? event.unitId : origin)
       : vendors.get(event.details.vendorId);
-    const { orderNo, reference } = { ...event.details, ...amended.get(event.id) };
+    const { orderNo, reference } = amended.get(event.id) ?? event.details;
     return {
       change,
-      row: {
-        ...entryBasics(entry),
-        ...party,
+      row: entryBasics(entry, {
         unit: leaves ? event.fromUnitName : event.unitName,
         schedule: event.schedule,
         what: movementText(event, change),
         details: detailsText(scope, entry),
         orderNo,
-        reference,
+        reference: reference ?? event.details.reference,
         unitsIn: change > 0 ? change : null,
         unitsOut: change < 0 ? -change : null,
-      },
+        ...party,
+      }),
     };
   });
   return { ...page, rows };

@@ -67,7 +67,7 @@ async function pageOfRegister(scope: Scope, query: RecordQuery): Promise<Page<Re
       );
       for (const { row, change } of page.rows) {
         balance += change;
-        rows.push({ ...product, ...row, balance });
+        rows.push({ balance, ...product, ...row });
       }
       place = {
         drugId,

@@ -6,7 +6,7 @@ import type { Item } from '@vialtrail/core/contract/stock';
 import { countedText, eventHeadline, hasReasonInHeadline } from '@vialtrail/core/words/events';
 import { EVENT_FLAG_LABELS, EVENT_TYPE_LABELS } from '@vialtrail/core/words/labels';
 import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { events } from '../custody/tables';
 import { type Keyset, keyset } from '../db/paging';
@@ -50,6 +50,19 @@ export async function pageOfEntries(
   return { rows: await withNamedEvents(scope, rows), next };
 }
 
+/** An `or` for `pageOfEntries` that lets each condition walk its own index for just one page. */
+export function eitherOf(
+  { cursor, limit }: Pick<ReportQuery, 'cursor' | 'limit'>,
+  ...conditions: (SQL | undefined)[]
+): SQL {
+  const pages = conditions.map(
+    (condition) => sql`(
+      select ${events.id} from ${events} where ${and(condition, ORDERS.time.after(cursor))}
+      order by ${sql.join(ORDERS.time.orderBy, sql`, `)} limit ${limit + 1})`,
+  );
+  return sql`${events.id} = any(array(${sql.join(pages, sql` union all `)}))`;
+}
+
 export const ENTRY_COLUMNS = [
   column.time('at', 'When'),
   column.text('what', 'Entry', { width: 170 }),
@@ -67,8 +80,8 @@ export const ENTRY_COLUMNS = [
   column.time('recordedAt', 'Reached the server', { csvOnly: true }),
 ];
 
-/** The cells that every list of events has. */
-export function entryBasics({ event, item }: Entry): ReportRow {
+/** The cells that every list of events has, with a report's own. */
+export function entryBasics({ event, item }: Entry, cells?: object): ReportRow {
   return {
     id: event.id,
     itemId: event.itemId,
@@ -80,15 +93,15 @@ export function entryBasics({ event, item }: Entry): ReportRow {
     actor: event.actorName,
     witness: event.witnessName,
     note: event.note,
+    ...cells,
   };
 }
 
-export function entryRow(entry: Entry): ReportRow {
+export function entryRow(entry: Entry, cells?: object): ReportRow {
   const { event } = entry;
   const hasCount = event.type !== 'count' && event.countedQty !== null;
   const isRelease = event.type === 'transfer_out' && event.details.faceToFace;
-  return {
-    ...entryBasics(entry),
+  return entryBasics(entry, {
     // Both halves of a face-to-face hand-over have one headline, which would read as two hand-overs.
     what: isRelease ? `Released by ${event.actorName}` : eventHeadline(event),
     note: hasReasonInHeadline(event) ? null : event.note,
@@ -101,5 +114,6 @@ export function entryRow(entry: Entry): ReportRow {
     type: EVENT_TYPE_LABELS[event.type],
     delta: event.delta,
     recordedAt: event.recordedAt,
-  };
+    ...cells,
+  });
 }

@@ -3,6 +3,7 @@ import type { Schedule } from '@vialtrail/core/vocabulary';
 import {
   bigint,
   date,
+  index,
   integer,
   jsonb,
   numeric,
@@ -48,6 +49,7 @@ export const drugTotals = pgTable(
     amountLost: amount(),
     unitsIn: whole(),
     unitsOut: whole(),
+    entries: whole(),
   },
   ({ companyId, date, drugId, location, drugName, concentration, schedule }) => [
     primaryKey({
@@ -72,6 +74,7 @@ export const staffTotals = pgTable(
   },
   ({ companyId, staffId, date }) => [
     primaryKey({ name: 'staff_totals_key', columns: [companyId, staffId, date] }),
+    index('staff_totals_by_date').on(companyId, date),
   ],
 );
 

@@ -18,6 +18,7 @@ const HEIGHT = 120;
 const SECTIONS = 3;
 const WIDEST_BAR = 96;
 const LABEL_WIDTH = 64;
+const LAST_LABEL_WIDTH = 36;
 const DIGIT_WIDTH = 8;
 
 /** The smallest round, whole step with which the axis reaches a value. */
@@ -51,7 +52,7 @@ export function BarsChart({
   const slot = plotWidth / bars.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
   const labels = Array.from(
-    { length: Math.floor(bars.length / barsPerLabel) },
+    { length: Math.floor((plotWidth - LAST_LABEL_WIDTH) / (slot * barsPerLabel)) + 1 },
     (_, index) => bars[index * barsPerLabel]?.label,
   );
   const legend = series.length > 1 && (
@@ -100,7 +101,11 @@ export function BarsChart({
             <Text
               key={index}
               numberOfLines={2}
-              style={[styles.tick, styles.label, { width: slot * barsPerLabel }]}
+              style={[
+                styles.tick,
+                styles.label,
+                { width: slot * Math.min(barsPerLabel, bars.length - index * barsPerLabel) },
+              ]}
             >
               {label}
             </Text>

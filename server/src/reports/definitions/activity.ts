@@ -1,20 +1,20 @@
 import { eventsReportQuery } from '@vialtrail/core/contract/reports';
-import { rangeText } from '@vialtrail/core/records/ranges';
+import { type DateRange, rangeText } from '@vialtrail/core/records/ranges';
 import { dotted } from '@vialtrail/core/words/phrases';
 import { numberText } from '@vialtrail/core/words/quantities';
-import { and, between, eq, or, sql } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 
 import { events } from '../../custody/tables';
 import { found } from '../../http/errors';
 import { staff } from '../../staff/tables';
 import { during, periodOf } from '../days';
-import { ENTRY_COLUMNS, entryRow, pageOfEntries } from '../eventRows';
+import { eitherOf, ENTRY_COLUMNS, entryRow, pageOfEntries } from '../eventRows';
 import { chartOverTime, sumOf } from '../machinery/charts';
 import { defineReport } from '../machinery/definition';
 import type { Scope } from '../machinery/scope';
-import { staffTotals } from '../tables';
+import { drugTotals, staffTotals } from '../tables';
 import { total } from '../totals/measures';
-import { BY_STAFF } from '../totals/rollups';
+import { BY_STAFF, byDrug } from '../totals/rollups';
 import { currentTotals } from '../totals/store';
 
 async function nameOfPerson({ db, company }: Scope, staffId: string): Promise<string> {
@@ -23,6 +23,26 @@ async function nameOfPerson({ db, company }: Scope, staffId: string): Promise<st
     .from(staff)
     .where(and(eq(staff.id, staffId), eq(staff.companyId, company.id)));
   return found(people, 'staff member').name;
+}
+
+async function entriesByDay(
+  scope: Scope,
+  { from, to }: DateRange,
+  staffId?: string,
+): Promise<{ date: string; entries: number }[]> {
+  const rollup = staffId ? BY_STAFF : byDrug(scope);
+  const { table } = rollup;
+  const entries = staffId
+    ? sql`${staffTotals.signed} + ${staffTotals.witnessed}`
+    : drugTotals.entries;
+  return scope.db
+    .with(await currentTotals(scope, rollup))
+    .select({ date: table.date, entries: total(entries) })
+    .from(table)
+    .where(
+      and(between(table.date, from, to), staffId ? eq(staffTotals.staffId, staffId) : undefined),
+    )
+    .groupBy(table.date);
 }
 
 export const allActivity = defineReport({
@@ -36,14 +56,8 @@ export const allActivity = defineReport({
   },
 
   async summary(scope, query) {
-    const { staffId, from, to } = query;
-    const { date, signed, witnessed } = staffTotals;
-    const days = await scope.db
-      .with(await currentTotals(scope, BY_STAFF))
-      .select({ date, entries: total(staffId ? sql`${signed} + ${witnessed}` : signed) })
-      .from(staffTotals)
-      .where(and(between(date, from, to), staffId ? eq(staffTotals.staffId, staffId) : undefined))
-      .groupBy(date);
+    const { staffId } = query;
+    const days = await entriesByDay(scope, query, staffId);
     return {
       subtitle: dotted(staffId && (await nameOfPerson(scope, staffId)), rangeText(query)),
       facts: [
@@ -56,14 +70,15 @@ export const allActivity = defineReport({
 
   async rows(scope, query) {
     const { staffId } = query;
-    const page = await pageOfEntries(
-      scope,
-      query,
-      and(
-        during(events.effectiveAt, periodOf(scope.company.timeZone, query)),
-        staffId ? or(eq(events.actorId, staffId), eq(events.witnessId, staffId)) : undefined,
-      ),
-    );
-    return { ...page, rows: page.rows.map(entryRow) };
+    const inRange = during(events.effectiveAt, periodOf(scope.company.timeZone, query));
+    const where = staffId
+      ? eitherOf(
+          query,
+          and(inRange, eq(events.actorId, staffId)),
+          and(inRange, eq(events.witnessId, staffId)),
+        )
+      : inRange;
+    const page = await pageOfEntries(scope, query, where);
+    return { ...page, rows: page.rows.map((entry) => entryRow(entry)) };
   },
 });

@@ -1,6 +1,5 @@
 import { rangeQuery } from '@vialtrail/core/contract/reports';
 import { rangeText } from '@vialtrail/core/records/ranges';
-import { groupBy } from '@vialtrail/core/stock/balances';
 import { drugLabel } from '@vialtrail/core/words/phrases';
 import { and, eq, gt, notExists, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -13,7 +12,7 @@ import { chartOfLargest } from '../machinery/charts';
 import { column } from '../machinery/columns';
 import { defineReport } from '../machinery/definition';
 import { namesOf, type Scope } from '../machinery/scope';
-import { factsOf, figuresOf, linesOfRange, UNIT_FIGURES } from '../totals/dayLines';
+import { totalsOfRange, UNIT_FIGURES } from '../totals/dayLines';
 import { IS_LOSS, ofType, total } from '../totals/measures';
 
 const LATEST_FIRST = keyset({ at: events.effectiveAt, position: events.position }, 'desc');
@@ -80,14 +79,11 @@ export const custodyByItem = defineReport({
   },
 
   async summary(scope, range) {
-    const lines = await linesOfRange(scope, range);
-    const drugs = [...groupBy(lines, (line) => line.drug)].map(([label, ofDrug]) => ({
-      label,
-      ...figuresOf(ofDrug),
-    }));
+    const { facts, groups } = await totalsOfRange(scope, range, 'drugId');
+    const drugs = groups.map((drug) => ({ ...drug, label: drugLabel(scope.drug(drug.key)) }));
     return {
       subtitle: rangeText(range),
-      facts: factsOf(lines),
+      facts,
       chart: chartOfLargest('Units of the busiest drugs', UNIT_FIGURES, drugs),
     };
   },
@@ -140,8 +136,8 @@ export const custodyByItem = defineReport({
       page.rows.flatMap((row) => [row.unitId, row.custodianId]),
     );
     const rows = page.rows.map((row) => ({
-      ...row.item,
       drug: drugLabel(row),
+      ...row.item,
       custodian: names[row.custodianId],
       unit: names[row.unitId],
       ...figures.get(row.item.id),

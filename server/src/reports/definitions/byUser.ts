@@ -69,7 +69,7 @@ export const custodyByUser = defineReport({
       scope,
       people.map((person) => person.staffId),
     );
-    const bars = people.map((person) => ({ ...person, label: names[person.staffId] ?? '' }));
+    const bars = people.map((person) => ({ label: names[person.staffId] ?? '', ...person }));
     return {
       subtitle: rangeText(range),
       facts: [

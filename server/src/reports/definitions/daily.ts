@@ -6,7 +6,13 @@ import { chartOverTime } from '../machinery/charts';
 import { column } from '../machinery/columns';
 import { defineReport } from '../machinery/definition';
 import { pageOfList } from '../machinery/pageOfList';
-import { factsOf, FIGURE_COLUMNS, figuresOf, linesOfRange, UNIT_FIGURES } from '../totals/dayLines';
+import {
+  FIGURE_COLUMNS,
+  figuresOf,
+  linesOfRange,
+  totalsOfRange,
+  UNIT_FIGURES,
+} from '../totals/dayLines';
 
 export const REMAINDERS_COLUMN = column.text('remainders', 'Remainders', {
   under: true,
@@ -30,11 +36,12 @@ export const dailyUsage = defineReport({
   },
 
   async summary(scope, range) {
-    const lines = await linesOfRange(scope, range);
+    const { facts, groups } = await totalsOfRange(scope, range, 'date');
+    const days = groups.map((day) => ({ ...day, date: day.key }));
     return {
       subtitle: rangeText(range),
-      facts: factsOf(lines),
-      chart: chartOverTime('Units', UNIT_FIGURES, range, lines),
+      facts,
+      chart: chartOverTime('Units', UNIT_FIGURES, range, days),
     };
   },
 

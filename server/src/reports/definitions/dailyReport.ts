@@ -64,13 +64,14 @@ export const storedDailyReport = defineReport({
     // Gathered first, or PostgreSQL would look for these few among all events in order of time.
     const listed = sql`${events.id} = any(array(select ${events.id} from ${events} where ${listedIn(report)}))`;
     const page = await pageOfEntries(scope, query, listed);
-    const rows = page.rows.map((entry) => ({
-      ...entryRow(entry),
-      listedAs: dotted(
-        entry.event.effectiveAt < report.startsAt && 'Synced late',
-        isLoss(entry.event) && 'Loss',
-      ),
-    }));
+    const rows = page.rows.map((entry) =>
+      entryRow(entry, {
+        listedAs: dotted(
+          entry.event.effectiveAt < report.startsAt && 'Synced late',
+          isLoss(entry.event) && 'Loss',
+        ),
+      }),
+    );
     return { ...page, rows };
   },
 });

@@ -13,21 +13,19 @@ import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import { keyset } from '../../db/paging';
 import { discrepancies } from '../../discrepancies/tables';
 import { items } from '../../stock/tables';
-import { dateOf, during, periodOf } from '../days';
+import { dateOf, periodOf } from '../days';
 import { chartOverTime, sumOf } from '../machinery/charts';
 import { column } from '../machinery/columns';
 import { defineReport } from '../machinery/definition';
 import { namesOf, type Scope } from '../machinery/scope';
+import { discrepanciesOpened } from '../totals/dayLines';
 import { total } from '../totals/measures';
 
 const OLDEST_FIRST = keyset({ openedAt: discrepancies.openedAt, id: discrepancies.id });
 const SERIES = { resolved: 'Resolved', selfResolved: 'Self-resolved', open: 'Still open' };
 
-function openedIn({ company }: Scope, range: DateRange): SQL | undefined {
-  return and(
-    eq(discrepancies.companyId, company.id),
-    during(discrepancies.openedAt, periodOf(company.timeZone, range)),
-  );
+function openedIn(scope: Scope, range: DateRange): SQL | undefined {
+  return discrepanciesOpened(scope, periodOf(scope.company.timeZone, range));
 }
 
 export const discrepancyReport = defineReport({
@@ -112,8 +110,8 @@ export const discrepancyReport = defineReport({
         adjustment,
       } = found;
       return {
-        ...row,
         itemId,
+        ...row,
         discrepancyId: row.id,
         drug: drugLabel(scope.drug(row.drugId)),
         why: dotted(DISCREPANCY_KIND_LABELS[found.kind], found.reason),

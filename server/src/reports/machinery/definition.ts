@@ -26,7 +26,10 @@ export interface Report<Query extends ReportQuery> {
   /** For a report whose summary tables cannot be worked out from its rows. */
   csvHoldsSummaries?: boolean;
   summary(scope: Scope, query: Query): Promise<Summary>;
-  /** At most `query.limit` rows past `query.cursor`. */
+  /**
+   * At most `query.limit` rows past `query.cursor`. Start no row with a spread: Node 20 gives each
+   * such object a shape of its own, which slows a long export and swells the heap.
+   */
   rows(scope: Scope, query: Query): Promise<Page<ReportRow>>;
 }
 

@@ -54,15 +54,25 @@ async function loadPictures(db: Queryable, ids: string[]): Promise<PrintableRepo
   return pictures;
 }
 
-/** All that a device needs to lay a report out as a PDF. */
+/**
+ * A `PrintableReport` as pieces of JSON: all that a device needs to lay out a PDF. Rows are kept as
+ * bytes from the start, which takes a fraction of the memory that their objects would.
+ */
 export async function printableOf(
   db: Queryable,
   overview: ReportOverview,
   batches: AsyncIterable<ReportRow[]>,
-): Promise<PrintableReport> {
-  const rows: ReportRow[] = [];
-  for await (const batch of batches) checkLimit('rows', rows.push(...batch));
-  const tables = [...overview.summaries, { ...overview.table, rows }];
-  const pictures = await loadPictures(db, [...new Set(tables.flatMap(pictureIdsIn))]);
-  return { overview, rows, pictures, next: null };
+): Promise<Buffer[]> {
+  const pieces = [Buffer.from(`{"next":null,"overview":${JSON.stringify(overview)},"rows":[`)];
+  const pictureIds = overview.summaries.flatMap(pictureIdsIn);
+  let count = 0;
+  for await (const rows of batches) {
+    pieces.push(
+      Buffer.from(rows.map((row) => (count++ > 0 ? ',' : '') + JSON.stringify(row)).join('')),
+    );
+    pictureIds.push(...pictureIdsIn({ ...overview.table, rows }));
+    checkLimit('rows', count);
+  }
+  const pictures = await loadPictures(db, [...new Set(pictureIds)]);
+  return [...pieces, Buffer.from(`],"pictures":${JSON.stringify(pictures)}}`)];
 }

@@ -22,7 +22,8 @@ import { overviewOf } from './overview';
 import { printableOf } from './printable';
 import { openScope, type Scope } from './scope';
 
-const EXPORT_BATCH_ROWS = 1000;
+// Small enough for a batch's objects to die young, which keeps the heap from growing.
+const EXPORT_BATCH_ROWS = 250;
 const SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 
 function pageSchemaOf(columns: Column[]): z.ZodType {
@@ -92,15 +93,13 @@ export function serveReport<Query extends ReportQuery>(
     }
 
     if (query.format === 'print') {
-      const printable = await read(async (scope) =>
-        printableOf(
-          scope.db,
-          await overviewIn(scope),
-          everyRow(query, (page) => report.rows(scope, page)),
-        ),
-      );
-      await logExport(printable.overview, 'PDF');
-      return printable;
+      const { overview, pieces } = await read(async (scope) => {
+        const overview = await overviewIn(scope);
+        const batches = everyRow(query, (page) => report.rows(scope, page));
+        return { overview, pieces: await printableOf(scope.db, overview, batches) };
+      });
+      await logExport(overview, 'PDF');
+      return reply.type('application/json; charset=utf-8').send(Readable.from(pieces));
     }
 
     const overview = await read(overviewIn);

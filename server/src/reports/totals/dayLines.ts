@@ -45,7 +45,19 @@ export function factsOf(lines: DayFigures[]): ReportFact[] {
   return FIGURE_COLUMNS.map(({ key, label }) => ({ label, value: numberText(figures[key] ?? 0) }));
 }
 
-export type DayLine = DrugLine & { date: string };
+const UNIT_TOTALS = {
+  usage: total(drugTotals.usage),
+  waste: total(drugTotals.waste),
+  breakage: total(drugTotals.breakage),
+  expired: total(drugTotals.expired),
+  lost: total(drugTotals.lost),
+};
+
+export function discrepanciesOpened({ company }: Scope, period: Period): SQL | undefined {
+  return and(eq(discrepancies.companyId, company.id), during(discrepancies.openedAt, period));
+}
+
+type DayLine = DrugLine & { date: string };
 
 interface Days {
   totals: WithSubquery;
@@ -60,7 +72,7 @@ export async function linesOfDays(
   scope: Scope,
   { totals, range, period, openedOn }: Days,
 ): Promise<DayLine[]> {
-  const { db, company } = scope;
+  const { db } = scope;
   const { date, drugId, usage, waste, breakage, expired, lost, amountWasted, amountLost } =
     drugTotals;
   const moved = await db
@@ -72,13 +84,7 @@ export async function linesOfDays(
       concentration: sql<string>`max(${drugTotals.concentration})`,
       wasted: total(amountWasted),
       missing: total(amountLost),
-      units: {
-        usage: total(usage),
-        waste: total(waste),
-        breakage: total(breakage),
-        expired: total(expired),
-        lost: total(lost),
-      },
+      units: UNIT_TOTALS,
     })
     .from(drugTotals)
     .where(
@@ -92,7 +98,7 @@ export async function linesOfDays(
     .select({ date: openedOn, drugId: items.drugId, discrepancies: count() })
     .from(discrepancies)
     .innerJoin(items, eq(items.id, discrepancies.itemId))
-    .where(and(eq(discrepancies.companyId, company.id), during(discrepancies.openedAt, period)))
+    .where(discrepanciesOpened(scope, period))
     .groupBy(sql`1, 2`);
 
   const lines = new Map<string, DayLine>();
@@ -131,4 +137,29 @@ export async function linesOfRange(scope: Scope, range: DateRange): Promise<DayL
     period: periodOf(timeZone, range),
     openedOn: dateOf(discrepancies.openedAt, timeZone, range),
   });
+}
+
+interface RangeTotals {
+  facts: ReportFact[];
+  groups: (Omit<DayFigures, 'discrepancies'> & { key: string })[];
+}
+
+/** A range's totals, whole and for each day or drug. */
+export async function totalsOfRange(
+  scope: Scope,
+  range: DateRange,
+  by: 'date' | 'drugId',
+): Promise<RangeTotals> {
+  const groups = await scope.db
+    .with(await currentTotals(scope, byDrug(scope)))
+    .select({ key: drugTotals[by], ...UNIT_TOTALS })
+    .from(drugTotals)
+    .where(between(drugTotals.date, range.from, range.to))
+    .groupBy(drugTotals[by]);
+  const opened = await scope.db.$count(
+    discrepancies,
+    discrepanciesOpened(scope, periodOf(scope.company.timeZone, range)),
+  );
+  const units = figuresOf(groups.map((group) => ({ ...group, discrepancies: 0 })));
+  return { facts: factsOf([{ ...units, discrepancies: opened }]), groups };
 }

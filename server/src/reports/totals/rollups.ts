@@ -24,7 +24,6 @@ export function byDrug(scope: Scope): Rollup {
     table: drugTotals,
     shares: sql`
       select ${here} as location
-      where ${events.delta} <> 0 or ${ofType('expired', 'wasted', 'lost')} or (${crosses})
       union all select ${origin} where ${crosses}`,
     keys: {
       drugId: events.drugId,
@@ -43,6 +42,7 @@ export function byDrug(scope: Scope): Rollup {
       amountLost: total(events.amount, sql`${ofType('lost')} and ${events.qty} = 0`),
       unitsIn: total(sql`greatest(${change}, 0)`),
       unitsOut: total(sql`greatest(-${change}, 0)`),
+      entries: total(sql`1`, sql`share.location = ${here}`),
     },
   };
 }
