@@ -282,6 +282,7 @@ CREATE TABLE "drug_totals" (
 	"amount_lost" numeric NOT NULL,
 	"units_in" bigint NOT NULL,
 	"units_out" bigint NOT NULL,
+	"entries" bigint NOT NULL,
 	CONSTRAINT "drug_totals_key" PRIMARY KEY("company_id","date","drug_id","location","drug_name","concentration","schedule")
 );
 --> statement-breakpoint
@@ -548,6 +549,7 @@ CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("compan
 CREATE INDEX "notifications_by_time" ON "notifications" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "inventories_by_time" ON "inventories" USING btree ("company_id","location","taken_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "daily_reports_once" ON "daily_reports" USING btree ("company_id","date");--> statement-breakpoint
+CREATE INDEX "staff_totals_by_date" ON "staff_totals" USING btree ("company_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_user_id" ON "staff" USING btree (lower("user_id"));--> statement-breakpoint
 CREATE INDEX "staff_by_name" ON "staff" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "staff_changed" ON "staff" USING btree ("company_id","changed");--> statement-breakpoint
