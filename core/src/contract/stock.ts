@@ -26,7 +26,7 @@ export const itemSchema = z.object({
   confirmedExpired: z.boolean(),
   endedAs: z.enum(END_STATES).nullable(),
   openDiscrepancies: z.int(),
-  lastCountedQty: quantity,
+  lastCountedQty: quantity.describe('Once it agrees with the book, it follows the book'),
   lastCountedAt: instant.describe('A receipt counts as the first count'),
   lastGoodCountAt: instant,
   correctedAt: instant.nullable().describe('When a resolution last set the book to a count'),

@@ -76,6 +76,8 @@ export function takeUnits(
     hearing.object('before_last_resolution', item.id);
   }
   if (item.kitId) hearing.draft.kit(item.kitId).opened = true;
+  // Else an older count's figures could match the item again, and pass for fresh.
+  if (item.lastCountedQty === item.qtyUnits) item.lastCountedQty -= qty;
   return { qty, delta: -qty };
 }
 
