@@ -74,11 +74,13 @@ function adjust(review: Review, item: Item, delta: number, countedQty?: number):
 function applyHeld(review: Review, action: Action): void {
   const { draft, recounts } = review;
   for (const [itemId, taken] of recountsToApply(action, draft.facts.items)) {
-    if (!recounts.has(itemId)) refuse('recount_required', { itemId });
+    const counted = recounts.get(itemId) ?? refuse('recount_required', { itemId });
     // Units that were written off as missing come back first, to leave as what they really were.
     const item = draft.item(itemId);
     if (taken > item.qtyUnits + item.writtenOff) refuse('below_zero', { itemId });
-    if (taken > item.qtyUnits) adjust(review, item, taken - item.qtyUnits);
+    // With the recount, or an item that still holds stock would run empty and drop out of its kit.
+    const lacking = taken + counted - item.qtyUnits;
+    if (taken >= item.qtyUnits && lacking > 0) adjust(review, item, lacking);
   }
 
   const hearing = new Hearing(draft, action, true);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { answer, worldWithBag } from './world';
+import { answer, World, worldWithBag } from './world';
 
 const dose = (world, itemId = 'bag') =>
   world.entry('administered', itemId, { qty: 1, amount: 100 });
@@ -18,4 +18,22 @@ test('a count that was already acted on is not used again when the book returns 
   world.send(late);
   expect(world.open).toMatchObject([{ expected: 10, counted: 11 }]);
   expect(answer(world.resolve())).toBe('refused recount_required');
+});
+
+function worldWithKit(quantities) {
+  const world = new World();
+  const ids = Object.keys(quantities);
+  world.act(ids.map((id) => world.receipt(id, quantities[id])));
+  world.act(ids.map((id) => world.entry('packed', id, { kitId: 'box1' })));
+  world.act(ids.map((id) => world.counted('seal_replaced', id, { kitId: 'box1', newSeal: 'K-1' })));
+  return world;
+}
+
+test('applying a dose that was written off leaves the last vial in its kit', () => {
+  const world = worldWithKit({ bag: 2 });
+  const late = world.action(dose(world), { queued: true });
+  correctTo(world, 1);
+  world.send(late);
+  world.resolve({ heldAction: 'apply', countedQty: 1 });
+  expect(world.items.get('bag')).toMatchObject({ qtyUnits: 1, kitId: 'box1', writtenOff: 0 });
 });
