@@ -55,6 +55,8 @@ export class Hearing {
   readonly objections: Refusal[] = [];
   readonly doubts = new Map<string, Doubt>();
   private readonly entries = new Map<string, Entry>();
+  /** By item id, what a review put back on the book before it applied the action. */
+  private readonly givenBack: Map<string, number>;
 
   constructor(
     readonly draft: Draft,
@@ -79,6 +81,13 @@ export class Hearing {
       witness_photo_from_library: witness?.photoFromLibrary,
     });
     for (const entry of action.entries) this.entries.set(entry.type + entry.itemId, entry);
+    this.givenBack = new Map(draft.events.map(({ itemId, delta }) => [itemId, delta]));
+  }
+
+  /** How far an item's balance has moved since the action was signed. */
+  movedSince(itemId: string): number {
+    if (!this.delayed) return 0;
+    return (this.facts.movedSince.get(itemId) ?? 0) + (this.givenBack.get(itemId) ?? 0);
   }
 
   /** The rules go on after an objection, since a later one may decide the answer. */

@@ -37,3 +37,15 @@ test('applying a dose that was written off leaves the last vial in its kit', () 
   world.resolve({ heldAction: 'apply', countedQty: 1 });
   expect(world.items.get('bag')).toMatchObject({ qtyUnits: 1, kitId: 'box1', writtenOff: 0 });
 });
+
+test('applying a waste that was written off does not call its count wrong', () => {
+  const world = worldWithBag(1);
+  const late = world.action(world.counted('wasted', 'bag', { qty: 1 }), { queued: true });
+  correctTo(world, 0);
+  world.send(late);
+  world.resolve({ heldAction: 'apply', countedQty: 0 });
+  expect(world.events.find(({ type }) => type === 'wasted')).toMatchObject({
+    expectedQty: 0,
+    flags: ['queued', 'applied_after_review'],
+  });
+});

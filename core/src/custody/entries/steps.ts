@@ -83,9 +83,8 @@ export function takeUnits(
 
 function weighCount(hearing: Hearing, item: Item, event: LedgerEvent, counted: number): void {
   const { effectiveAt } = event;
-  const movedSince = hearing.delayed ? (hearing.facts.movedSince.get(item.id) ?? 0) : 0;
   event.countedQty = counted;
-  event.expectedQty = event.balance - movedSince;
+  event.expectedQty = event.balance - hearing.movedSince(item.id);
 
   if (!hearing.delayed || effectiveAt >= item.lastCountedAt) item.lastCountedQty = counted;
   item.lastCountedAt = later(item.lastCountedAt, effectiveAt);
