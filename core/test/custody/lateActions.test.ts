@@ -49,3 +49,15 @@ test('applying a waste that was written off does not call its count wrong', () =
     flags: ['queued', 'applied_after_review'],
   });
 });
+
+test("a kit's count stands when a vial has since been given from it", () => {
+  const world = worldWithKit({ a: 1, b: 1 });
+  const late = world.action(
+    ['a', 'b'].map((id) => world.counted('count', id)),
+    { queued: true },
+  );
+  world.keep({});
+  world.act(dose(world, 'a'));
+  expect(answer(world.send(late))).toBe('recorded');
+  expect(world.open).toEqual([]);
+});

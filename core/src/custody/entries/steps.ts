@@ -56,7 +56,9 @@ export function itemInHand(hearing: Hearing, entry: ItemEntry, move: Move = entr
       hearing.concerns(item.custodianId, item.unitId),
   );
 
-  if (move !== 'seal_replaced' && !scanMatches(entry, sealsOf(hearing, item, move)))
+  // An emptied item has left its kit, and the device may have scanned that kit's seal for it.
+  const checksSeal = move !== 'seal_replaced' && item.qtyUnits > 0;
+  if (checksSeal && !scanMatches(entry, sealsOf(hearing, item, move)))
     hearing.object('wrong_seal', item.id);
   if (item.unitId !== entry.fromUnitId || item.custodianId !== entry.fromStaffId)
     hearing.object('holder_changed', item.id);
