@@ -61,3 +61,15 @@ test("a kit's count stands when a vial has since been given from it", () => {
   expect(answer(world.send(late))).toBe('recorded');
   expect(world.open).toEqual([]);
 });
+
+test('a release that is applied after its acceptance does not put the stock back in transit', () => {
+  const world = worldWithBag();
+  const [release, acceptance] = world
+    .handOver('bag')
+    .map((entry) => world.action(entry, { queued: true }));
+  world.send(acceptance);
+  world.send(release);
+  world.resolve({ heldAction: 'apply' });
+  world.resolve({ heldAction: 'apply' });
+  expect(world.items.get('bag')).toMatchObject({ state: 'in_stock', custodianId: 'ann' });
+});

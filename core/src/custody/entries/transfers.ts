@@ -26,6 +26,16 @@ function travellingKit(hearing: Hearing, entry: Transfer, item: Item): Kit | und
   return item.kitId ? hearing.draft.kit(item.kitId) : undefined;
 }
 
+/** The receiver's device may sync first, and a reviewer then applies the release after its acceptance. */
+function hasArrived(release: Transfer, { unitId, custodianId }: Item): boolean {
+  const hasLeft = unitId !== release.fromUnitId || custodianId !== release.fromStaffId;
+  return (
+    hasLeft &&
+    (release.toUnitId ?? unitId) === unitId &&
+    (release.toStaffId ?? custodianId) === custodianId
+  );
+}
+
 export function release(hearing: Hearing, entry: Transfer): void {
   const { itemId, fromUnitId, fromStaffId, toUnitId = null, toStaffId = null } = entry;
   const staysPut = toStaffId === fromStaffId && (toUnitId ?? fromUnitId) === fromUnitId;
@@ -33,9 +43,11 @@ export function release(hearing: Hearing, entry: Transfer): void {
 
   const item = itemInHand(hearing, entry);
   checkDestination(hearing, itemId, toUnitId, toStaffId);
-  const kit = travellingKit(hearing, entry, item);
-  if (kit) kit.inTransit = true;
-  Object.assign(item, { releasedAt: hearing.signing.effectiveAt, toUnitId, toStaffId });
+  if (!hasArrived(entry, item)) {
+    const kit = travellingKit(hearing, entry, item);
+    if (kit) kit.inTransit = true;
+    Object.assign(item, { releasedAt: hearing.signing.effectiveAt, toUnitId, toStaffId });
+  }
   record(hearing, entry, item, {
     toUnitId,
     toStaffId,
