@@ -4,6 +4,7 @@ import type { LedgerEvent, Signing } from '../contract/events';
 import { earlier, toInstant } from '../time';
 import type { EventFlag } from '../vocabulary';
 
+import { isClockAhead } from './deviceClock';
 import type { Draft } from './draft';
 import type { Facts, Person } from './facts';
 import { found, type ObjectionCode, type Refusal, refusal } from './refusals';
@@ -42,8 +43,6 @@ export function signingOf(facts: Facts, signed: Omit<Action, 'entries'>): Signin
   };
 }
 
-const CLOCK_TOLERANCE_MS = 2 * 60_000;
-
 /** One action on its way through the rules, with what they have found against it so far. */
 export class Hearing {
   readonly facts: Facts;
@@ -73,7 +72,7 @@ export class Hearing {
     this.delayed = afterReview || action.queued === true;
     this.flags = flagsWhere({
       queued: action.queued,
-      clock_ahead: Date.parse(action.at) - Date.parse(facts.now) > CLOCK_TOLERANCE_MS,
+      clock_ahead: isClockAhead(action.at, facts.now),
       applied_after_review: afterReview,
       actor_badge_typed: actor.badgeTyped,
       witness_badge_typed: witness?.badgeTyped,

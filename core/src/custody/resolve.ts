@@ -1,11 +1,12 @@
 import type { Action, Resolution } from '../contract/actions';
-import type { Discrepancy } from '../contract/discrepancies';
+import type { Discrepancy, HeldAction } from '../contract/discrepancies';
 import type { Signing } from '../contract/events';
 import type { Item } from '../contract/stock';
-import { later, toInstant } from '../time';
+import { later } from '../time';
 
 import { applyEntries, openDoubts } from './applyEntries';
 import type { Decision } from './decision';
+import { mayPrecedeCorrection } from './deviceClock';
 import { Draft } from './draft';
 import type { Facts } from './facts';
 import { flagsWhere, Hearing, signingOf } from './hearing';
@@ -17,16 +18,21 @@ export function needsRecount(discrepancy: Discrepancy, item: Item): boolean {
   return item.qtyUnits !== discrepancy.expected || item.lastCountedQty !== discrepancy.counted;
 }
 
+type Held = Pick<HeldAction, 'action' | 'receivedAt'>;
+
 /**
  * By item id, the units that a held action takes from stock that was corrected after it was signed.
  * The correction may have written them off already, so applying it takes a recount of each.
  */
-export function recountsToApply(action: Action, items: Facts['items']): Map<string, number> {
+export function recountsToApply(
+  { action, receivedAt }: Held,
+  items: Facts['items'],
+): Map<string, number> {
   const taken = new Map<string, number>();
   for (const entry of action.entries) {
-    const correctedAt = items.get(entry.itemId)?.correctedAt;
-    if (!correctedAt || toInstant(action.at) >= correctedAt || !('qty' in entry) || entry.qty === 0)
-      continue;
+    const item = items.get(entry.itemId);
+    if (!item || !('qty' in entry) || entry.qty === 0) continue;
+    if (!mayPrecedeCorrection(item, action.at, receivedAt)) continue;
     taken.set(entry.itemId, (taken.get(entry.itemId) ?? 0) + entry.qty);
   }
   return taken;
@@ -71,9 +77,9 @@ function adjust(review: Review, item: Item, delta: number, countedQty?: number):
   });
 }
 
-function applyHeld(review: Review, action: Action): void {
+function applyHeld(review: Review, held: Held): void {
   const { draft, recounts } = review;
-  for (const [itemId, taken] of recountsToApply(action, draft.facts.items)) {
+  for (const [itemId, taken] of recountsToApply(held, draft.facts.items)) {
     const counted = recounts.get(itemId) ?? refuse('recount_required', { itemId });
     // Units that were written off as missing come back first, to leave as what they really were.
     const item = draft.item(itemId);
@@ -83,7 +89,7 @@ function applyHeld(review: Review, action: Action): void {
     if (taken >= item.qtyUnits && lacking > 0) adjust(review, item, lacking);
   }
 
-  const hearing = new Hearing(draft, action, true);
+  const hearing = new Hearing(draft, held.action, true);
   applyEntries(hearing);
   const impossible = hearing.objections.find(({ code }) => isImpossible(code));
   if (impossible) refuse(impossible.code, impossible);
@@ -130,7 +136,7 @@ function settle(review: Review, itemId: string): void {
 }
 
 /** One choice settles every discrepancy that a held action opened. */
-function reviewHeld(review: Review, action: Action): void {
+function reviewHeld(review: Review, action: Action, receivedAt: string): void {
   const { draft, resolution } = review;
   if (!resolution.heldAction) refuse('choice_required');
   const itemIds = new Set(action.entries.map((entry) => entry.itemId));
@@ -145,7 +151,7 @@ function reviewHeld(review: Review, action: Action): void {
       refuse('not_found', { message: 'A recount names an item that is not in the held action' });
     review.recounts.set(itemId, countedQty);
   }
-  if (resolution.heldAction === 'apply') applyHeld(review, action);
+  if (resolution.heldAction === 'apply') applyHeld(review, { action, receivedAt });
 }
 
 /**
@@ -193,7 +199,8 @@ export function decideResolution(
       settles: new Map([[itemId, discrepancy]]),
       recounts: new Map(counted === undefined ? [] : [[itemId, counted]]),
     };
-    if (discrepancy.kind === 'held') reviewHeld(review, found(heldAction, 'held action'));
+    if (discrepancy.kind === 'held')
+      reviewHeld(review, found(heldAction, 'held action'), discrepancy.openedAt);
     for (const settledId of new Set([...review.settles.keys(), ...review.recounts.keys()]))
       settle(review, settledId);
     return { outcome: 'recorded', changes: draft.changes() };

@@ -73,3 +73,15 @@ test('a release that is applied after its acceptance does not put the stock back
   world.resolve({ heldAction: 'apply' });
   expect(world.items.get('bag')).toMatchObject({ state: 'in_stock', custodianId: 'ann' });
 });
+
+test('a late dose is held after a write-off, even if a fast clock dates it later', () => {
+  const world = worldWithBag();
+  const late = world.action(dose(world), { queued: true, at: '2027-01-07T16:00:00Z' });
+  correctTo(world, 9);
+  expect(answer(world.send(late))).toBe('held before_last_resolution');
+
+  world.now = '2027-01-08T09:00:00.000Z';
+  expect(answer(world.resolve({ heldAction: 'apply' }))).toBe('refused recount_required');
+  world.resolve({ heldAction: 'apply', countedQty: 9 });
+  expect(world.items.get('bag').qtyUnits).toBe(9);
+});

@@ -5,6 +5,7 @@ import type { Item } from '../../contract/stock';
 import { later } from '../../time';
 import type { EndState } from '../../vocabulary';
 import { type Move, obstacleTo } from '../conditions';
+import { mayPrecedeCorrection } from '../deviceClock';
 import type { EventFields } from '../draft';
 import { countFrom } from '../evidence';
 import { flagsWhere, type FlagTests, type Hearing } from '../hearing';
@@ -74,7 +75,7 @@ export function takeUnits(
 ): Pick<LedgerEvent, 'qty' | 'delta'> {
   if (qty === 0) return { qty, delta: 0 };
   if (qty > item.qtyUnits) hearing.object('below_zero', item.id);
-  if (hearing.delayed && item.correctedAt && hearing.signing.at < item.correctedAt) {
+  if (hearing.delayed && mayPrecedeCorrection(item, hearing.action.at, hearing.facts.now)) {
     hearing.object('before_last_resolution', item.id);
   }
   if (item.kitId) hearing.draft.kit(item.kitId).opened = true;

@@ -58,7 +58,7 @@ export function useResolution({
   const itemsToCount = (): Item[] => {
     if (open && open.kind !== 'held') return [open.item];
     if (!held || choice !== 'apply') return [];
-    return [...recountsToApply(held.action, items).keys()].flatMap((id) => items.get(id) ?? []);
+    return [...recountsToApply(held, items).keys()].flatMap((id) => items.get(id) ?? []);
   };
   const standing =
     open?.kind !== 'held' && open && !needsRecount(open, open.item) ? open.counted : null;
