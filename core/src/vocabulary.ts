@@ -73,6 +73,7 @@ export type EventType = (typeof EVENT_TYPES)[number];
 export const EVENT_FLAGS = [
   'queued',
   'clock_ahead',
+  'clock_reset',
   'applied_after_review',
   'for_absent_custodian',
   'seal_typed',

@@ -58,7 +58,7 @@ const signingSchema = z.object({
   witnessStatement: z.string().nullable(),
   at: instant.describe("The device's time"),
   recordedAt: instant.describe("The server's time"),
-  effectiveAt: instant.describe('What reports use: `at`, or `recordedAt` if that is earlier'),
+  effectiveAt: instant.describe('What reports use: `at`, or `recordedAt` if the clock was wrong'),
   recordedBy: id,
   deviceId: z.string(),
 });

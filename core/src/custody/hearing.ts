@@ -4,7 +4,7 @@ import type { LedgerEvent, Signing } from '../contract/events';
 import { earlier, toInstant } from '../time';
 import type { EventFlag } from '../vocabulary';
 
-import { isClockAhead } from './deviceClock';
+import { isClockAhead, isClockReset } from './deviceClock';
 import type { Draft } from './draft';
 import type { Facts, Person } from './facts';
 import { found, type ObjectionCode, type Refusal, refusal } from './refusals';
@@ -37,7 +37,7 @@ export function signingOf(facts: Facts, signed: Omit<Action, 'entries'>): Signin
     witnessStatement: witness?.statement ?? null,
     at,
     recordedAt: facts.now,
-    effectiveAt: earlier(at, facts.now),
+    effectiveAt: isClockReset(at) ? facts.now : earlier(at, facts.now),
     recordedBy: facts.account.id,
     deviceId: signed.deviceId,
   };
@@ -73,6 +73,7 @@ export class Hearing {
     this.flags = flagsWhere({
       queued: action.queued,
       clock_ahead: isClockAhead(action.at, facts.now),
+      clock_reset: isClockReset(action.at),
       applied_after_review: afterReview,
       actor_badge_typed: actor.badgeTyped,
       witness_badge_typed: witness?.badgeTyped,
@@ -85,7 +86,7 @@ export class Hearing {
 
   /** How far an item's balance has moved since the action was signed. */
   movedSince(itemId: string): number {
-    if (!this.delayed) return 0;
+    if (!this.delayed || isClockReset(this.action.at)) return 0;
     return (this.facts.movedSince.get(itemId) ?? 0) + (this.givenBack.get(itemId) ?? 0);
   }
 

@@ -98,6 +98,7 @@ export const EVENT_TYPE_LABELS: Record<EventType, string> = {
 export const EVENT_FLAG_LABELS: Record<EventFlag, string> = {
   queued: 'Recorded offline',
   clock_ahead: 'Device clock ran ahead',
+  clock_reset: 'Device clock was reset',
   applied_after_review: 'Applied after review',
   for_absent_custodian: 'Custodian was absent',
   seal_typed: 'Seal typed',

@@ -85,3 +85,14 @@ test('a late dose is held after a write-off, even if a fast clock dates it later
   world.resolve({ heldAction: 'apply', countedQty: 9 });
   expect(world.items.get('bag').qtyUnits).toBe(9);
 });
+
+test("work from a clock that was reset is flagged, and takes the server's time", () => {
+  const world = worldWithBag();
+  const reset = { queued: true, at: '1970-01-01T00:05:00Z' };
+  const { now } = world;
+  expect(world.act(dose(world), reset).changes.events).toMatchObject([
+    { effectiveAt: now, flags: ['queued', 'clock_reset'] },
+  ]);
+  world.act(world.counted('count', 'bag'), reset);
+  expect(world.open).toEqual([]);
+});
