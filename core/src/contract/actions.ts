@@ -176,16 +176,20 @@ export const actionSchema = sentFromDevice.extend({
 });
 export type Action = z.infer<typeof actionSchema>;
 
+const bookQty = quantity
+  .optional()
+  .describe('The balance that the resolver saw; refused if it moved');
+
 export const resolutionSchema = sentFromDevice.partial().extend({
   note: requiredText(LIMITS.note),
   signatureUrl: mediaUrl,
   statement: note.optional(),
   cause: z.enum(CAUSES).optional(),
   countedQty: quantity.optional(),
-  bookQty: quantity.optional().describe('The balance that the resolver saw; refused if it moved'),
+  bookQty,
   heldAction: z.enum(['apply', 'dismiss']).optional(),
   recounts: z
-    .array(z.object({ itemId: id, countedQty: quantity }))
+    .array(z.object({ itemId: id, countedQty: quantity, bookQty }))
     .max(LIMITS.entriesPerAction)
     .optional()
     .describe("Recounts of a held action's other items"),

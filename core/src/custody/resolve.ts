@@ -135,6 +135,11 @@ function settle(review: Review, itemId: string): void {
   });
 }
 
+/** A recount is good only against the balance that the resolver saw. */
+function checkBook(item: Item, bookQty = item.qtyUnits): void {
+  if (bookQty !== item.qtyUnits) refuse('recount_required', { itemId: item.id });
+}
+
 /** One choice settles every discrepancy that a held action opened. */
 function reviewHeld(review: Review, action: Action, receivedAt: string): void {
   const { draft, resolution } = review;
@@ -146,9 +151,10 @@ function reviewHeld(review: Review, action: Action, receivedAt: string): void {
       ?.find((open) => open.heldActionId === action.id);
     if (opened) review.settles.set(itemId, opened);
   }
-  for (const { itemId, countedQty } of resolution.recounts ?? []) {
+  for (const { itemId, countedQty, bookQty } of resolution.recounts ?? []) {
     if (!itemIds.has(itemId))
       refuse('not_found', { message: 'A recount names an item that is not in the held action' });
+    checkBook(draft.item(itemId), bookQty);
     review.recounts.set(itemId, countedQty);
   }
   if (resolution.heldAction === 'apply') applyHeld(review, { action, receivedAt });
@@ -180,8 +186,7 @@ export function decideResolution(
 
     const draft = new Draft(facts);
     const item = draft.item(itemId);
-    if ((resolution.bookQty ?? item.qtyUnits) !== item.qtyUnits)
-      refuse('recount_required', { itemId });
+    checkBook(item, resolution.bookQty);
     if (resolution.countedQty === undefined && needsRecount(discrepancy, item))
       refuse('recount_required', { itemId });
 

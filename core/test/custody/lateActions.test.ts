@@ -96,3 +96,17 @@ test("work from a clock that was reset is flagged, and takes the server's time",
   world.act(world.counted('count', 'bag'), reset);
   expect(world.open).toEqual([]);
 });
+
+test("a recount of a held action's other item is refused once that balance has moved", () => {
+  const world = worldWithBag();
+  world.act(world.receipt('other', 10));
+  const late = world.action([dose(world), dose(world, 'other')], { queued: true });
+  correctTo(world, 9);
+  correctTo(world, 9, 'other');
+  world.send(late);
+  const recounts = [{ itemId: 'other', countedQty: 9, bookQty: 9 }];
+  world.act(dose(world, 'other'));
+  expect(answer(world.resolve({ heldAction: 'apply', countedQty: 9, recounts }))).toBe(
+    'refused recount_required',
+  );
+});

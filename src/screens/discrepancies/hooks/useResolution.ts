@@ -70,7 +70,7 @@ export function useResolution({
   });
 
   const counted = recounts.flatMap(({ item, qty }) =>
-    qty === null ? [] : [{ itemId: item.id, countedQty: qty }],
+    qty === null ? [] : [{ itemId: item.id, countedQty: qty, bookQty: item.qtyUnits }],
   );
   const fields = {
     note: form.values.note.trim(),
