@@ -4,7 +4,6 @@ import multipart from '@fastify/multipart';
 import { LIMITS } from '@vialtrail/core/limits';
 import { sql } from 'drizzle-orm';
 import fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { activityRoutes } from './activity/routes';
 import { createAnnouncer } from './announcer';
@@ -17,8 +16,9 @@ import { discrepancyRoutes } from './discrepancies/routes';
 import { fillRoutes } from './fills/routes';
 import { sendError } from './http/errorHandler';
 import { notFound } from './http/errors';
-import { loggerOptions, type LogOptions } from './http/logging';
+import { loggerOptions, type LogOptions, OneLinePerRequest } from './http/logging';
 import { serveOpenApi } from './http/openApi';
+import { applySchemas } from './http/schemas';
 import { jobRoutes } from './jobs/routes';
 import { liveRoutes } from './live/routes';
 import { lossCaseRoutes } from './lossCases/routes';
@@ -73,13 +73,13 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
 
   const app = fastify({
     logger: log ? loggerOptions(log) : false,
+    logController: new OneLinePerRequest(),
     trustProxy: trustedProxies,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  applySchemas(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound('route');

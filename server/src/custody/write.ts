@@ -70,17 +70,17 @@ function statementFor(parts: Part[]): Statement<{ names: Names }> {
 }
 
 /** Hashes each event onto its item's chain, and moves `lastHashes` on. */
-function chain(
+export function chain(
   events: LedgerEvent[],
   companyId: string,
-  { picturesHashes, lastHashes }: Loaded,
+  { picturesHashes, lastHashes }: Pick<Loaded, 'picturesHashes' | 'lastHashes'>,
 ): ChainedEvent[] {
   return events.map((event) => {
     const picturesHash = picturesHashes.get(event.actionId) ?? '';
-    const content = { ...event, companyId, picturesHash, hashVersion: HASH_VERSION };
-    const hash = hashEvent(content, lastHashes.get(event.itemId) ?? CHAIN_START);
-    lastHashes.set(event.itemId, hash);
-    return { ...content, hash };
+    const chained = { companyId, picturesHash, hashVersion: HASH_VERSION, hash: '', ...event };
+    chained.hash = hashEvent(chained, lastHashes.get(event.itemId) ?? CHAIN_START);
+    lastHashes.set(event.itemId, chained.hash);
+    return chained;
   });
 }
 
@@ -94,7 +94,7 @@ export async function writeChanges(
   const { companyId } = action;
   const { facts, lastHashes } = loaded;
   const chained = chain(changes.events, companyId, loaded);
-  const itemRows = changes.items.map((item) => ({ ...item, lastHash: lastHashes.get(item.id) }));
+  const itemRows = changes.items.map((item) => ({ lastHash: lastHashes.get(item.id), ...item }));
   const itemIdBySeal = new Map(itemRows.map((item) => [sealKey(item.bagSeal), item.id]));
 
   const rows: Record<Part, { id?: string; key?: string }[]> = {
@@ -117,7 +117,7 @@ export async function writeChanges(
     named: namedIds(chained),
   };
   for (const part of parts) {
-    values[part] = JSON.stringify(rows[part].map((row) => ({ ...row, companyId })));
+    values[part] = JSON.stringify(rows[part].map((row) => ({ companyId, ...row })));
     values[`${part}Ids`] = rows[part].map(({ id }) => id);
   }
 

@@ -9,6 +9,10 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_WAIT_MS = 10_000;
+// If this machine loses power in mid-write, PostgreSQL would otherwise keep its locks for two hours.
+const NOTICE_DEAD_PEER = `
+  set tcp_keepalives_idle = 15; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 3;
+  set tcp_user_timeout = 30000;`;
 export const casing = 'snake_case';
 
 export function openDatabase(url: string, poolSize = 10): Database {
@@ -18,6 +22,7 @@ export function openDatabase(url: string, poolSize = 10): Database {
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
     keepAlive: true,
     application_name: 'vialtrail',
+    onConnect: (client) => client.query(NOTICE_DEAD_PEER),
   });
   // A cut connection fails its query, which is reported there. Unheard, its event ends the process.
   pool.on('error', () => undefined);

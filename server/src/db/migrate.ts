@@ -7,7 +7,7 @@ import type pg from 'pg';
 
 import type { Database } from './connection';
 
-const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
+export const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
 const JOURNAL = 'drizzle.__drizzle_migrations';
 
 /** Drizzle's migrator needs the right to create tables even with nothing to do. The server may lack it. */

@@ -71,16 +71,13 @@ export const items = pgTable(
     unsealed: boolean().notNull(),
     qtyUnits: integer().notNull(),
     state: text().$type<ItemState>().notNull(),
-    unitId: uuid()
-      .notNull()
-      .references(() => units.id),
-    custodianId: uuid()
-      .notNull()
-      .references(() => staff.id),
+    // As in `events`, holders have no foreign keys: each check would lock a row that writers share.
+    unitId: uuid().notNull(),
+    custodianId: uuid().notNull(),
     kitId: uuid().references(() => kits.id),
     releasedAt: instant(),
-    toUnitId: uuid().references(() => units.id),
-    toStaffId: uuid().references(() => staff.id),
+    toUnitId: uuid(),
+    toStaffId: uuid(),
     confirmedExpired: boolean().notNull(),
     endedAs: text().$type<EndState>(),
     openDiscrepancies: integer().notNull(),
