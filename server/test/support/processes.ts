@@ -32,8 +32,8 @@ export async function spawnServer(environment: Environment) {
   const { child, ended } = launch('main', [], environment);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', (text) => {
-      const listening = /listening at (http:[^"]+)/.exec(text);
-      if (listening) resolve(listening[1]);
+      const address = /listening at (http:[^"]+)/.exec(text)?.[1];
+      if (address) resolve(address);
     });
     ended.then(({ stderr }) => reject(new Error(stderr)));
   });
@@ -41,5 +41,5 @@ export async function spawnServer(environment: Environment) {
     child.kill(signal);
     return ended;
   }
-  return { url, stop };
+  return { url, pid: child.pid, stop };
 }
