@@ -41,7 +41,8 @@ const CSS = `
   td { border-bottom: 0.5pt solid ${palette.line}; }
   .foot { padding: 5pt 0 14pt; border: 0; font-size: 7pt; color: ${palette.muted}; }
   small { display: block; font-size: 7.5pt; font-weight: 400; letter-spacing: 0; text-transform: none; color: ${palette.muted}; }
-  img { max-width: 100%; height: 40pt; margin: 3pt 3pt 0 0; object-fit: contain; border: 0.5pt solid ${palette.line}; border-radius: 3pt; }
+  td div { display: flex; gap: 3pt; margin-top: 3pt; }
+  img { min-width: 0; height: 34pt; object-fit: contain; border: 0.5pt solid ${palette.line}; border-radius: 3pt; }
   .number { text-align: right; }
   .number + :not(.number) { padding-left: 12pt; }
   .strong { font-weight: 600; }

@@ -59,7 +59,7 @@ async function totalsByDrug(scope: Scope, lines: SQL | undefined): Promise<Repor
     note: 'Stock awaiting disposal is included in what is on hand.',
     columns: [
       column.text('drug', 'Drug', { width: 200 }),
-      column.text('form', 'Form'),
+      column.text('form', 'Form', { under: true }),
       column.number('items', 'Items'),
       column.tally('awaitingDisposal', 'Awaiting disposal', { width: 100 }),
       column.number('onHand', 'On hand', { width: 84 }),

@@ -55,7 +55,8 @@ export function ReportView({ onOpenPerson, ...heading }: Props): ReactElement {
     >
       {width > 0 && (
         <ListCard
-          rows={overview && entries}
+          rows={entries}
+          loading={!overview}
           keyOf={(row) => row.id}
           stickyFirstRow={hasHead}
           renderRow={(row) =>
