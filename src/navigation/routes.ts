@@ -8,7 +8,7 @@ export type CustodyRoutes = Routes<{
   CustodyHome: undefined;
   Discrepancies: { discrepancyId?: string } | undefined;
   Kits: { kitId?: string } | undefined;
-  Counts: undefined;
+  Counts: { placeId?: string } | undefined;
   Restock: { unitId?: string } | undefined;
   Doses: { view?: 'owed' | 'incomplete' | 'all'; doseId?: string } | undefined;
   FillImport: undefined;

@@ -69,7 +69,7 @@ test('past-date stock is destroyed together, and a vial that is missing stays on
   await closeReceipt(page);
 
   await page.getByRole('radio', { name: 'Disposed of' }).click();
-  await expect(button(page, /Counted 0 of 1 fentanyl/)).toBeVisible();
+  await expect(button(page, /13 vials of fentanyl disposed of/)).toBeVisible();
   expect(await custody.current(whole)).toMatchObject({ state: 'expired', qtyUnits: 0 });
   expect(await custody.current(short)).toMatchObject({ state: 'quarantined', qtyUnits: 1 });
   const [destroyed] = (await admin.read(`/custody-events?itemId=${short.id}`)).rows;

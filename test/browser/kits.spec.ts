@@ -57,7 +57,7 @@ test('a new pouch is filled, packed and unpacked offline, and it all arrives', a
   await context.setOffline(false);
   await closeReceipt(page);
 
-  await expect(page.getByText('Pouch 9 unpacked').filter({ visible: true })).toBeVisible();
+  await expect(button(page, /^Pouch 9 unpacked/)).toBeVisible();
   expect((await admin.read('/kits')).rows).toMatchObject([
     { seal: 'P-3', opened: false, itemIds: [middle.id, late.id] },
   ]);

@@ -17,6 +17,7 @@ const INVALID = {
   vendor_required: 'Choose the other party',
   destination_required: 'Choose another unit or person to receive it',
   custodian_must_sign: 'The new custodian must be one of the signers',
+  too_many_entries: 'That is too much for one action. Do it in parts, such as one drug at a time',
   id_in_use: 'That id is already in use',
   already_resolved: 'This discrepancy is already resolved',
   recount_required: 'The record has moved since that count. Count again',

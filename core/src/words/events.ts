@@ -153,7 +153,7 @@ export function actionHeadline(events: ActionEvents): string {
   const ofKit = WHOLE_KIT.includes(lead.type) || lead.details.newKitSeal !== undefined;
 
   if (lead.type === 'resolved') return `${lead.drugName} discrepancy resolved`;
-  if (isMiscount(lead)) return `${countedText(lead)} ${drug}`;
+  if (isMiscount(lead) && lead.type !== 'disposed') return `${countedText(lead)} ${drug}`;
   if (lead.type === 'amended') return `${lead.drugName} record amended`;
   if (ofKit && lead.kitName && alike.every((event) => event.kitId === lead.kitId))
     return `${lead.kitName} ${verb}`;

@@ -12,6 +12,8 @@ import { useRowsInReach } from './useRowsInReach';
 
 // New rows arrive at the top and must be seen, not scrolled past.
 const STAY_AT_OFFSET = { disabled: true };
+// FlashList looks a row up as it leaves the view, and throws if the list has become undefined.
+const NO_ROWS: never[] = [];
 const FIRST_ROW = [0];
 
 interface Props<Entry> extends Pick<CardProps, 'heading' | 'aside' | 'style'> {
@@ -63,7 +65,7 @@ export function ListCard<Entry>({
       <FlashList
         ref={list}
         tabIndex={0}
-        data={data}
+        data={data ?? NO_ROWS}
         onViewableItemsChanged={onViewableItemsChanged}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderRow(item, index)}

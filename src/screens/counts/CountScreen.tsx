@@ -73,7 +73,7 @@ export function CountScreen({
           !params?.unitId && step,
         ],
         outline: [{ type: 'count' }],
-        alwaysScans: stock?.kit ? isShut(stock.kit) : false,
+        alsoScans: () => (stock?.kit ? isShut(stock.kit) : false),
         entries: (unit ? shelved : (stock?.items ?? [])).map((item) => ({
           type: 'count',
           ...placeOf(item),

@@ -1,21 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type Countable, countables } from '@vialtrail/core/stock/deadlines';
 import { agoText } from '@vialtrail/core/words/dates';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { Button, ListCard, Page, Row, SplitView, useIsWide } from '../../components/shared';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { useNow } from '../../hooks/useNow';
+import type { CustodyRoutes } from '../../navigation/routes';
 
 import { CountDetail } from './components/CountDetail';
 import { countPill } from './countPill';
 
-export function CountsScreen(): ReactElement {
-  const navigation = useNavigation();
+export function CountsScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<CustodyRoutes, 'Counts'>): ReactElement {
+  const { navigate } = useNavigation();
   const { units, kits, items, company } = useLedger();
   const now = useNow();
   const wide = useIsWide();
-  const [selectedId, setSelectedId] = useState<string>();
+  const selectedId = route.params?.placeId;
+  const select = (placeId?: string): void => navigation.setParams({ placeId });
   const all = useMemo(
     () =>
       countables(
@@ -34,7 +40,7 @@ export function CountsScreen(): ReactElement {
       subtitle={`Counted ${agoText(place.countedAt, now)}`}
       pill={countPill(place)}
       selected={place === shown}
-      onPress={() => setSelectedId(place.id)}
+      onPress={() => select(place.id)}
     />
   );
 
@@ -49,13 +55,13 @@ export function CountsScreen(): ReactElement {
           variant="secondary"
           icon="scan"
           label="Count by scan"
-          onPress={() => navigation.navigate('Count')}
+          onPress={() => navigate('Count')}
         />
       }
     >
       <SplitView
         backLabel="All counts"
-        onBack={() => setSelectedId(undefined)}
+        onBack={() => select()}
         placeholder={{
           icon: 'eye-outline',
           title: 'Counts are blind',
@@ -73,7 +79,7 @@ export function CountsScreen(): ReactElement {
               action: {
                 label: 'Receive stock',
                 icon: 'add',
-                onPress: () => navigation.navigate('Receive'),
+                onPress: () => navigate('Receive'),
               },
             }}
           />

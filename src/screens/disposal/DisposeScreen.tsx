@@ -67,7 +67,7 @@ export function DisposeScreen({
           prompt: qty ? 'Count it all, before any leaves' : 'Count what is leaving',
         },
         actor: {
-          role: 'Disposer',
+          role: destroyed ? 'Handler' : 'Releaser',
           statement: ({ counted }) =>
             attest`I counted ${counted}, and ${plain(destroyed ? 'destroyed' : 'released')} ${how}.`,
         },

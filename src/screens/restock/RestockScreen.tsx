@@ -49,7 +49,7 @@ export function RestockScreen({
   const choices =
     low.length > 0 ? (
       <>
-        <Card flush heading="Below par" aside={`${deliveries.length} of ${low.length} ticked`}>
+        <Card flush heading="Below par" aside={`${deliveries.length} of ${low.length} selected`}>
           {low.map(({ unit, shortfalls }) => (
             <TickRow
               key={unit.id}

@@ -103,7 +103,7 @@ export function SplitScreen({
         entries,
         count: { first: true, prompt: 'Count what stays in the old bag' },
         actor: {
-          role: 'Splitter',
+          role: 'Handler',
           statement: ({ counted }) =>
             attest`I moved ${moved}.${counted && attest` I counted ${counted} left.`}`,
         },

@@ -55,8 +55,6 @@ export async function resealBags(page: Page, newSeals: Record<string, string>) {
 }
 
 export interface Packing {
-  /** The seals and labels of stock that is split, or that moves to the kit's unit. */
-  scans?: string[];
   /** By old seal, each opened bag's new seal and what is left in it. */
   bags?: Record<string, [newSeal: string, left: number]>;
   oldSeal?: string;
@@ -68,9 +66,13 @@ export interface Packing {
 
 /** From the step that says what goes in, to the receipt. */
 export async function packAndSeal(page: Page, packing: Packing) {
-  const { scans = [], bags = {}, oldSeal, newSeal, count, signers } = packing;
+  const { bags = {}, oldSeal, newSeal, count, signers } = packing;
+  await expect(button(page, 'Continue')).toBeVisible();
+  const picks = await currentStep(page)
+    .getByText(/ · lot .+ · expires /)
+    .allInnerTexts();
   await goOn(page);
-  for (const seal of [...scans, ...Object.keys(bags)]) await enterSeal(page, seal);
+  for (const pick of picks) await enterSeal(page, pick.replace(/ · .*/, ''));
   const opened = Object.entries(bags);
   await resealBags(page, Object.fromEntries(opened.map(([old, [seal]]) => [old, seal])));
   if (oldSeal) await typeCode(field(page, 'Old seal number'), oldSeal);

@@ -36,7 +36,7 @@ export function CountDetail({ place }: { place: Countable }): ReactElement {
   const when = (instant: string): string => capitalised(whenText(instant, timeZone, now));
 
   const summary = (
-    <Stack gap="gap" style={styles.summary}>
+    <Stack style={styles.summary}>
       <DetailHeading
         title={place.name}
         subtitle={dotted(

@@ -32,7 +32,7 @@ export function countsDue({ ledger, onHand, now }: Outlook): PanelContent {
         title: name,
         subtitle: `Last counted ${whenText(countedAt, timeZone, now)}`,
         pill: { label: status === 'overdue' ? 'Overdue' : 'Due now', tone },
-        place: inCustody({ screen: 'Counts' }),
+        place: inCustody({ screen: 'Counts', params: { placeId: id } }),
       };
     }),
     aside: `${all.length - due.length} of ${all.length} up to date`,

@@ -18,6 +18,7 @@ import { useNow } from '../../../hooks/useNow';
 import type { Paged } from '../../../hooks/usePagedQuery';
 import { atItem, useOpenPlace } from '../../../navigation/places';
 import { space } from '../../../theme/theme';
+import { holderWords } from '../../transfer/shipments';
 import type { Lot } from '../hooks/useLots';
 import { useTicks } from '../hooks/useTicks';
 
@@ -108,7 +109,10 @@ export function LotDetail({ lot: { lotNo, drug, onHand, qty } }: { lot: Lot }): 
                 dose.victimTag && `tag ${dose.victimTag}`,
               ) || 'No reference'
             }
-            subtitle={dotted(doseText(dose, drug), `${dose.staffName} at ${dose.unitName}`)}
+            subtitle={dotted(
+              doseText(dose, drug),
+              holderWords({ staff, units }, dose.staffId, dose.unitId),
+            )}
             meta={stampText(dose.at, company.timeZone, now)}
             onPress={() => open(atItem(dose.itemId))}
           />

@@ -43,7 +43,7 @@ export function StockToClear({ items, move, verb, empty, onGo }: Props): ReactEl
         <Inline style={styles.buttons}>
           <Button
             variant="secondary"
-            label={none ? 'Tick all' : 'Untick all'}
+            label={none ? 'Select all' : 'Select none'}
             onPress={() => ticks.tickAll(none)}
           />
           <Button

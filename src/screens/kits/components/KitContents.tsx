@@ -8,7 +8,7 @@ import { countText, numberText, quantityText } from '@vialtrail/core/words/quant
 import { type ReactElement, useState } from 'react';
 
 import { sortedBy } from '../../../components/directory/sortedBy';
-import { Card, ChoiceSheet, Row } from '../../../components/shared';
+import { ChoiceSheet, Row } from '../../../components/shared';
 import { itemWords } from '../../../components/stock/itemWords';
 import { itemPill } from '../../../components/stock/pills';
 import { useLedger } from '../../../hooks/ledger/useLedger';
@@ -32,7 +32,7 @@ export function KitContents({
   const drugs = [...ledger.drugs.values()].filter(({ id }) => held.has(id) || par.has(id));
 
   return (
-    <Card flush heading="Contents" aside={par.size > 0 ? 'Against par' : 'No par is set'}>
+    <>
       {sortedBy(drugs, drugLabel).map((drug) => {
         const title = drugLabel(drug);
         const among = held.get(drug.id) ?? [];
@@ -83,6 +83,6 @@ export function KitContents({
           onClose={() => setChoosing(null)}
         />
       )}
-    </Card>
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { kitStatus } from '@vialtrail/core/stock/kitStatus';
 import { whenText } from '@vialtrail/core/words/dates';
 import { capitalised, dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FactsStrip, IconButton, Pill, SectionHeading, Stack } from '../../../components/shared';
 import { ActionButtons } from '../../../components/stock/ActionButtons';
@@ -30,42 +30,52 @@ export function KitDetail({ kit, onEdit }: { kit: Kit; onEdit: () => void }): Re
     instant && capitalised(whenText(instant, ledger.company.timeZone, now));
 
   const summary = (
-    <Stack gap="gap" style={styles.summary}>
-      <DetailHeading
-        title={kit.name}
-        subtitle={
-          first
-            ? dotted(
-                `Held by ${holderWords(ledger, kit.custodianId, kit.unitId)}`,
-                kit.inTransit && `on its way to ${destinationOf(first, ledger)}`,
-              )
-            : 'Nothing is in it'
-        }
-        trailing={<IconButton icon="create-outline" label="Edit" onPress={onEdit} />}
-      >
-        <Pill {...(kit.active ? kitPill(status, ledger) : { label: 'Inactive' })} />
-        {items.some(({ id }) => ledger.pendingItemIds.has(id)) && <Pill {...PENDING_PILL} />}
-      </DetailHeading>
-      <FactsStrip
-        facts={[
-          {
-            label: 'Seal',
-            value: first && (kit.opened ? 'Opened' : kit.seal),
-            tone: kit.opened ? 'amber' : undefined,
-          },
-          { label: 'Home', value: ledger.units.get(kit.homeUnitId)?.name },
-          { label: 'Handed over', value: when(kit.handedOverAt) },
-          {
-            label: 'Count due',
-            value: when(count.dueAt),
-            tone: count.status === 'overdue' ? 'red' : undefined,
-          },
-        ]}
-      />
-      <ActionButtons {...offers} subject={kit.name} />
+    <>
+      <Stack gap="gap" style={styles.inset}>
+        <DetailHeading
+          title={kit.name}
+          subtitle={
+            first
+              ? dotted(
+                  `Held by ${holderWords(ledger, kit.custodianId, kit.unitId)}`,
+                  kit.inTransit && `on its way to ${destinationOf(first, ledger)}`,
+                )
+              : 'Nothing is in it'
+          }
+          trailing={<IconButton icon="create-outline" label="Edit" onPress={onEdit} />}
+        >
+          <Pill {...(kit.active ? kitPill(status, ledger) : { label: 'Inactive' })} />
+          {items.some(({ id }) => ledger.pendingItemIds.has(id)) && <Pill {...PENDING_PILL} />}
+        </DetailHeading>
+        <FactsStrip
+          facts={[
+            {
+              label: 'Seal',
+              value: first && (kit.opened ? 'Opened' : kit.seal),
+              tone: kit.opened ? 'amber' : undefined,
+            },
+            { label: 'Home', value: ledger.units.get(kit.homeUnitId)?.name },
+            { label: 'Handed over', value: when(kit.handedOverAt) },
+            {
+              label: 'Count due',
+              value: when(count.dueAt),
+              tone: count.status === 'overdue' ? 'red' : undefined,
+            },
+          ]}
+        />
+        <ActionButtons {...offers} subject={kit.name} />
+      </Stack>
+      <View style={styles.inset}>
+        <SectionHeading
+          title="Contents"
+          aside={kit.par.length > 0 ? 'Against par' : 'No par is set'}
+        />
+      </View>
       <KitContents status={status} />
-      <SectionHeading title="History" />
-    </Stack>
+      <View style={styles.inset}>
+        <SectionHeading title="History" />
+      </View>
+    </>
   );
 
   return (
@@ -78,5 +88,5 @@ export function KitDetail({ kit, onEdit }: { kit: Kit; onEdit: () => void }): Re
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: space.inset, paddingBottom: 0 },
+  inset: { padding: space.inset, paddingBottom: 0 },
 });

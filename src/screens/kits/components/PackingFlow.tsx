@@ -81,6 +81,8 @@ export function PackingFlow({
           closing,
         ],
         sealsBefore: (bags.step ?? seal.opening ?? closing).key,
+        // The record says which numbered vial went in, so each one is scanned.
+        alsoScans: ({ type }) => type === 'packed',
         outline: [{ type: 'seal_replaced' }],
         entries: (actorId) => {
           if (added.length === 0) return [];

@@ -54,11 +54,11 @@ export function Unpack({ kit }: { kit: Kit }): ReactElement {
       title="What comes out?"
       hint={`It stays with ${holder}, as loose stock.`}
       problem={form.errors.ids}
-      validate={() => form.check({ ids: leaving.length === 0 && 'Tick what comes out' })}
+      validate={() => form.check({ ids: leaving.length === 0 && 'Select what comes out' })}
       secondary={
         <Button
           variant="secondary"
-          label="Tick all"
+          label="Select all"
           onPress={() => form.change({ ids: kit.itemIds })}
         />
       }
@@ -97,8 +97,8 @@ export function Unpack({ kit }: { kit: Kit }): ReactElement {
           staying.length > 0 && seal.closing(),
         ],
         outline: [{ type: 'seal_replaced' }],
-        // An emptied kit gets no new seal, which would have kept a wrong old one on the record.
-        alwaysScans: staying.length === 0 && seal.opening !== null,
+        // An emptied kit is not resealed, so its seal is checked as any other is.
+        alsoScans: () => staying.length === 0 && seal.opening !== null,
         entries: [
           ...leaving.map((item): Entry => ({ type: 'packed', ...placeOf(item), kitId: null })),
           ...seal.entriesOver(leaving.length > 0 ? staying : [], 'Stock taken out'),

@@ -8,6 +8,9 @@ import { useNow, useToday } from '../../../hooks/useNow';
 import { type Source, useSource } from '../../picking/useSource';
 import { deliveriesFor, type Delivery } from '../deliveries';
 
+// As many as one trip from the vault takes.
+const TICKED_AT_FIRST = 8;
+
 interface Restock {
   source: Source;
   /** The units that the source could refill. */
@@ -19,7 +22,7 @@ interface Restock {
   tick: (unitId: string, ticked: boolean) => void;
 }
 
-/** What is low and how to refill it. Every unit starts ticked, unless a link named one. */
+/** What is low and how to refill it. The first units start ticked, unless a link named one. */
 export function useRestock(linkedUnitId: string | undefined): Restock {
   const { units, kits, items, company } = useLedger();
   const now = useNow();
@@ -36,7 +39,9 @@ export function useRestock(linkedUnitId: string | undefined): Restock {
   );
   const low = belowPar.filter((each) => each !== lowStore);
   const linked = low.find(({ unit }) => unit.id === linkedUnitId);
-  const ticked = low.filter((each) => ticks[each.unit.id] ?? (!linked || each === linked));
+  const ticked = low.filter(
+    (each, place) => ticks[each.unit.id] ?? (linked ? each === linked : place < TICKED_AT_FIRST),
+  );
 
   return {
     source,

@@ -29,19 +29,15 @@ export function useDestination(stock: Stock | null, purpose: Purpose): Destinati
   const receiver = staff.get(form.values.toStaffId ?? '');
 
   const usualUnitId = (): string | undefined => {
-    if (stock?.kit && purpose === 'checkIn') return stock.kit.homeUnitId;
+    const kit = stock?.kit;
+    if (kit && purpose === 'checkIn') return kit.homeUnitId;
     if (!receiver) return undefined;
-    // A box that was packed in the vault goes to its own vehicle.
-    const leavesVault = units.get(stock?.kit?.unitId ?? '')?.type === 'vault';
-    if (
-      stock?.kit &&
-      stock.kit.unitId !== stock.kit.homeUnitId &&
-      (leavesVault || !stock.kit.handedOverAt) &&
-      !purpose
-    )
-      return stock.kit.homeUnitId;
+    const inVault = units.get(kit?.unitId ?? '')?.type === 'vault';
+    // A box that was packed somewhere else goes to its own vehicle.
+    const goesHome = kit && kit.unitId !== kit.homeUnitId && (inVault || !kit.handedOverAt);
+    if (goesHome && !purpose) return kit.homeUnitId;
     // At a change of shift the box stays on its vehicle, whichever station the relief is from.
-    const staysPut = stock?.kit && !purpose && !leavesVault && form.values.faceToFace;
+    const staysPut = kit && !purpose && !inVault && form.values.faceToFace;
     const own = units.get(receiver.unitId ?? '');
     return own?.active && !staysPut ? own.id : stock?.items[0].unitId;
   };

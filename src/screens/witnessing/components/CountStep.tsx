@@ -120,7 +120,7 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
               renderRow={({ entered, ...other }) => (
                 <Row
                   title={other.drugName}
-                  subtitle={whichOne(other) ?? other.concentration}
+                  subtitle={dotted(round !== 'byItem' && other.concentration, whichOne(other))}
                   value={entered === undefined ? undefined : numberText(entered)}
                   selected={other.key === line.key}
                   onPress={() => setCurrentKey(other.key)}

@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { refusal } from '@vialtrail/core/custody/refusals';
 import { sealKey } from '@vialtrail/core/custody/seals';
+import { dotted } from '@vialtrail/core/words/phrases';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 
 import { type Scan, Scanner } from '../../../components/capture/Scanner';
@@ -102,7 +103,7 @@ export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): R
   return (
     <StepPane
       title={only ? `Scan the ${only.sealWord}` : 'Scan each seal'}
-      hint={only ? `On ${only.name}.` : 'In any order.'}
+      hint={only ? dotted(only.name, !only.kit && whereabouts(ledger, only)) : 'In any order.'}
       secondary={
         <Button
           variant="secondary"

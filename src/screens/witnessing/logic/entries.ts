@@ -10,7 +10,7 @@ import { numberText } from '@vialtrail/core/words/quantities';
 import type { Ledger } from '../../../sync/ledger/ledger';
 
 import type { FlowState } from './flowState';
-import type { CountPlan } from './plan';
+import type { ActionPlan, CountPlan } from './plan';
 import { type Stock, stockById } from './stock';
 import { type Expectation, type ItemCount, itemCounts, nextQuestion, type Tally } from './tally';
 
@@ -29,10 +29,10 @@ export function stockToScan(
   ledger: Ledger,
   seals: Seals,
   entries: Entry[],
-  always = false,
+  also?: ActionPlan['alsoScans'],
 ): Stock[] {
   const ids = entries
-    .filter((entry) => always || requirementsOf([entry], ledger.company.policy).seal)
+    .filter((entry) => also?.(entry) || requirementsOf([entry], ledger.company.policy).seal)
     .map((entry) => sealBearer(ledger, seals, entry));
   return [...new Set(ids)].flatMap((id) => stockById(ledger, id) ?? []);
 }

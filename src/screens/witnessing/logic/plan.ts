@@ -78,8 +78,8 @@ export interface ActionPlan {
   steps: (OwnStep | false | null | undefined)[];
   /** Asks for the seals ahead of the own step with this key, instead of after them all. */
   sealsBefore?: string;
-  /** Asks for the seals also on entries that the rules would take without. */
-  alwaysScans?: boolean;
+  /** Asks for the seals of these entries too, which the rules would take without. */
+  alsoScans?: (entry: Entry) => boolean;
   /** The kinds of entry to come, so that the rail is right before there are any. */
   outline: EntryOutline[];
   /** Empty until enough is known. The flow adds each one's id, scanned seal and count. */

@@ -63,7 +63,7 @@ export function progressOf(
   const alwaysCounts = plan.count?.always === true;
   const countsFirst = plan.count?.first === true || !required.witness;
 
-  const toScan = stockToScan(ledger, state.seals, described, plan.alwaysScans);
+  const toScan = stockToScan(ledger, state.seals, described, plan.alsoScans);
   const onRecord = toScan.map(({ id, seal }) => [id, { code: seal ?? '', typed: false }] as const);
   const seals = { ...Object.fromEntries(onRecord), ...state.seals };
   const hear = (
