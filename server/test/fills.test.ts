@@ -83,6 +83,12 @@ describe('reading', () => {
     expect(await dates(csv(fill(1, 5, '03/03/2027')))).toEqual(['2027-03-03']);
   });
 
+  test('knows an Rx number however a spreadsheet has grouped it', async () => {
+    const spellings = ['604211', '"604,211"', '604.211', '604 211', '604211.000', 'Rx #604211'];
+    const { rows } = await pharmacy.preview(csv(...spellings.map((rx) => fill(rx, 5))));
+    expect(rows.map((row) => row.reference)).toEqual(spellings.map(() => '604211'));
+  });
+
   test('tells thousands from decimals by the rest of the column', async () => {
     const first = async (...quantities: string[]) =>
       (await pharmacy.preview(csv(...quantities.map((qty, rx) => fill(rx, `"${qty}"`))))).rows[0]
@@ -97,6 +103,7 @@ describe('reading', () => {
     [fill(1, '"1,000"'), /thousands or decimals/],
     [fill(1, 7.5), /not a whole number/],
     [fill(1, -30), /reverses a fill/],
+    [fill('n/a', 30), /not an Rx number/],
     [fill('', 30), /Rx number is missing/],
     [fill(1, 30, '2027-02-30'), /not a date/],
     [fill(1, 30, '2027-03-06'), /in the future/],

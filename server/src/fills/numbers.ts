@@ -1,7 +1,8 @@
 /** An Rx number or an NDC, without what a spreadsheet adds when it takes one for text or a number. */
 export function plainCode(cell: string): string {
-  const code = cell.replace(/^="(.*)"$|^'/, '$1').replace(/^([\d,]+)[.,]00?$/, '$1');
-  return /^\d{1,3}(,\d{3})+$/.test(code) ? code.replaceAll(',', '') : code;
+  const code = cell.normalize('NFKC').replace(/^="(.*)"$|^'/, '$1');
+  const [, grouped] = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:[.,]0+)?$/.exec(code) ?? [];
+  return grouped?.replace(/\D/g, '') ?? code.replace(/^(\d+)[.,]0+$/, '$1');
 }
 
 /** A spreadsheet shows a long number as 4.06E+08, and saves it without its last digits. */

@@ -103,7 +103,7 @@ function rowOf(
   fillDate: string | null,
   qty: number | 'unclear',
 ): FillRow | string {
-  const reference = plainCode(cells.reference);
+  const reference = plainCode(cells.reference).replace(/^rx[ #:]+/i, '');
   const ndc = plainCode(cells.ndc).replace(/(?<=\d)[ \p{Pd}](?=\d)/gu, '-');
   const fillNo = plainCode(cells.fillNo);
   if (!cells.date) return 'The date is missing.';
@@ -111,6 +111,7 @@ function rowOf(
 
   return (
     codeProblem('Rx number', reference) ||
+    (!/^\S*\d\S*$/.test(reference) && `${quoted(reference)} is not an Rx number.`) ||
     (!/^\d{0,3}$/.test(fillNo) && `The fill number ${quoted(fillNo)} is not one from 0 to 999.`) ||
     codeProblem('NDC', ndc) ||
     quantityProblem(cells.qty, qty) || {

@@ -40,7 +40,7 @@ export class Shelf {
       return `It may be in the ${quantityText(writeOff.qty, this.drug.form)} written off after a count on ${dateText(writeOff.date)}`;
     }
     return this.countedOn && fillDate < this.countedOn
-      ? `All of this drug was counted or received later, on ${dateText(this.countedOn)} or since`
+      ? 'Every bottle of this drug has been counted or received since'
       : null;
   }
 

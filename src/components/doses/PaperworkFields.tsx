@@ -50,24 +50,20 @@ export function PaperworkFields({ form, recorded }: Props): ReactElement {
           />
         ))}
       </FieldRow>
-      {(shows('orderType') || victims.size > 0) && (
-        <FieldRow>
-          {shows('orderType') && (
-            <ChoiceChips
-              label={labels.orderType}
-              options={choicesOf(ORDER_TYPE_LABELS)}
-              {...form.field('orderType')}
-            />
-          )}
-          {victims.size > 0 && (
-            <Select<string | null>
-              label="Victim"
-              optional
-              options={recorded?.victimId ? tagged : [NOBODY, ...tagged]}
-              {...form.field('victimId')}
-            />
-          )}
-        </FieldRow>
+      {shows('orderType') && (
+        <ChoiceChips
+          label={labels.orderType}
+          options={choicesOf(ORDER_TYPE_LABELS)}
+          {...form.field('orderType')}
+        />
+      )}
+      {victims.size > 0 && (
+        <Select<string | null>
+          label="Victim"
+          optional
+          options={recorded?.victimId ? tagged : [NOBODY, ...tagged]}
+          {...form.field('victimId')}
+        />
       )}
     </>
   );

@@ -4,7 +4,14 @@ import { dotted } from '@vialtrail/core/words/phrases';
 import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, IconButton, Inline, Page, useIsWide } from '../../components/shared';
+import {
+  Button,
+  type ButtonProps,
+  IconButton,
+  Inline,
+  Page,
+  useIsWide,
+} from '../../components/shared';
 import { useUnreadAlertCount } from '../../hooks/alerts/useAlerts';
 import { radii, space } from '../../theme/theme';
 
@@ -27,6 +34,12 @@ export function DashboardScreen(): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const inColumns = wide && height >= LEAST_HEIGHT_FOR_COLUMNS * fontScale;
 
+  const { capabilities } = outlook.ledger.company.policy;
+  const usualAction: ButtonProps =
+    capabilities.includes('dispensing') && !capabilities.includes('kits')
+      ? { icon: 'receipt-outline', label: 'Dispense', onPress: () => navigate('Dispense') }
+      : { icon: 'swap-horizontal', label: 'Transfer', onPress: () => navigate('Transfer') };
+
   const actions = (
     <>
       <Button
@@ -43,12 +56,7 @@ export function DashboardScreen(): ReactElement {
         onPress={() => navigate('RecordLoss')}
         style={styles.action}
       />
-      <Button
-        icon="swap-horizontal"
-        label="Transfer"
-        onPress={() => navigate('Transfer')}
-        style={styles.action}
-      />
+      <Button {...usualAction} style={styles.action} />
     </>
   );
   const cards = (

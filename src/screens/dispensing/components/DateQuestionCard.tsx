@@ -21,10 +21,10 @@ export function DateQuestionCard({ question, onAnswer }: Props): ReactElement {
       <Notice
         tone="amber"
         icon="calendar-outline"
-        title="This file’s dates can be read two ways"
-        message="Your answer applies to every row."
+        title={`Which day is ${question.text}?`}
+        message="This file’s dates can be read two ways. Your answer applies to every row."
       />
-      <Card flush heading={`Which day is ${question.text}?`} aside={`Line ${question.line}`}>
+      <Card flush heading={`Line ${question.line} was filled on`}>
         {ORDERS.map(({ value, label }) => (
           <Row
             key={value}

@@ -17,8 +17,10 @@ import {
   type Fact,
   FactsStrip,
   Inline,
+  Pill,
   SectionHeading,
 } from '../../../components/shared';
+import { DetailHeading } from '../../../components/stock/DetailHeading';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useItem } from '../../../hooks/stock/useItems';
 import { useNow } from '../../../hooks/useNow';
@@ -26,7 +28,6 @@ import { atItem, useOpenPlace } from '../../../navigation/places';
 import { dosePill } from '../dosePill';
 
 import { DoseHistory } from './DoseHistory';
-import { RecordHeading } from './RecordHeading';
 
 interface Props {
   dose: Dose;
@@ -60,15 +61,16 @@ export function DoseDetail({ dose, drug, victimTag }: Props): ReactElement {
 
   return (
     <Card scroll>
-      <RecordHeading
+      <DetailHeading
         title={doseText(dose, drug)}
         subtitle={dotted(
           `${ledger.staff.get(dose.staffId)?.name} at ${ledger.units.get(dose.unitId)?.name}`,
           whenText(dose.at, timeZone, now),
           dose.fromDoseId && 'repeat dose',
         )}
-        pill={dosePill(dose, ledger, now) ?? { label: 'Accounted for', tone: 'green' }}
-      />
+      >
+        <Pill {...(dosePill(dose, ledger, now) ?? { label: 'Accounted for', tone: 'green' })} />
+      </DetailHeading>
       {dose.drawn !== null && (
         <FactsStrip
           facts={[

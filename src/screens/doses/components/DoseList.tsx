@@ -57,7 +57,12 @@ export function DoseList({
   const rows = {
     keyOf: ({ id }: Dose) => id,
     renderRow: (dose: Dose) => (
-      <DoseRow dose={dose} selected={dose.id === selectedId} onPress={() => onSelect(dose.id)} />
+      <DoseRow
+        dose={dose}
+        namesMissing={view === 'incomplete'}
+        selected={dose.id === selectedId}
+        onPress={() => onSelect(dose.id)}
+      />
     ),
   };
 

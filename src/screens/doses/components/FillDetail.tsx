@@ -10,7 +10,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AwaitedRecord } from '../../../components/doses/AwaitedRecord';
-import { Button, Card, FactsStrip, Inline, SectionHeading } from '../../../components/shared';
+import {
+  Button,
+  Card,
+  FactsStrip,
+  Inline,
+  Pill,
+  type PillProps,
+  SectionHeading,
+} from '../../../components/shared';
+import { DetailHeading } from '../../../components/stock/DetailHeading';
 import { useIsReturned, useParts } from '../../../hooks/doses/useFill';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useNow } from '../../../hooks/useNow';
@@ -18,7 +27,8 @@ import { atItem, useOpenPlace } from '../../../navigation/places';
 import { dosePill } from '../dosePill';
 
 import { DoseHistory } from './DoseHistory';
-import { RecordHeading } from './RecordHeading';
+
+const RETURNED: PillProps = { label: 'Returned to stock', tone: 'blue' };
 
 export function FillDetail({ dose, drug }: { dose: Dose; drug: Drug }): ReactElement {
   const ledger = useLedger();
@@ -31,17 +41,17 @@ export function FillDetail({ dose, drug }: { dose: Dose; drug: Drug }): ReactEle
   if (!parts) return <AwaitedRecord error={error} onRetry={retry} />;
 
   const qty = parts.reduce((sum, part) => sum + part.dose.qty, 0);
+  const pill = isReturned ? RETURNED : dosePill(dose, ledger, now);
   const lots = new Set(parts.map(({ item }) => item.lotNo));
 
   return (
     <Card scroll>
-      <RecordHeading
+      <DetailHeading
         title={fillName(paperwork)}
         subtitle={dotted(drugLabel(drug), ledger.units.get(dose.unitId)?.name)}
-        pill={
-          isReturned ? { label: 'Returned to stock', tone: 'blue' } : dosePill(dose, ledger, now)
-        }
-      />
+      >
+        {pill && <Pill {...pill} />}
+      </DetailHeading>
       <FactsStrip
         facts={[
           { label: 'Quantity', value: quantityText(qty, drug.form) },

@@ -10,6 +10,7 @@ import { space } from '../../../theme/theme';
 export function EventLinks({ event }: { event: CustodyEvent }): ReactElement {
   const open = useOpenPlace();
   const { linkedItemId, discrepancyId } = event.details;
+  const isDose = event.type === 'administered' || event.type === 'dispensed';
   const link = (label: string, place: Place): ReactElement => (
     <Button
       variant="quiet"
@@ -33,6 +34,11 @@ export function EventLinks({ event }: { event: CustodyEvent }): ReactElement {
             inCustody({ screen: 'Discrepancies', params: { discrepancyId } }),
           )
         : null}
+      {isDose &&
+        link(
+          event.type === 'dispensed' ? 'Open the fill' : 'Open the dose',
+          inCustody({ screen: 'Doses', params: { view: 'all', doseId: event.id } }),
+        )}
       {event.victimId
         ? link('Open the victim', { screen: 'Victims', params: { victimId: event.victimId } })
         : null}
