@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,server}/test/**/*.test.ts', 'test/{app,dev}/**/*.test.ts'],
+    include: ['{core,server}/test/**/*.test.ts', 'test/{app,dev,releases}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -28,7 +28,9 @@ async function serve(): Promise<void> {
   app.log.info('Shutting down');
   // A kept-alive connection would otherwise stay open after its last answer.
   setInterval(() => app.server.closeIdleConnections(), 100).unref();
-  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  // PostgreSQL rolls an unfinished write back, and its tablet sends it again.
+  const giveUp = (): never => exitWithFailure('Stopped with requests still unanswered.');
+  setTimeout(giveUp, SHUTDOWN_GRACE_MS).unref();
   await app.close();
   await db.$client.end();
 }

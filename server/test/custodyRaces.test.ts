@@ -14,6 +14,7 @@ import {
   on,
   waste,
 } from './support/custody';
+import { overlap } from './support/locks';
 import { startServer, type TestServer } from './support/server';
 
 let server: TestServer;
@@ -25,30 +26,11 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-/** Holds every write back until all the tasks are waiting in PostgreSQL, so they truly overlap. */
-async function overlap(tasks) {
-  const gate = await server.db.$client.connect();
-  const waiting = `
-    select count(*)::int, pg_stat_clear_snapshot() from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
-  await gate.query('begin; lock table actions in share mode');
-  const started = [];
-  try {
-    for (const task of tasks) {
-      started.push(task());
-      await expect
-        .poll(async () => (await gate.query(waiting)).rows[0].count, { timeout: 20_000 })
-        .toBe(started.length);
-    }
-  } finally {
-    await gate.query('commit');
-    gate.release();
-  }
-  return Promise.all(started);
-}
-
 async function race(...requests: [path: string, body: object][]) {
-  const answers = await overlap(requests.map((request) => () => agency.admin.post(...request)));
+  const answers = await overlap(
+    server.db,
+    requests.map((request) => () => agency.admin.post(...request)),
+  );
   return answers.sort((a, b) => a.status - b.status);
 }
 
@@ -170,7 +152,7 @@ test('two resolutions of one shortage write it off once', async () => {
 test('a settled position waits for the write that is under way', async () => {
   const settled = () => settledPosition(server.db, agency.company.id);
   const action = await agency.sign([agency.receipt()]);
-  const [, position] = await overlap([
+  const [, position] = await overlap(server.db, [
     () => agency.admin.create('/custody-events', action),
     settled,
   ]);

@@ -1,14 +1,12 @@
-import { once } from 'node:events';
-
-import type { LiveMessage } from '@vialtrail/core/contract/live';
 import { LIMITS } from '@vialtrail/core/limits';
 import { HEARTBEAT_MS, LIVE_CLOSE } from '@vialtrail/core/liveSocket';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { WebSocket } from 'ws';
 
 import { arrangeAgency } from './support/agency';
 import { arrangeCustody, count, type Custody } from './support/custody';
+import { eventually } from './support/eventually';
+import { greet, listen } from './support/live';
 import { startServer, type TestServer } from './support/server';
 
 const VICTIM = { tag: 'T-1', triage: 'red', locationText: 'North stairwell' };
@@ -19,8 +17,6 @@ let first: TestServer;
 let second: TestServer;
 let agency: Custody;
 
-const eventually = <Value>(read: () => Value) => expect.poll(read, { timeout: 20_000 });
-
 beforeAll(async () => {
   first = await startServer();
   second = await startServer({ databaseUrl: first.databaseUrl });
@@ -30,23 +26,6 @@ afterAll(async () => {
   await second.stop();
   await first.stop();
 });
-
-async function greet(server: TestServer, greeting: string, options = {}) {
-  const socket = new WebSocket(`${server.url}/live`, options);
-  onTestFinished(() => socket.terminate());
-  const messages: LiveMessage[] = [];
-  socket.on('message', (data) => messages.push(JSON.parse(String(data))));
-  const closed = once(socket, 'close').then(([code]) => code);
-  await once(socket, 'open');
-  socket.send(greeting);
-  await Promise.race([once(socket, 'message'), closed]);
-  const got = (type: LiveMessage['type']) => messages.filter((message) => message.type === type);
-  return { messages, closed, got };
-}
-
-function listen(server: TestServer, { accessToken }: { accessToken: string }, options = {}) {
-  return greet(server, JSON.stringify({ type: 'auth', accessToken }), options);
-}
 
 test("news reaches a company's admins on every server, once, and no other company", async () => {
   const other = await arrangeAgency(first);

@@ -3,41 +3,15 @@ import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@vialtrail/core/time';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { inTransaction, openDatabase } from '../src/db/connection';
-import { migrateDatabase } from '../src/db/migrate';
 import { runJobs } from '../src/jobs/runJobs';
 
 import { arrangeAgency, PASSWORD } from './support/agency';
 import { clientOf } from './support/client';
 import { arrangeCustody, dose, handOver } from './support/custody';
 import { createDatabase, runOnPostgres } from './support/database';
+import { emptyDatabase, ownServer } from './support/owned';
 import { runAdminCommand, spawnServer } from './support/processes';
 import { startServer } from './support/server';
-
-async function emptyDatabase() {
-  const database = await createDatabase();
-  onTestFinished(async () => void (await database.drop()));
-  return database;
-}
-
-async function ownServer(databaseUrl?: string) {
-  const server = await startServer({ databaseUrl });
-  onTestFinished(server.stop);
-  return server;
-}
-
-test('servers that start together on an empty database run each migration once', async () => {
-  const { url } = await emptyDatabase();
-  const pools = [openDatabase(url), openDatabase(url), openDatabase(url)];
-  await Promise.all(pools.map((db) => migrateDatabase(db).finally(() => db.$client.end())));
-
-  const { entries } = JSON.parse(
-    await readFile(new URL('../migrations/meta/_journal.json', import.meta.url), 'utf8'),
-  );
-  expect((await runOnPostgres('table drizzle.__drizzle_migrations', url)).rowCount).toBe(
-    entries.length,
-  );
-});
 
 test('the admin command makes a first admin on an empty database, and resets a password', async () => {
   const { url } = await emptyDatabase();
@@ -65,31 +39,6 @@ test('the server names each setting that is missing or wrong', async () => {
   await expect(spawnServer({ DATABASE_URL: undefined, SERVER_SECRET: 'short' })).rejects.toThrow(
     /^DATABASE_URL: set it .*\nSERVER_SECRET: set it to 32 or more/,
   );
-});
-
-test('on SIGTERM the server finishes the request in hand, then exits', async () => {
-  const beside = await ownServer();
-  const agency = await arrangeAgency(beside);
-  const unit = await agency.addUnit();
-  const { url, stop } = await spawnServer({ DATABASE_URL: beside.databaseUrl });
-  onTestFinished(async () => void (await stop('SIGKILL')));
-  const admin = clientOf(url, agency.admin.accessToken);
-
-  const [answer, ended] = await inTransaction(beside.db, async ({ $client: blocker }) => {
-    await blocker.query('lock table units');
-    const waiting = admin.patch(`/units/${unit.id}`, { name: 'Renamed' });
-    const waiters = `select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))`;
-    await expect
-      .poll(async () => (await blocker.query(waiters)).rowCount, { timeout: 20_000 })
-      .toBeGreaterThan(0);
-    const ending = stop();
-    await expect
-      .poll(() => admin.read('/health').catch(() => 'closed'), { timeout: 20_000 })
-      .toBe('closed');
-    return [waiting, ending];
-  });
-  expect(await answer).toMatchObject({ status: 200 });
-  expect(await ended).toMatchObject({ code: 0, stderr: '' });
 });
 
 test('with its database gone the server answers 503, and recovers by itself', async () => {

@@ -13,6 +13,7 @@ export const jobRoutes: Feature = async (app, services) => {
     running = runJobs(services).catch((err: unknown) => app.log.error({ err }, 'a job failed'));
     await running;
   });
+  app.addHook('onListen', async () => void timer.trigger());
   app.addHook('onClose', async () => {
     timer.stop();
     await running;

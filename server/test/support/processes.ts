@@ -6,8 +6,11 @@ import { TEST_SECRET } from './server';
 
 type Environment = Record<string, string | undefined>;
 
-function launch(entry: string, args: string[], environment: Environment) {
-  const script = fileURLToPath(new URL(`../../src/${entry}.ts`, import.meta.url));
+function fromSource(entry: string) {
+  return ['--import', 'tsx', fileURLToPath(new URL(`../../src/${entry}.ts`, import.meta.url))];
+}
+
+function launch(nodeArguments: string[], environment: Environment) {
   const env = {
     ...process.env,
     SERVER_SECRET: TEST_SECRET,
@@ -16,7 +19,7 @@ function launch(entry: string, args: string[], environment: Environment) {
     DATABASE_POOL_SIZE: '4',
     ...environment,
   };
-  const child = spawn(process.execPath, ['--import', 'tsx', script, ...args], { env });
+  const child = spawn(process.execPath, nodeArguments, { env });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', (text) => (output.stdout += text));
   child.stderr.on('data', (text) => (output.stderr += text));
@@ -25,11 +28,11 @@ function launch(entry: string, args: string[], environment: Environment) {
 }
 
 export const runAdminCommand = (environment: Environment, ...args: string[]) =>
-  launch('admin', args, environment).ended;
+  launch([...fromSource('admin'), ...args], environment).ended;
 
 /** The production entry point in a process of its own. Rejects with its message if it cannot start. */
-export async function spawnServer(environment: Environment) {
-  const { child, ended } = launch('main', [], environment);
+export async function spawnServer(environment: Environment, bundle?: string) {
+  const { child, ended } = launch(bundle ? [bundle] : fromSource('main'), environment);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', (text) => {
       const address = /listening at (http:[^"]+)/.exec(text)?.[1];

@@ -23,7 +23,7 @@ export function createDisk() {
       },
       files: {
         keepPicture: guarded('keepPicture', (picture: Picture) => {
-          const name = `picture-${++kept}.png`;
+          const name = `picture-${++kept}.${picture.mimeType.replace('image/', '')}`;
           pictures.set(name, picture);
           return name;
         }),

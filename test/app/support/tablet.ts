@@ -2,6 +2,7 @@ import type { Person } from '../../../server/test/support/agency';
 import { fileForm } from '../../../server/test/support/client';
 import { drawSignature } from '../../../server/test/support/pictures';
 import { ApiError } from '../../../src/api/apiError';
+import type { Picture } from '../../../src/device/device';
 import { createLedgerStore } from '../../../src/sync/ledger/ledgerStore';
 import { Replica } from '../../../src/sync/ledger/replica';
 import { Outbox } from '../../../src/sync/outbox/outbox';
@@ -25,6 +26,7 @@ export async function startTablet(
   companyId: string,
   mounted: ReturnType<Disk['mount']>,
   network: Network,
+  bytesOf: (picture: Picture) => Buffer = () => signature,
 ) {
   const ask = async (...call: Parameters<Network>) => {
     const { status, body } = await network(...call);
@@ -35,8 +37,8 @@ export async function startTablet(
     ...mounted,
     transport: {
       isOnline: () => true,
-      upload: async () =>
-        (await ask('upload', () => admin.post('/media', fileForm(signature)))).url,
+      upload: async (picture) =>
+        (await ask('upload', () => admin.post('/media', fileForm(bytesOf(picture))))).url,
       post: (work) => ask('post', () => admin.post(routeOf(work), work.body)),
     },
   });
