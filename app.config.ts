@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withEntitlementsPlist,
+} from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -61,7 +66,19 @@ const config: ExpoConfig = {
 };
 
 // expo-notifications claims the push entitlement, which local alerts do not need.
-export default withEntitlementsPlist(config, (entitlements) => {
-  delete entitlements.modResults['aps-environment'];
-  return entitlements;
-});
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+// Else Android restarts the screen, and drops a half-signed flow, when a Bluetooth scanner wakes.
+const withScanners: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (manifest) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest.modResults).$;
+    const handled = activity['android:configChanges']?.split('|') ?? [];
+    activity['android:configChanges'] = [...new Set([...handled, 'navigation'])].join('|');
+    return manifest;
+  });
+
+export default withScanners(withoutPush(config));

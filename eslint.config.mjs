@@ -8,6 +8,15 @@ import typescript from 'typescript-eslint';
 
 const APP = ['./index.ts', './App.tsx', './src'];
 const PRODUCT = [...APP, './core/src', './server/src'];
+const NOT_IN_HERMES = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+];
 
 // Each `target` may not import from its `from`.
 const zones = [
@@ -67,6 +76,18 @@ export default defineConfig(
     files: ['index.ts', 'App.tsx', '{src,core/src}/**'],
     ignores: ['core/src/contract/**'],
     rules: {
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes lacks it.',
+        })),
+        {
+          property: 'localeCompare',
+          message: 'Hermes builds a collator for each call. Use naturalOrder.',
+        },
+      ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {

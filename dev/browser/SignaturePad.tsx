@@ -26,7 +26,6 @@ export function SignaturePad({
   width,
   height,
   initialStrokes,
-  onStrokeStart,
   onDrawn,
 }: SignaturePadProps): ReactElement {
   const canvas = useRef<HTMLCanvasElement>(null);
@@ -48,7 +47,6 @@ export function SignaturePad({
     event.currentTarget.setPointerCapture(event.pointerId);
     inHand.current = [];
     extendStroke(event);
-    onStrokeStart();
   };
 
   const endStroke = ({ currentTarget }: PenEvent): void => {

@@ -12,6 +12,8 @@ export const browserDevice: Device = {
   files,
   documents,
   alerts,
+  // A browser caches pictures under the token that fetched them, and its downloads are the user's.
+  clearTraces: () => Promise.resolve(),
   SignaturePad,
   DateTimeInput,
 };

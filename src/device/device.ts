@@ -41,6 +41,8 @@ export interface HtmlDocument {
   /** A whole page, with its pictures as data URIs. */
   html: string;
   landscape?: boolean;
+  /** In points, where the page's CSS asks for other than half an inch. iOS cannot read it there. */
+  sideMargin?: number;
 }
 
 /** Each call also resolves when the person closes the system's sheet without using it. */
@@ -83,7 +85,6 @@ export interface SignaturePadProps {
   width: number;
   height: number;
   initialStrokes: Stroke[];
-  onStrokeStart: () => void;
   /** Called after every stroke. */
   onDrawn: (signature: Signature) => void;
 }
@@ -105,6 +106,8 @@ export interface Device {
   files: DurableFiles;
   documents: Documents;
   alerts: LocalAlerts;
+  /** Removes the cached pictures, exports and alerts of a sign-in. Durable files are spared. */
+  clearTraces(): Promise<void>;
   SignaturePad: ComponentType<SignaturePadProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }

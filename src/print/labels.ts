@@ -8,9 +8,10 @@ import { printPage } from './page';
 import { qrSvg } from './qr';
 
 // The common US Letter sheet of thirty address labels, each 2⅝ by 1 inch.
+export const LABEL_SIDE_MARGIN = 13.5;
 const CSS = `
-  @page { size: letter; margin: 0.5in 0.1875in 0.4in; }
-  main { font-size: 0; }
+  @page { size: letter; margin: 0.5in ${LABEL_SIDE_MARGIN}pt 0.4in; }
+  main { width: 8.125in; font-size: 0; }
   .label { display: inline-flex; vertical-align: top; align-items: center; width: 2.625in; height: 1in; margin-right: 0.125in; padding-right: 0.06in; overflow: hidden; break-inside: avoid; font-size: 7.5pt; line-height: 1.25; overflow-wrap: anywhere; }
   .label:nth-child(3n) { margin-right: 0; }
   .qr { flex: none; width: 0.92in; height: 0.92in; }

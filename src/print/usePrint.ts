@@ -6,7 +6,7 @@ import { useDevice } from '../device/useDevice';
 interface Printing {
   printing: boolean;
   /** A failure is shown as a toast. */
-  print: (makePage: () => Promise<string>) => void;
+  print: (makePage: () => Promise<string>, sideMargin?: number) => void;
 }
 
 export function usePrint(): Printing {
@@ -14,10 +14,10 @@ export function usePrint(): Printing {
   const [printing, start] = useTransition();
   return {
     printing,
-    print: (makePage) =>
+    print: (makePage, sideMargin) =>
       start(async () => {
         try {
-          await documents.print({ html: await makePage() });
+          await documents.print({ html: await makePage(), sideMargin });
         } catch {
           showToast('That didn’t print. Check the printer and try again.', 'red');
         }

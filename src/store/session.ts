@@ -7,6 +7,7 @@ import type { Secrets } from '../device/device';
 
 const SIGN_IN_SECRET = 'sign-in';
 const ADDRESS_KEY = 'server-address';
+const OPENED_KEY = 'opened-before';
 
 export interface Session {
   serverAddress: string;
@@ -37,6 +38,11 @@ export async function loadSession(secrets: Secrets, defaultAddress: string): Pro
   try {
     const serverAddress = await AsyncStorage.getItem(ADDRESS_KEY);
     if (serverAddress) useSession.setState({ serverAddress });
+    // The keychain of iOS outlives the app, and whoever installs it again must not be signed in.
+    if (!(await AsyncStorage.getItem(OPENED_KEY))) {
+      await secrets.remove(SIGN_IN_SECRET);
+      await AsyncStorage.setItem(OPENED_KEY, 'yes');
+    }
     const kept = await secrets.read(SIGN_IN_SECRET);
     if (kept) useSession.setState(JSON.parse(kept) as Partial<Session>);
   } catch (error) {

@@ -45,7 +45,7 @@ function workingAdmin({ account, mustChangePassword }: Session): Sender | null {
 
 /** Reads all that the device keeps. It needs no network. */
 export async function loadServices(options: ServiceOptions): Promise<Services> {
-  const { files, secrets, alerts } = options.device;
+  const { files, secrets, alerts, clearTraces } = options.device;
   const [deviceId, outbox] = await Promise.all([
     loadDeviceId(),
     Outbox.open({
@@ -67,7 +67,7 @@ export async function loadServices(options: ServiceOptions): Promise<Services> {
   function workFor(admin: Sender | null): () => void {
     outbox.sendAs(admin);
     if (!admin) {
-      Promise.all([replica.clear(), clearHistory(files)]).catch(console.warn);
+      Promise.all([replica.clear(), clearHistory(files), clearTraces()]).catch(console.warn);
       return () => undefined;
     }
     void replica.open(admin);

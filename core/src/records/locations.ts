@@ -1,5 +1,6 @@
 import type { Company } from '../contract/company';
 import type { Unit } from '../contract/directory';
+import { naturalOrder } from '../words/search';
 
 type Registrant = Pick<Company, 'name' | 'address' | 'deaNumber'>;
 type Place = Pick<Unit, 'id' | 'name' | 'address' | 'deaNumber'>;
@@ -26,7 +27,7 @@ export function registeredLocations(
   const own: RegisteredLocation = { key: COMPANY_LOCATION, name, address, deaNumber, unitIds: [] };
   const locations = new Map([[own.key, own]]);
   const addressedFirst = [...units].sort(
-    (a, b) => Number(!a.address) - Number(!b.address) || a.name.localeCompare(b.name),
+    (a, b) => Number(!a.address) - Number(!b.address) || naturalOrder(a.name, b.name),
   );
   for (const unit of addressedFirst) {
     const key = locationKey(company, unit.deaNumber);

@@ -1,6 +1,7 @@
 import type { Company } from '../contract/company';
 import type { Item, Kit } from '../contract/stock';
 import { dateIn } from '../time';
+import { naturalOrder } from '../words/search';
 
 import { type CountSchedule, countSchedule } from './deadlines';
 import { type Shortfall, shortfalls } from './par';
@@ -66,5 +67,5 @@ export function kitStatuses(
   return [...kits]
     .filter((kit) => kit.active || kit.itemIds.length > 0)
     .map((kit) => kitStatus(kit, stock, company, now))
-    .sort((a, b) => urgency(a) - urgency(b) || a.kit.name.localeCompare(b.kit.name));
+    .sort((a, b) => urgency(a) - urgency(b) || naturalOrder(a.kit.name, b.kit.name));
 }

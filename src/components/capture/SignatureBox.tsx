@@ -47,14 +47,12 @@ export function SignatureBox({
 
   const drawn = (signature: Signature): void => {
     const signed = isSigned(signature.strokes, size);
-    onDrawingChange?.(false);
     onChange(signed ? signature : null);
     setOnPad(signed ? 'signature' : 'mark');
   };
 
   const clear = (): void => {
     wipe();
-    onDrawingChange?.(false);
     onChange(null);
   };
 
@@ -65,6 +63,9 @@ export function SignatureBox({
           role="img"
           aria-label="Signature pad"
           style={{ height }}
+          onTouchStart={() => onDrawingChange?.(true)}
+          onTouchEnd={() => onDrawingChange?.(false)}
+          onTouchCancel={() => onDrawingChange?.(false)}
           // A covered screen can measure 0, which must not cost the pad its ink.
           onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width) || width)}
         >
@@ -74,7 +75,6 @@ export function SignatureBox({
                 key={`${width} ${height} ${wipes}`}
                 {...size}
                 initialStrokes={fitStrokes(value?.strokes ?? [], size)}
-                onStrokeStart={() => onDrawingChange?.(true)}
                 onDrawn={drawn}
               />
             )}

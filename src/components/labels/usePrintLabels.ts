@@ -1,11 +1,11 @@
 import type { Item } from '@vialtrail/core/contract/stock';
 
 import { useLedger } from '../../hooks/ledger/useLedger';
-import { labelSheet } from '../../print/labels';
+import { LABEL_SIDE_MARGIN, labelSheet } from '../../print/labels';
 import { usePrint } from '../../print/usePrint';
 
 export function usePrintLabels(): (items: Item[]) => void {
   const { drugs } = useLedger();
   const { print } = usePrint();
-  return (items) => print(() => labelSheet(items, drugs));
+  return (items) => print(() => labelSheet(items, drugs), LABEL_SIDE_MARGIN);
 }

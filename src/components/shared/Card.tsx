@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { palette, space, surfaces } from '../../theme/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { Text } from './Text';
 
 export interface CardProps {
@@ -27,9 +28,7 @@ export function Card({ heading, aside, flush, scroll, style, children }: CardPro
         </View>
       )}
       {scroll ? (
-        <ScrollView contentContainerStyle={[styles.grow, body]} keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={[styles.grow, body]}>{children}</FormScrollView>
       ) : (
         <View style={[styles.grow, styles.shrink, body]}>{children}</View>
       )}

@@ -11,6 +11,7 @@ import {
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   type StyleProp,
@@ -50,6 +51,10 @@ export function ModalLayer(props: Props): null {
     putLayer(id, { label: props.label, onRequestClose: props.onRequestClose, content });
   }, [id, navigation, route, props]);
   useLayoutEffect(() => () => dropLayer(id), [id]);
+  // A panel makes room only for a keyboard that opens after it.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
 
   return null;
 }

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, sizes, space } from '../../theme/theme';
 
 import { IconButton } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { Inline } from './Stack';
 import { Text } from './Text';
 import { useIsWide } from './useIsWide';
@@ -83,12 +84,9 @@ export function Page({
           {!hideBanner && banner}
         </View>
         {scroll ? (
-          <ScrollView
-            contentContainerStyle={[styles.scrolled, column]}
-            keyboardShouldPersistTaps="handled"
-          >
+          <FormScrollView contentContainerStyle={[styles.scrolled, column]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { palette, sizes, space } from '../../theme/theme';
 
 import { IconButton } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { ModalLayer } from './ModalLayer';
 import { askToDiscard } from './modalStore';
 import { Notice } from './Notice';
@@ -61,9 +62,7 @@ export function Sheet({
       {fill ? (
         <View style={[styles.body, styles.fill]}>{children}</View>
       ) : (
-        <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.body}>{children}</FormScrollView>
       )}
       {footer ? (
         <View style={styles.footer}>

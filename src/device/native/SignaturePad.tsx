@@ -22,7 +22,6 @@ export function SignaturePad({
   width,
   height,
   initialStrokes,
-  onStrokeStart,
   onDrawn,
 }: SignaturePadProps): ReactElement {
   const pad = useRef<SignatureViewRef>(null);
@@ -52,7 +51,8 @@ export function SignaturePad({
   };
 
   return (
-    <View style={{ width, height }}>
+    // The library reports no end for a stroke that the system cuts short, yet keeps its ink.
+    <View style={{ width, height }} onTouchCancel={readPad}>
       <SignatureCanvas
         ref={pad}
         {...PEN}
@@ -62,7 +62,6 @@ export function SignaturePad({
         webStyle={CANVAS_ONLY}
         nestedScrollEnabled
         onLoadEnd={restoreStrokes}
-        onBegin={onStrokeStart}
         onEnd={readPad}
         onGetData={keepStrokes}
         onOK={(uri) => onDrawn({ uri, mimeType: 'image/png', strokes: strokes.current })}

@@ -7,17 +7,19 @@ import type { Documents, HtmlDocument } from '../device';
 // US Letter, in points. iOS takes its margins from here, and Android from the page's own CSS.
 const PORTRAIT = { width: 612, height: 792 };
 const LANDSCAPE = { width: 792, height: 612 };
-const MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+const MARGIN = 36;
 
 const PRINT_SHEET_CLOSED = 'ERR_PRINT_INCOMPLETE';
 
+// Brackets and the like go too: Android parses a file's address as a strict URI.
 function outgoingFile(fileName: string): File {
-  return new File(Paths.cache, fileName.replace(/[\\/:*?"<>|%#]/g, '-'));
+  return new File(Paths.cache, fileName.replace(/[\\/:*?"<>|%#[\]{}^`]/g, '-'));
 }
 
-async function renderPdf({ html, landscape }: HtmlDocument): Promise<File> {
+async function renderPdf({ html, landscape, sideMargin = MARGIN }: HtmlDocument): Promise<File> {
   const size = landscape ? LANDSCAPE : PORTRAIT;
-  const { uri } = await Print.printToFileAsync({ html, ...size, margins: MARGINS });
+  const margins = { top: MARGIN, bottom: MARGIN, left: sideMargin, right: sideMargin };
+  const { uri } = await Print.printToFileAsync({ html, ...size, margins });
   return new File(uri);
 }
 

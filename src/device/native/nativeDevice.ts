@@ -6,12 +6,14 @@ import { documents } from './documents';
 import { files } from './files';
 import { secrets } from './secrets';
 import { SignaturePad } from './SignaturePad';
+import { clearTraces } from './traces';
 
 export const nativeDevice: Device = {
   secrets,
   files,
   documents,
   alerts,
+  clearTraces,
   SignaturePad,
   DateTimeInput,
 };

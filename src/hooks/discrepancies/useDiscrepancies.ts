@@ -3,6 +3,7 @@ import type { Discrepancy } from '@vialtrail/core/contract/discrepancies';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { DiscrepancyDetail, ListedDiscrepancy } from '@vialtrail/core/contract/history';
 import type { Item } from '@vialtrail/core/contract/stock';
+import { naturalOrder } from '@vialtrail/core/words/search';
 import { useMemo } from 'react';
 
 import type { ApiError } from '../../api/apiError';
@@ -22,7 +23,7 @@ export function useOpenDiscrepancies(): DiscrepancyOnItem[] {
           const item = items.get(discrepancy.itemId);
           return item && discrepancy.status === 'open' ? [{ ...discrepancy, item }] : [];
         })
-        .sort((a, b) => b.openedAt.localeCompare(a.openedAt)),
+        .sort((a, b) => naturalOrder(b.openedAt, a.openedAt)),
     [discrepancies, items],
   );
 }

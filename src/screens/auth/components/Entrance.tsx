@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Stack, Text } from '../../../components/shared';
+import { FormScrollView, Stack, Text } from '../../../components/shared';
 import { palette, space } from '../../../theme/theme';
 
 import { BrandBanner, BrandPanel, Wordmark } from './BrandPanel';
@@ -25,7 +25,7 @@ export function Entrance({ title, message, children }: Props): ReactElement {
     <SafeAreaView style={[styles.page, panelBeside && styles.framed]}>
       {panelBeside && <BrandPanel />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScrollView contentContainerStyle={styles.centred} keyboardShouldPersistTaps="handled">
+        <FormScrollView contentContainerStyle={styles.centred}>
           {panelAbove && <BrandBanner />}
           <Stack gap="xl" style={styles.column}>
             {!panelBeside && !panelAbove && <Wordmark />}
@@ -37,7 +37,7 @@ export function Entrance({ title, message, children }: Props): ReactElement {
             </Stack>
             <Stack>{children}</Stack>
           </Stack>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

@@ -4,6 +4,7 @@ import {
   SCHEDULES_IN,
 } from '@vialtrail/core/records/schedules';
 import { drugLabel, listText } from '@vialtrail/core/words/phrases';
+import { naturalOrder } from '@vialtrail/core/words/search';
 import { type ReactElement, useState } from 'react';
 
 import { Chip, type Choice, ChoiceSheet, Inline, Notice } from '../../../components/shared';
@@ -43,7 +44,7 @@ function PickerChip({ title, options, value = '', onChange }: PickerProps): Reac
   );
 }
 
-const byLabel = (a: Choice<string>, b: Choice<string>): number => a.label.localeCompare(b.label);
+const byLabel = (a: Choice<string>, b: Choice<string>): number => naturalOrder(a.label, b.label);
 
 export function ScheduleFilter({ schedule, change }: ReportChoices): ReactElement {
   return (

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
   type ButtonProps,
+  FormScrollView,
   Inline,
   Notice,
   Stack,
@@ -40,11 +41,7 @@ export function StepPane({
   const padding = wide ? space.lg : space.md;
   return (
     <>
-      <ScrollView
-        scrollEnabled={!still}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.body, { padding }]}
-      >
+      <FormScrollView scrollEnabled={!still} contentContainerStyle={[styles.body, { padding }]}>
         {title ? (
           <Stack gap="xs">
             <Text role="heading" aria-level={2} variant={wide ? 'title' : 'heading'}>
@@ -54,7 +51,7 @@ export function StepPane({
           </Stack>
         ) : null}
         {children}
-      </ScrollView>
+      </FormScrollView>
       {primary || secondary || problem ? (
         <View style={[styles.footer, { paddingHorizontal: padding, paddingBottom: padding }]}>
           <Notice tone="red" message={problem} />
