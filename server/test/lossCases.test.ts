@@ -164,7 +164,7 @@ test("the printed facts are of the unit's own registration, with NDC and signatu
   expect(overview.issuer.lines.slice(0, 2)).toEqual(['7 Bay Road', 'DEA number AB1234563']);
   expect(Object.fromEntries(cells(overview.facts, 'label', 'value'))).toMatchObject({
     Discovered: 'Jan 15, 2027, 9:30 PM',
-    'Cases in the 24 months before': '1, with 0 filed',
+    'Cases, past 2 years': '1 other, 0 filed',
   });
   expect(rows).toMatchObject([
     { quantity: '2 vials', lotNo: 'A1905', ndc: expect.stringMatching(/^0409/) },

@@ -106,5 +106,8 @@ test('the diversion review sets a person beside their peers, opens the events an
   await button(page, /^1 vial wasted.*witnessed by Parker Partner/)
     .first()
     .click();
+  await expect(page.getByRole('img', { name: 'Signature of Parker Partner' })).toBeVisible();
+  await button(page, 'Close').last().click();
+  await button(page, 'Chain of custody').first().click();
   await expect(page.getByRole('heading', { name: 'Fentanyl 100 mcg/2 mL' })).toBeVisible();
 });

@@ -20,6 +20,7 @@ const LEAST_PEERS_IN_ROLE = 5;
 /** The chance that anyone honest stands out in a whole review. Its comparisons share it equally. */
 const FALSE_ALARM_CHANCE = 0.05;
 const ABOVE_PEERS_CHANCE = 0.01;
+const LEAST_WITNESS_SHARE = 0.4;
 const CREWED: readonly UnitType[] = ['ambulance', 'engine', 'vehicle', 'station'];
 const NO_CIRCLE: Circle = { pairings: [], witnessed: 0, routine: 0 };
 
@@ -72,11 +73,11 @@ function compare(samples: Sample[]): void {
 function readingOf({ measure, hits, occasions, comparison }: Sample, threshold: number): Reading {
   if (occasions === 0) return 'tooFew';
   if (!comparison) return 'noPeers';
-  if (comparison.chance > ABOVE_PEERS_CHANCE)
+  // Somebody has to be the most frequent witness, so a small share says nothing.
+  const isSmallShare = measure === 'sameWitness' && hits < occasions * LEAST_WITNESS_SHARE;
+  if (isSmallShare || comparison.chance > ABOVE_PEERS_CHANCE)
     return occasions < LEAST_OCCASIONS ? 'tooFew' : 'usual';
   if (hits <= HANDFUL) return 'tooFew';
-  // Somebody has to be the most frequent witness, so it takes half of the occasions to stand out.
-  if (measure === 'sameWitness' && hits * 2 < occasions) return 'above';
   return comparison.chance <= threshold ? 'standsOut' : 'above';
 }
 

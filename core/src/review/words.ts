@@ -54,7 +54,7 @@ export const MEASURE_WORDS: Record<Measure, { label: string; outOf: string; coun
 export const READING_LABELS: Record<Reading, string> = {
   standsOut: 'Worth a review',
   above: 'Higher, may be chance',
-  usual: 'In line with peers',
+  usual: 'Not unusual',
   tooFew: 'Too few to tell',
   noPeers: 'No peers to compare',
 };

@@ -7,7 +7,7 @@ import { dateTimeText } from '@vialtrail/core/words/dates';
 import { measureOf } from '@vialtrail/core/words/events';
 import { CAUSE_LABELS } from '@vialtrail/core/words/labels';
 import { dotted, midSentence } from '@vialtrail/core/words/phrases';
-import { numberText } from '@vialtrail/core/words/quantities';
+import { countText, numberText } from '@vialtrail/core/words/quantities';
 import { and, between, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import { events } from '../custody/tables';
@@ -36,8 +36,8 @@ async function earlierCasesText(scope: Scope, row: LossCaseRow): Promise<string>
         ne(lossCases.id, row.id),
       ),
     );
-  if (!others?.all) return 'None';
-  return `${numberText(others.all)}, with ${numberText(others.filed)} filed`;
+  if (!others?.all) return 'No other';
+  return `${countText(others.all, 'other')}, ${numberText(others.filed)} filed`;
 }
 
 async function factsOf(scope: Scope, row: LossCaseRow, lines: LostStock[]): Promise<ReportFact[]> {
@@ -45,14 +45,14 @@ async function factsOf(scope: Scope, row: LossCaseRow, lines: LostStock[]): Prom
   const { unitName, details } = found(lines, 'event').event;
   const facts = {
     Discovered: dateTimeText(row.discoveredAt, timeZone),
-    'Last good count': dateTimeText(row.lastCountedAt, timeZone),
+    'Last good count': row.units > 0 && dateTimeText(row.lastCountedAt, timeZone),
     Place: dotted(unitName, row.inTransit && 'in transit'),
     'Recorded as': details.cause
       ? `Shortage: ${midSentence(CAUSE_LABELS[details.cause])}`
       : 'Stolen or missing',
-    'Cases in the 24 months before': await earlierCasesText(scope, row),
+    'Cases, past 2 years': await earlierCasesText(scope, row),
   };
-  return Object.entries(facts).map(([label, value]) => ({ label, value }));
+  return Object.entries(facts).flatMap(([label, value]) => (value ? { label, value } : []));
 }
 
 export async function lossCaseDetail(scope: Scope, id: string): Promise<LossCaseDetail> {

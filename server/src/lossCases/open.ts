@@ -34,7 +34,8 @@ async function caseOf(
   losses: ActionEvents,
 ): Promise<Omit<LossCaseRow, 'companyId'>> {
   const [first] = losses;
-  const itemIds = [...new Set(losses.map((event) => event.itemId))];
+  // The rest of an opened vial had left its item already, so that item says nothing about it.
+  const itemIds = [...new Set(losses.filter(({ qty }) => qty > 0).map(({ itemId }) => itemId))];
   const items = itemIds.flatMap((id) => facts.items.get(id) ?? []);
   const warnings = itemIds
     .flatMap((id) => facts.openDiscrepancies.get(id) ?? [])

@@ -17,7 +17,7 @@ import { reviewHits, reviewPairings, reviewProgress, reviewTallies } from './tab
 
 // Small batches, because requests wait while one is summed; few, because other companies wait for all.
 const BATCH_EVENTS = 2000;
-const BATCHES_AT_A_TIME = 100;
+const EVENTS_AT_A_TIME = 200_000;
 
 type Row = ObservedEvent & { actionId: string; position: number };
 
@@ -129,9 +129,13 @@ async function foldBatch(tx: Transaction, companyId: string, settled: number): P
 }
 
 /** Says whether the sums are now up to date. A long backlog takes several calls. */
-export async function foldReview(db: Database, companyId: string): Promise<boolean> {
+export async function foldReview(
+  db: Database,
+  companyId: string,
+  mostEvents = EVENTS_AT_A_TIME,
+): Promise<boolean> {
   const settled = await settledPosition(db, companyId);
-  for (let batch = 0; batch < BATCHES_AT_A_TIME; batch += 1) {
+  for (let added = 0; added < mostEvents; added += BATCH_EVENTS) {
     if (await inTransaction(db, (tx) => foldBatch(tx, companyId, settled))) return true;
   }
   return false;

@@ -25,14 +25,14 @@ import { pageOfList } from '../reports/machinery/pageOfList';
 import { namesOf, type Scope } from '../reports/machinery/scope';
 import type { Clock } from '../services';
 
-import { reviewPeople } from './queries';
+import type { RecentReviews } from './recentReviews';
 
 const MEASURE_COLUMNS = MEASURES.flatMap((measure) => {
   const { label } = MEASURE_WORDS[measure];
   return [
     column.tally(measure, label, { width: 120 }),
     column.number(`${measure}Of`, `${label}: out of`, { under: true, prefix: 'of ' }),
-    column.text(`${measure}Peers`, `${label}: peers`, { under: true, prefix: 'peers ' }),
+    column.text(`${measure}Peers`, `${label}: peers`, { under: true, prefix: 'peers\u00A0' }),
     column.text(`${measure}Reading`, `${label}: reading`, { under: true }),
   ];
 });
@@ -84,7 +84,7 @@ async function standingOut(scope: Scope, people: ReviewedPerson[]): Promise<Repo
   };
 }
 
-export function diversionReport(clock: Clock): Report<RangeQuery> {
+export function diversionReport(reviews: RecentReviews, clock: Clock): Report<RangeQuery> {
   return {
     path: '/reports/diversion',
     title: 'Diversion review',
@@ -94,7 +94,7 @@ export function diversionReport(clock: Clock): Report<RangeQuery> {
       note: 'Each figure counts signed actions, out of those in which it could have happened. It accuses nobody.',
       empty: 'Nobody signed anything in these months',
       columns: [
-        column.text('name', 'Person', { width: 140 }),
+        column.text('name', 'Person', { width: 170 }),
         column.text('role', 'Role', { under: true }),
         ...MEASURE_COLUMNS,
       ],
@@ -102,7 +102,7 @@ export function diversionReport(clock: Clock): Report<RangeQuery> {
 
     async summary(scope, query) {
       const now = clock.now();
-      const people = await reviewPeople({ ...scope, now }, query);
+      const people = await reviews.fresh({ ...scope, now }, query);
       const flagged = people.filter(({ reading }) => reading === 'standsOut');
       const { from, to } = wholeMonths(query);
       const today = dateIn(scope.company.timeZone, now);
@@ -117,7 +117,7 @@ export function diversionReport(clock: Clock): Report<RangeQuery> {
     },
 
     async rows(scope, query) {
-      const page = pageOfList(await reviewPeople({ ...scope, now: clock.now() }, query), query);
+      const page = pageOfList(await reviews.latest({ ...scope, now: clock.now() }, query), query);
       return { ...page, rows: page.rows.map(rowOf) };
     },
   };

@@ -14,11 +14,15 @@ import { pageOfList } from '../reports/machinery/pageOfList';
 import { serveReport } from '../reports/machinery/serveReport';
 
 import { foldReview } from './fold';
-import { figureEvents, type Reviewing, reviewPeople } from './queries';
+import { figureEvents, type Reviewing } from './queries';
+import { createRecentReviews } from './recentReviews';
 import { diversionReport } from './report';
+
+const EVENTS_WORTH_WAITING_FOR = 100_000;
 
 export const reviewRoutes: Feature = async (app, services) => {
   const { db, clock } = services;
+  const reviews = createRecentReviews();
   const reviewing = async (companyId: string): Promise<Reviewing> => ({
     db,
     company: await companyById(db, companyId),
@@ -27,7 +31,7 @@ export const reviewRoutes: Feature = async (app, services) => {
 
   // The jobs leave at most a minute of events to add, unless the sums are being rebuilt.
   app.addHook('preHandler', async ({ caller }) => {
-    if (await foldReview(db, caller.companyId)) return;
+    if (await foldReview(db, caller.companyId, EVENTS_WORTH_WAITING_FOR)) return;
     throw new HttpError(
       409,
       'review_not_ready',
@@ -35,7 +39,7 @@ export const reviewRoutes: Feature = async (app, services) => {
     );
   });
 
-  serveReport(app, services, diversionReport(clock));
+  serveReport(app, services, diversionReport(reviews, clock));
 
   app.get(
     '/diversion-review',
@@ -47,7 +51,8 @@ export const reviewRoutes: Feature = async (app, services) => {
       },
     },
     async ({ caller, query }) => {
-      const people = await reviewPeople(await reviewing(caller.companyId), query);
+      const review = query.cursor || query.search ? reviews.latest : reviews.fresh;
+      const people = await review(await reviewing(caller.companyId), query);
       const matches = matcherFor(query.search);
       return pageOfList(
         people.filter(({ name }) => matches(name)),

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { useToday } from '../../hooks/useNow';
-import { type PillProps, Row, type RowProps, Text } from '../shared';
+import { Inline, Pill, type PillProps, Row, type RowProps, Text } from '../shared';
 
 import { deadlinePill } from './deadlinePill';
 
@@ -26,29 +26,30 @@ interface Props extends Pick<RowProps, 'selected' | 'onPress'> {
 
 export function LossCaseRow({ lossCase, ...row }: Props): ReactElement {
   const { company, units } = useLedger();
+  const today = useToday();
   const { stock, status, unitId, discoveredAt, deadlines, marks, unitsBack } = lossCase;
   const discovered = dateText(dateIn(company.timeZone, discoveredAt));
+  const pending = FILINGS.filter((filing) => status === 'open' && !marks[filing]);
   return (
-    <Row
-      {...row}
-      title={stock}
-      subtitle={dotted(units.get(unitId)?.name, discovered)}
-      pill={lossCasePill(lossCase, useToday())}
-    >
-      {status === 'open' && (
+    <Row {...row} title={stock} subtitle={dotted(units.get(unitId)?.name, discovered)}>
+      {pending.length > 0 && (
         <Text variant="caption">
           {dotted(
-            ...FILINGS.filter((filing) => !marks[filing]).map(
+            ...pending.map(
               (filing) => `${LOSS_STEP_LABELS[filing]} by ${dateText(deadlines[filing], 'short')}`,
             ),
           )}
         </Text>
       )}
-      {unitsBack > 0 && (
-        <Text variant="label" tone="green">
-          {unitsBack === lossCase.units ? 'All' : numberText(unitsBack)} back on the book
-        </Text>
-      )}
+      <Inline gap="xs">
+        <Pill {...lossCasePill(lossCase, today)} />
+        {unitsBack > 0 && (
+          <Pill
+            tone="green"
+            label={`${unitsBack === lossCase.units ? 'All' : numberText(unitsBack)} back on the book`}
+          />
+        )}
+      </Inline>
     </Row>
   );
 }

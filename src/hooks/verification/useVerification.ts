@@ -25,8 +25,8 @@ export function useVerification(): UseQueryResult<VerificationStatus> {
     queryFn: async () => {
       const status = await fetchVerification();
       // Else an item that passed when it was last opened would still say "Record verified".
-      for (const { itemId } of status.last?.faults ?? [])
-        void cache.invalidateQueries({ queryKey: ['items', itemId] }, { cancelRefetch: false });
+      if (!status.running && status.last?.sound === false)
+        void cache.invalidateQueries({ queryKey: ['items'] });
       return status;
     },
     refetchInterval: ({ state }) => (state.data?.running ? POLL_MS : false),

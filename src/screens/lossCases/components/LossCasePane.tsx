@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { lossCasePill } from '../../../components/lossCases/LossCaseRow';
 import {
+  Button,
   Card,
   Inline,
   LoadFailure,
@@ -20,6 +21,7 @@ import { Timeline } from '../../../components/stock/Timeline';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useLossCase } from '../../../hooks/lossCases/useLossCases';
 import { useNow, useToday } from '../../../hooks/useNow';
+import { inCustody, useOpenPlace } from '../../../navigation/places';
 
 import { CaseSteps } from './CaseSteps';
 import { FormFacts } from './FormFacts';
@@ -33,6 +35,7 @@ function recoveryText({ units, unitsBack }: LossCase): string {
 export function LossCasePane({ caseId }: { caseId: string }): ReactElement {
   const { company, units } = useLedger();
   const now = useNow();
+  const openPlace = useOpenPlace();
   const today = useToday();
   const { data: lossCase, error, refetch } = useLossCase(caseId);
 
@@ -42,6 +45,9 @@ export function LossCasePane({ caseId }: { caseId: string }): ReactElement {
     );
 
   const { stock, status, unitId, discoveredAt, unitsBack, lines } = lossCase;
+  // A case's events were signed at once, so the first shows the evidence of all.
+  const signed = lines.slice(0, 1).map(({ event }) => event);
+  const discrepancyId = signed[0]?.details.discrepancyId;
   return (
     <Card scroll>
       <Inline gap="gap">
@@ -62,14 +68,22 @@ export function LossCasePane({ caseId }: { caseId: string }): ReactElement {
         <Notice
           tone="green"
           title={recoveryText(lossCase)}
-          message="A later count found more than the record. That alone closes no case."
+          message={`A later resolution added to this stock.${status === 'open' ? ' The case stays open until you close it.' : ''}`}
         />
       )}
       <CaseSteps lossCase={lossCase} />
       <FormFacts lossCase={lossCase} />
       <SectionHeading title="Evidence" />
-      {/* A case's events were all signed at once. */}
-      <Timeline events={lines.slice(0, 1).map(({ event }) => event)} />
+      <Timeline events={signed} />
+      {discrepancyId && (
+        <Button
+          variant="secondary"
+          label="See the count, and who handled the stock"
+          onPress={() =>
+            openPlace(inCustody({ screen: 'Discrepancies', params: { discrepancyId } }))
+          }
+        />
+      )}
     </Card>
   );
 }
