@@ -164,3 +164,23 @@ test('a queued receipt with a used seal is made, quarantined, under a label of o
     id: bag.id,
   });
 });
+
+test('what others attested about a deleted user no longer names them', async () => {
+  const { admin, medic } = agency;
+  const leaver = await agency.addStaff({ name: 'Al (Sam) Fen', role: 'admin' });
+  const bag = await agency.receive();
+  async function breakVials(qty: number) {
+    const signing = { actor: leaver, witness: medic, queued: true };
+    const action = await agency.sign([breakage(bag, qty)], signing);
+    action.witness.statement = 'I watched Al (Sam) Fen break it.';
+    return (await leaver.post('/custody-events', action)).body;
+  }
+  const [recorded, held] = [await breakVials(1), await breakVials(12)];
+  await leaver.delete('/account', { password: leaver.password });
+
+  const event = await admin.read(`/custody-events/${recorded.events[0].id}`);
+  const review = await admin.read(`/discrepancies/${held.discrepancies[0].id}`);
+  for (const statement of [event.witnessStatement, review.held.action.witness.statement]) {
+    expect(statement).toBe('I watched deleted user break it.');
+  }
+});

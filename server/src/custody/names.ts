@@ -6,6 +6,8 @@ import { units } from '../directory/tables';
 import { staff } from '../staff/tables';
 import { kits } from '../stock/tables';
 
+import { hideLeaversInEvents } from './leavers';
+
 type StoredEvent = LedgerEvent & { hash: string };
 export type Names = Record<string, string>;
 
@@ -57,5 +59,8 @@ export async function loadNames(db: Queryable, ids: string[]): Promise<Names> {
 
 export async function withNames(db: Queryable, events: StoredEvent[]): Promise<CustodyEvent[]> {
   const names = await loadNames(db, namedIds(events));
-  return events.map((event) => nameEvent(event, names));
+  return hideLeaversInEvents(
+    db,
+    events.map((event) => nameEvent(event, names)),
+  );
 }

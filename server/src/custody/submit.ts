@@ -14,6 +14,7 @@ import { notifyAdmins } from '../notifications/notify';
 import type { Services } from '../services';
 
 import { lockAndLoad, type Needs, type Sender } from './facts';
+import { hideLeaversInEvents } from './leavers';
 import { withNames } from './names';
 import { noticesOf } from './notices';
 import { refused } from './refused';
@@ -95,7 +96,7 @@ async function decideAndWrite(
   ]);
 
   return {
-    answer: { ...changed, heldBecause, events: named },
+    answer: { ...changed, heldBecause, events: await hideLeaversInEvents(tx, named) },
     afterCommit() {
       const { announcer } = services;
       for (const { id, actionId, itemId, type, qty, at } of events) {

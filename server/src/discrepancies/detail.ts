@@ -3,6 +3,7 @@ import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { DiscrepancyDetail } from '@vialtrail/core/contract/history';
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
 
+import { hideLeaversInAction } from '../custody/leavers';
 import { withNames } from '../custody/names';
 import { events } from '../custody/tables';
 import type { Queryable } from '../db/connection';
@@ -32,7 +33,8 @@ export async function discrepancyDetail(
   id: string,
 ): Promise<DiscrepancyDetail> {
   const { discrepancy, held, ...rest } = await discrepancyById(db, companyId, id);
-  const heldItemIds = held?.action?.entries.map((entry) => entry.itemId) ?? [];
+  const action = held?.action && (await hideLeaversInAction(db, companyId, held.action));
+  const heldItemIds = action?.entries.map((entry) => entry.itemId) ?? [];
   const [ownEvents, handlers, heldItems] = await Promise.all([
     eventsOf(db, discrepancy),
     handlersOf(db, discrepancy),
@@ -46,7 +48,7 @@ export async function discrepancyDetail(
     ...rest,
     event: ownEvents.find((event) => event.id === discrepancy.eventId) ?? null,
     resolution: ownEvents.findLast((event) => event.type === 'resolved') ?? null,
-    held: held?.action ? { ...held, action: held.action, items: heldItems } : null,
+    held: held && action ? { ...held, action, items: heldItems } : null,
     handlers,
   };
 }
