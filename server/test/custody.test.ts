@@ -96,6 +96,15 @@ describe('the chain of custody', () => {
     expect(counted).toMatchObject({ discrepancies: [], events: [{ expectedQty: 10, balance: 9 }] });
   });
 
+  test('null stands for an optional field that is left out', async () => {
+    const bag = await agency.receive();
+    const unset = { amount: null, doseId: null, victimId: null, kitId: null, note: null };
+    await agency.record([dose(bag, unset)], { madeBy: null });
+    const [short] = (await agency.record([count(bag, 8)])).discrepancies;
+    await agency.resolve(short.id, { countedQty: null, heldAction: null });
+    expect(await agency.current(bag)).toMatchObject({ qtyUnits: 8, state: 'in_stock' });
+  });
+
   test('giving 0.7 of 1 mg and wasting 0.2 and 0.1 leaves exactly nothing owed', async () => {
     const { admin, medic, partner } = agency;
     const drug = await agency.addDrug({

@@ -7,6 +7,7 @@ import { eventQuery } from '@vialtrail/core/contract/history';
 import type { Feature } from '../http/feature';
 
 import { recordAbandonedCount } from './abandonedCounts';
+import { dropNulls } from './nulls';
 import { eventById, listEvents } from './queries';
 import { recordAction } from './recordAction';
 
@@ -21,6 +22,7 @@ export const custodyRoutes: Feature = async (app, services) => {
     '/custody-events',
     {
       config: { access: 'staff' },
+      preValidation: dropNulls,
       schema: {
         summary: 'Record one signed action. Sending it again gives the first answer',
         body: actionSchema,

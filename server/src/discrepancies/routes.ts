@@ -7,6 +7,7 @@ import {
   listedDiscrepancySchema,
 } from '@vialtrail/core/contract/history';
 
+import { dropNulls } from '../custody/nulls';
 import type { Feature } from '../http/feature';
 
 import { discrepancyDetail } from './detail';
@@ -43,6 +44,7 @@ export const discrepancyRoutes: Feature = async (app, services) => {
   app.post(
     '/discrepancies/:id/resolve',
     {
+      preValidation: dropNulls,
       schema: {
         summary: 'Make the book match the shelf, or apply or dismiss a held action',
         params: idParams,
