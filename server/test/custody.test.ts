@@ -369,3 +369,11 @@ test.each([
 ])('PostgreSQL itself refuses: %s', async (statement) => {
   await expect(server.db.$client.query(statement)).rejects.toThrow('append-only');
 });
+
+test('events are listed by company date in a zone that only Node knows', async () => {
+  const own = await arrangeCustody(server, { timeZone: 'US/Pacific-New' });
+  await own.receive({}, { at: '2025-01-08T07:59:00Z' });
+  const dated = (date: string) => own.admin.read(`/custody-events?from=${date}&to=${date}`);
+  expect((await dated('2025-01-07')).rows).toHaveLength(1);
+  expect((await dated('2025-01-08')).rows).toHaveLength(0);
+});

@@ -2,6 +2,7 @@ import type { Page } from '@vialtrail/core/contract/common';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { EventQuery } from '@vialtrail/core/contract/history';
 import { addDays, toInstant } from '@vialtrail/core/time';
+import { instantAt } from '@vialtrail/core/wallClock';
 import { and, arrayContains, eq, gte, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { companyById } from '../company/queries';
@@ -20,7 +21,7 @@ const chainOrder = keyset({ seq: events.seq }, 'desc');
 async function within(db: Queryable, companyId: string, { from, to }: EventQuery): Promise<SQL[]> {
   if (!from && !to) return [];
   const { timeZone } = await companyById(db, companyId);
-  const startOf = (date: string): SQL => sql`(${date}::timestamp at time zone ${timeZone})`;
+  const startOf = (date: string): string => instantAt(timeZone, date);
   const isDate = (bound: string): boolean => !bound.includes('T');
   const at = events.effectiveAt;
   const bounds: SQL[] = [];
