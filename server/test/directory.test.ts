@@ -169,3 +169,29 @@ describe('drugs', () => {
     expect(await change({ name: 'Fentanyl citrate', amountPerUnit: 50, volumeMl: 1 })).toBe(200);
   });
 });
+
+test('a strength cannot change while the first receipt is being written', async () => {
+  const own = await equip(await arrangeAgency(server), server.clock);
+  const receipt = await own.sign([own.receipt()]);
+  const blocker = await server.db.$client.connect();
+  const waiting = async () =>
+    (
+      await server.db.$client.query(
+        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+      )
+    ).rowCount;
+  await blocker.query('begin; lock table events in share mode');
+  const received = own.admin.post('/custody-events', receipt);
+  await expect.poll(waiting, { timeout: 10_000 }).toBe(1);
+
+  let answered = false;
+  const edited = own.admin
+    .patch(`/drugs/${own.drug.id}`, { amountPerUnit: 50 })
+    .finally(() => (answered = true));
+  await expect
+    .poll(async () => answered || (await waiting()) === 2, { timeout: 10_000 })
+    .toBe(true);
+  await blocker.query('commit');
+  blocker.release();
+  expect([(await received).status, (await edited).status]).toEqual([201, 409]);
+});

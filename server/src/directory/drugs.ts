@@ -4,6 +4,7 @@ import { and, eq, inArray, ne } from 'drizzle-orm';
 
 import { editOf } from '../activity/changes';
 import type { Edit } from '../activity/log';
+import { pauseWriters } from '../custody/positions';
 import { companyTable } from '../db/companyTable';
 import type { Queryable } from '../db/connection';
 import { found, HttpError, invalidField } from '../http/errors';
@@ -46,6 +47,8 @@ async function checkFrozenFields(tx: Queryable, before: Drug, after: Drug): Prom
     (field) => before[field] !== (drugs[field].default ?? null) && before[field] !== after[field],
   );
   if (altered.length === 0) return;
+  // A first receipt may have read the old strength and not committed yet.
+  await pauseWriters(tx, before.companyId);
   const [item] = await tx
     .select({ id: items.id })
     .from(items)
