@@ -12,6 +12,7 @@ export const LIMITS = {
   barcodesPerDrug: 100,
   passwordMin: 10,
   passwordMax: 256,
+  temporaryPasswordDays: 14,
   importRows: 5000,
   bodyBytes: 2 * 1024 * 1024,
   fileBytes: 5 * 1024 * 1024,

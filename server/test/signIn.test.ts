@@ -85,6 +85,24 @@ describe('changing a password', () => {
     expect((await enrol(newcomer)).status).toBe(410);
   });
 
+  test('a temporary password lapses after 14 days, until an admin resets it', async () => {
+    const { id, userId, temporaryPassword: password } = await addNewcomer();
+    server.clock.advance(14 * DAY_MS - 1);
+    const early = clientOf(server.url, (await signIn({ userId, password })).body.accessToken);
+    server.clock.advance(1);
+    const lapsed = {
+      status: 401,
+      body: { message: expect.stringMatching(/password has expired/) },
+    };
+    expect(await signIn({ userId, password })).toMatchObject(lapsed);
+    const change = { currentPassword: password, newPassword: PASSWORD };
+    expect(await early.post('/auth/change-password', change)).toMatchObject(lapsed);
+
+    await enrol(await agency.admin.create(`/staff/${id}/reset-password`));
+    server.clock.advance(15 * DAY_MS);
+    expect((await signIn({ userId, password: PASSWORD })).status).toBe(200);
+  });
+
   test('needs the current one, and signs other devices out', async () => {
     const medic = await agency.addStaff();
     const other = await signIn({ userId: medic.userId, password: PASSWORD });

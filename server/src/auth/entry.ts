@@ -32,6 +32,13 @@ function isUnchanged({ staffId, passwordHash }: Holder): SQL | undefined {
   return and(eq(credentials.staffId, staffId), eq(credentials.passwordHash, passwordHash));
 }
 
+/** A temporary password is printed on a slip, which may turn up long after it was forgotten. */
+function checkNotLapsed({ passwordExpires }: Holder, field: string, now: string): void {
+  if (passwordExpires && passwordExpires <= now) {
+    throw wrongPassword(field, 'This temporary password has expired. Ask your admin to reset it.');
+  }
+}
+
 export async function signIn(
   services: Services,
   { userId, badge = '', password }: SignIn,
@@ -47,6 +54,7 @@ export async function signIn(
   if (!holder.active) {
     throw new HttpError(401, 'deactivated', 'This account is deactivated. Ask your admin.');
   }
+  checkNotLapsed(holder, 'password', clock.now());
 
   return inTransaction(db, async (tx) => {
     const [current] = await tx.select().from(credentials).where(isUnchanged(holder)).for('share');
@@ -64,6 +72,7 @@ export async function confirmPassword(
   const holder = await findHolder(services.db, eq(staff.id, staffId));
   const isRight = await isRightGuess(services, holder, { account: staffId, address, password });
   if (!holder || !isRight) throw wrongPassword(field);
+  checkNotLapsed(holder, field, services.clock.now());
   return holder;
 }
 
@@ -83,7 +92,13 @@ async function storePassword(
   const { companyId, staffId, mustChangePassword } = holder;
   const [stored] = await tx
     .update(credentials)
-    .set({ passwordHash, mustChangePassword: false, enrolToken: null, enrolTokenExpires: null })
+    .set({
+      passwordHash,
+      mustChangePassword: false,
+      passwordExpires: null,
+      enrolToken: null,
+      enrolTokenExpires: null,
+    })
     .where(isUnchanged(holder))
     .returning({ staffId: credentials.staffId });
   if (stored && companyId) {

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { LIMITS } from '@vialtrail/core/limits';
 import { addHours } from '@vialtrail/core/time';
 
 import { hashTemporaryPassword } from './passwords';
@@ -40,6 +41,7 @@ export async function temporaryCredentials(
     staffId,
     passwordHash: await hashTemporaryPassword(temporaryPassword),
     mustChangePassword: true,
+    passwordExpires: addHours(now, LIMITS.temporaryPasswordDays * 24),
     enrolToken: newEnrolToken(),
     enrolTokenExpires: addHours(now, ENROLMENT_HOURS),
   };

@@ -10,6 +10,8 @@ export const credentials = pgTable('credentials', {
     .references(() => staff.id),
   passwordHash: text().notNull(),
   mustChangePassword: boolean().notNull(),
+  /** Set only for a temporary password. */
+  passwordExpires: instant(),
   enrolToken: text().unique('credentials_enrol_token'),
   enrolTokenExpires: instant(),
 });

@@ -1,4 +1,5 @@
 import type { Badge, Staff } from '@vialtrail/core/contract/staff';
+import { LIMITS } from '@vialtrail/core/limits';
 import { ROLE_LABELS } from '@vialtrail/core/words/labels';
 
 import { html, type Html } from '../../print/html';
@@ -31,7 +32,10 @@ async function cardsOf(person: BadgeHolder, companyName: string): Promise<Html> 
     <h2>${name}</h2>
     <p><span class="muted">User ID</span><br /><code>${userId}</code></p>
     <p><span class="muted">Temporary password</span><br /><code>${temporaryPassword}</code></p>
-    <p class="muted">Keep this apart from the badge. Destroy it once you have chosen a password.</p>
+    <p class="muted">
+      Keep this apart from the badge. Sign in within ${String(LIMITS.temporaryPasswordDays)} days,
+      then destroy it.
+    </p>
   </div>`;
   return html`<section class="person">
     <div class="card badge">
