@@ -21,6 +21,7 @@ describe('reading a pack code', () => {
     [`01${GTIN}17271200`, { expiry: '2027-12-31' }],
     [`]C101${GTIN}10A1`, { lot: 'A1' }],
     [`${GS}01${GTIN}10A1`, { lot: 'A1' }],
+    [`01${GTIN}10440812210304`, { lot: '440812210304' }],
     [`01${GTIN}1728020010AB21CD`, { lot: 'AB21CD', expiry: '2028-02-29' }],
     [`01${GTIN}112601013103000125240X${GS}10a-1`, { lot: 'a-1' }],
     [`(01) ${GTIN} (10) A1 (240) X (17) 280131`, { lot: 'A1', expiry: '2028-01-31' }],
@@ -49,6 +50,7 @@ describe('reading a pack code', () => {
     });
     expect(readPackCode(`01${GTIN}10B7717280229`)).toEqual(bare);
     expect(readPackCode(`01${GTIN}10B7731021990044556677`)).toEqual(bare);
+    expect(readPackCode(`01${GTIN}1728022910B77310217`)).toEqual({ ...bare, expiry: '2028-02-29' });
   });
 
   it('reads the fields in any order behind any prefix', () => {

@@ -19,6 +19,8 @@ const SEPARATOR = '\x1d';
 const MAX_TEXT = 20;
 // Many short lots hold "21", so only one with room for a real serial after it is doubted.
 const LOT_THEN_SERIAL = /.{3}21.{8}/;
+// A serialised drug pack always has an expiry, so beside one any long value with "21" is doubted.
+const LOT_THEN_SHORT_SERIAL = /^(?=.{9}).{2,}21./;
 const GS1_TEXT = /^[!"%-?A-Z_a-z]{1,20}$/;
 
 /** The fields that need no separator, by their first two digits, with the length that follows those. */
@@ -103,7 +105,8 @@ function addField(fields: Fields, identifier: string, value: string): boolean {
  */
 function ranIntoNextField(identifier: string, value: string, fields: Fields): boolean {
   if (value.length > MAX_TEXT) return true;
-  if (identifier === LOT && !fields.has(SERIAL) && LOT_THEN_SERIAL.test(value)) return true;
+  const withSerial = fields.has(EXPIRY) ? LOT_THEN_SHORT_SERIAL : LOT_THEN_SERIAL;
+  if (identifier === LOT && !fields.has(SERIAL) && withSerial.test(value)) return true;
   if (fields.has(EXPIRY)) return false;
   return [...value.matchAll(/.(?=17(\d{6}))/g)].some(([, date = '']) => readDate(date));
 }
