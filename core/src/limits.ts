@@ -8,6 +8,7 @@ export const LIMITS = {
   amount: 100_000_000,
   entriesPerAction: 2000,
   pageRows: 200,
+  unansweredActions: 50,
   parLines: 500,
   barcodesPerDrug: 100,
   passwordMin: 10,

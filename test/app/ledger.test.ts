@@ -33,6 +33,10 @@ const LOSING_REPLIES: Network = async (call, request) => {
   if (call === 'post') throw noConnection();
   return reply;
 };
+const FAILING_POSTS: Network = async (call, request) => {
+  if (call !== 'post') return request();
+  throw new ApiError(500, { code: 'server_error', message: 'Something went wrong' });
+};
 
 /** A tablet that knows a bag of ten, and notes every balance that it ever shows for it. */
 async function setUp() {
@@ -104,15 +108,28 @@ test.each(['writeText', 'removeItem'])(
 
 test('an action that the server keeps failing on does not hold the records back', async () => {
   const { outbox, replica, item, network, shown, breakTwo } = await setUp();
-  const failure = new ApiError(500, { code: 'server_error', message: 'Something went wrong' });
-  network.mockImplementation((call, request) =>
-    call === 'post' ? Promise.reject(failure) : request(),
-  );
+  network.mockImplementation(FAILING_POSTS);
   await breakTwo();
   await outbox.send();
   await agency.record([breakage(item, 1)], { witness: agency.medic });
   await replica.refresh();
   expect(shown).toEqual([10, 8, 7]);
+});
+
+test('an action counts once when its reply is lost and the server then keeps failing', async () => {
+  const { outbox, replica, network, shown, breakTwo, statuses } = await setUp();
+  network.mockImplementation(LOSING_REPLIES);
+  await breakTwo();
+  network.mockImplementation(FAILING_POSTS);
+  await outbox.send();
+  await outbox.send();
+  await replica.refresh();
+
+  network.mockReset();
+  await outbox.send();
+  await replica.refresh();
+  expect(shown).toEqual([10, 8]);
+  expect(statuses()).toEqual([]);
 });
 
 test('offline after a restart, seals and badges resolve and waiting work shows', async () => {

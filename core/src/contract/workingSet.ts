@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { LIMITS } from '../limits';
+
+import { id } from './common';
 import { companySchema } from './company';
 import { drugSchema, unitSchema, vendorSchema } from './directory';
 import { discrepancySchema } from './discrepancies';
@@ -9,6 +12,12 @@ import { victimSchema } from './victims';
 
 export const workingSetQuery = z.object({
   since: z.string().optional().describe('The cursor of the last answer'),
+  unanswered: z
+    .string()
+    .transform((ids) => ids.split(','))
+    .pipe(z.array(id).max(LIMITS.unansweredActions))
+    .optional()
+    .describe('Ids, separated by commas, of actions that were sent and not answered'),
 });
 
 /**
@@ -18,6 +27,7 @@ export const workingSetQuery = z.object({
 export const workingSetSchema = z.object({
   cursor: z.string(),
   complete: z.boolean().describe('True when this is the whole set, not the changes'),
+  taken: z.array(id).describe('Those of the unanswered actions that these rows show'),
   company: companySchema,
   units: z.array(unitSchema),
   vendors: z.array(vendorSchema),

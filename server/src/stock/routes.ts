@@ -148,7 +148,7 @@ export const stockRoutes: Feature = async (app, services) => {
       },
     },
     async ({ caller, query }, reply) => {
-      const json = await workingSetOf(services, caller.companyId, query.since);
+      const json = await workingSetOf(services, caller.companyId, query.since, query.unanswered);
       // Fastify sends finished JSON text as it is, which the typed reply does not allow for.
       return (reply as FastifyReply).type('application/json').send(json);
     },

@@ -5,7 +5,16 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { companies } from '../company/tables';
-import { columnsOf, fields, jsonRows, prepare, type Statement, unseen } from '../db/statements';
+import { actions } from '../custody/tables';
+import {
+  columnsOf,
+  fields,
+  jsonRows,
+  list,
+  prepare,
+  type Statement,
+  unseen,
+} from '../db/statements';
 import { drugs, units, vendors } from '../directory/tables';
 import { discrepancies } from '../discrepancies/tables';
 import type { Services } from '../services';
@@ -30,6 +39,8 @@ const snapshotEnd = sql`pg_snapshot_xmax(pg_current_snapshot())`;
 const since = unseen('xmin', 'xid8');
 // The upper bound leaves out restored rows, whose ids may lie in this cluster's future.
 const hasChanged = sql`changed >= ${since} and changed < ${snapshotEnd}`;
+const taken = sql`
+  select id from ${actions} where id = any(${list('unanswered')}) and company_id = ${companyId}`;
 
 /** One statement, and so one snapshot, that gives the answer as finished JSON. */
 function snapshot(
@@ -58,6 +69,7 @@ function snapshot(
         select
           concat_ws('.', ${sql.placeholder('now')}::bigint, ${era}, pg_snapshot_xmin(pg_current_snapshot())) as cursor,
           ${complete}::boolean as complete,
+          array(${taken}) as taken,
           (select to_json(own) from (${company}) own) as company,
           ${sql.join(parts, sql`, `)}
         where ${usable}
@@ -83,10 +95,12 @@ export async function workingSetOf(
   { db, clock }: Services,
   companyId: string,
   cursor = '',
+  unanswered: string[] = [],
 ): Promise<string | null> {
   const now = Date.parse(clock.now());
   const [, issuedAt, era, xmin] = CURSOR.exec(cursor) ?? [];
   const isRecent = now - Number(issuedAt) < CURSOR_LIFE_MS;
-  const changes = isRecent ? await readChanges(db, { companyId, now, era, xmin }) : undefined;
-  return changes?.json ?? (await readAll(db, { companyId, now })).json;
+  const asked = { companyId, now, unanswered };
+  const changes = isRecent ? await readChanges(db, { ...asked, era, xmin }) : undefined;
+  return changes?.json ?? (await readAll(db, asked)).json;
 }

@@ -1,4 +1,5 @@
 import type { WorkingSet } from '@vialtrail/core/contract/workingSet';
+import { LIMITS } from '@vialtrail/core/limits';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type ApiError, toApiError } from '../../api/apiError';
@@ -25,7 +26,7 @@ export interface ReplicaState {
 interface ReplicaParts {
   files: TextFiles;
   outbox: Outbox;
-  fetchSet(since?: string): Promise<WorkingSet>;
+  fetchSet(since: string | undefined, unansweredIds: string[]): Promise<WorkingSet>;
 }
 
 const EMPTY: ReplicaState = {
@@ -82,17 +83,26 @@ export class Replica {
     return this.parcels.filter((parcel) => parcel.status === status).map(({ id }) => id);
   }
 
+  private postedFor(account: Sender): Parcel[] {
+    return this.parcels.filter((parcel) => parcel.posted && countsInBalances(parcel, account.id));
+  }
+
   private async pull(): Promise<void> {
     await this.disk;
     const { account, fetched: before } = this;
     if (!account) return;
-    const included = this.idsOf('recorded');
+    const recorded = this.idsOf('recorded');
+    const unanswered = this.postedFor(account)
+      .filter(({ status }) => status === 'waiting')
+      .slice(0, LIMITS.unansweredActions)
+      .map(({ id }) => id);
     const held = this.idsOf('held');
     const changedRows = before?.changes.reduce((sum, change) => sum + rowCount(change), 0) ?? 0;
 
     let set: WorkingSet;
     try {
-      set = await this.parts.fetchSet(changedRows < CHANGED_ROWS_KEPT ? before?.cursor : undefined);
+      const since = changedRows < CHANGED_ROWS_KEPT ? before?.cursor : undefined;
+      set = await this.parts.fetchSet(since, unanswered);
     } catch (error) {
       if (this.account === account) this.state.setState({ error: toApiError(error) });
       return;
@@ -101,9 +111,8 @@ export class Replica {
 
     const shown = this.state.getState().records;
     const records = mergeWorkingSet(shown, set);
-    const inDoubt = this.parcels.filter(
-      (parcel) =>
-        parcel.posted && countsInBalances(parcel, account.id) && !included.includes(parcel.id),
+    const inDoubt = this.postedFor(account).filter(
+      ({ id }) => !recorded.includes(id) && !unanswered.includes(id),
     );
     const moved = (id: string): boolean =>
       records.items.get(id)?.eventCount !== shown?.items.get(id)?.eventCount;
@@ -120,6 +129,7 @@ export class Replica {
             whole: before.whole,
             changes: records === shown ? before.changes : [...before.changes, set],
           };
+    const included = [...recorded, ...set.taken];
     const fetched = { ...rows, cursor: set.cursor, syncedAt: new Date().toISOString(), included };
     this.show(fetched, records);
     await this.onDisk(async () => {
@@ -127,7 +137,7 @@ export class Replica {
       await this.cache.write(fetched);
       const underReview = [...records.discrepancies.values()].map((open) => open.heldActionId);
       const reviewed = held.filter((id) => !underReview.includes(id));
-      await Promise.all([...included, ...reviewed].map((id) => this.parts.outbox.discard(id)));
+      await Promise.all([...recorded, ...reviewed].map((id) => this.parts.outbox.discard(id)));
     });
   }
 

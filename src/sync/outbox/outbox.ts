@@ -189,11 +189,9 @@ export class Outbox {
   private async markStuck(id: string, error: Error): Promise<void> {
     const parcel = this.shelf.find(id);
     if (!parcel) return;
-    // One failure may have come after the commit. A second shows that the server does not have it.
-    const posted = parcel.posted && !(parcel.reason && error instanceof ApiError);
     const reason = { code: 'stuck', message: error.message };
     // A failed write already shows as `full`.
-    await Promise.allSettled([this.shelf.put({ ...parcel, posted, reason })]);
+    await Promise.allSettled([this.shelf.put({ ...parcel, reason })]);
   }
 }
 

@@ -45,8 +45,10 @@ export async function startTablet(
   const replica = new Replica({
     ...mounted,
     outbox,
-    fetchSet: (since) =>
-      ask('fetch', () => admin.get(since ? `/working-set?since=${since}` : '/working-set')),
+    fetchSet: (since = '', ids) => {
+      const unanswered = ids.length > 0 ? `&unanswered=${ids.join()}` : '';
+      return ask('fetch', () => admin.get(`/working-set?since=${since}${unanswered}`));
+    },
   });
   const ledger = createLedgerStore(replica, outbox);
 
