@@ -13,6 +13,7 @@ CREATE TABLE "credentials" (
 	"staff_id" uuid PRIMARY KEY NOT NULL,
 	"password_hash" text NOT NULL,
 	"must_change_password" boolean NOT NULL,
+	"password_expires" timestamp (3) with time zone,
 	"enrol_token" text,
 	"enrol_token_expires" timestamp (3) with time zone,
 	CONSTRAINT "credentials_enrol_token" UNIQUE("enrol_token")
@@ -541,6 +542,7 @@ CREATE INDEX "discrepancies_changed" ON "discrepancies" USING btree ("company_id
 CREATE INDEX "loss_cases_by_deadline" ON "loss_cases" USING btree ("company_id","status","due_on","id");--> statement-breakpoint
 CREATE INDEX "loss_cases_by_time" ON "loss_cases" USING btree ("company_id","discovered_at","id");--> statement-breakpoint
 CREATE INDEX "media_of_action" ON "media" USING btree ("action_id") WHERE "media"."action_id" is not null;--> statement-breakpoint
+CREATE INDEX "media_unclaimed" ON "media" USING btree ("company_id","uploaded_by","uploaded_at") WHERE "media"."action_id" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("company_id","kind","dedupe_key");--> statement-breakpoint
 CREATE INDEX "notifications_by_time" ON "notifications" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "inventories_by_time" ON "inventories" USING btree ("company_id","location","taken_at","id");--> statement-breakpoint

@@ -12,8 +12,9 @@ import { makeDailyReports } from './dailyReport';
 import { flagExpiry } from './expiry';
 import { alertOverdueTransfers, alertOverdueWaste } from './overdue';
 import { jobRuns } from './tables';
+import { sweepUploads } from './uploads';
 
-const JOBS = [makeDailyReports, flagExpiry, alertOverdueTransfers, alertOverdueWaste];
+const JOBS = [makeDailyReports, flagExpiry, alertOverdueTransfers, alertOverdueWaste, sweepUploads];
 
 /** Does all that is due for one company by the server's clock, unless another server is doing it. */
 export async function runCompanyJobs(services: Services, companyId: string): Promise<void> {

@@ -12,6 +12,7 @@ import { TAKES_FILE, uploadedFile } from '../http/upload';
 import { inspectPicture } from './inspect';
 import { mediaUrl } from './references';
 import { media, mediaFiles } from './tables';
+import { checkUploadQuota } from './unused';
 
 const CACHE_SECONDS = 24 * 60 * 60;
 
@@ -31,6 +32,7 @@ export const mediaRoutes: Feature = async (app, { db, clock }) => {
     async (request, reply) => {
       const { companyId, staffId: uploadedBy } = request.caller;
       const content = await uploadedFile(request);
+      await checkUploadQuota(db, request.caller, clock.now());
       const { contentType, inkSpan } = await inspectPicture(content);
       const id = randomUUID();
       const sha256 = createHash('sha256').update(content).digest('hex');

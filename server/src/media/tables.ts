@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { companies } from '../company/tables';
@@ -23,7 +23,12 @@ export const media = pgTable(
     /** The one action or resolution that this picture is evidence for. */
     actionId: uuid(),
   },
-  (table) => [index('media_of_action').on(table.actionId).where(isNotNull(table.actionId))],
+  (table) => [
+    index('media_of_action').on(table.actionId).where(isNotNull(table.actionId)),
+    index('media_unclaimed')
+      .on(table.companyId, table.uploadedBy, table.uploadedAt)
+      .where(isNull(table.actionId)),
+  ],
 );
 
 /** Apart from `media`, so that claiming a picture for an action rewrites only a small row. */
