@@ -96,6 +96,12 @@ describe('the chain of custody', () => {
     expect(counted).toMatchObject({ discrepancies: [], events: [{ expectedQty: 10, balance: 9 }] });
   });
 
+  test('a queued count from a slow clock is not dated before the bag existed', async () => {
+    const bag = await agency.receive();
+    const slow = { at: addHours(bag.receivedAt, -0.1), queued: true };
+    expect((await agency.record([count(bag, 10)], slow)).discrepancies).toEqual([]);
+  });
+
   test('null stands for an optional field that is left out', async () => {
     const bag = await agency.receive();
     const unset = { amount: null, doseId: null, victimId: null, kitId: null, note: null };

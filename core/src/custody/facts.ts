@@ -31,7 +31,7 @@ export interface Facts {
   fills: Lookup<Dose[]>;
   /** Takes a seal key. */
   usedSeals: Pick<ReadonlySet<string>, 'has'>;
-  /** By item id, the sum of the deltas of events dated after the action. For queued and held actions. */
+  /** By item id, the sum of the deltas dated after a queued or held action, the item's first aside. */
   movedSince: Lookup<number>;
   /** Makes the ids that the device did not bring. */
   newId: () => string;

@@ -94,7 +94,7 @@ export class World {
 
   facts(account, at) {
     const since = groupBy(
-      this.events.filter((event) => event.effectiveAt > at),
+      this.events.filter((event) => event.effectiveAt > at && event.seq > 1),
       (event) => event.itemId,
     );
     return {

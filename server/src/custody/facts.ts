@@ -137,9 +137,11 @@ const recordedFills = sql`
 const sealsInUse = sql`
   select key from ${usedSeals}
   where company_id = ${companyId} and key = any(${list('seals', 'text')})`;
+// Nothing can come before an item's first event, whatever a slow clock says.
 const movedSince = sql`
   select item_id as "itemId", sum(delta) as delta from ${events}
   where item_id = any(${list('delayedItems')}) and effective_at > ${unseen('signedAt', 'timestamptz')}
+    and seq > 1
   group by item_id`;
 const heldPicturesHash = sql`
   select ${picturesHash} from ${media} where action_id = ${unseen('heldActionId', 'uuid')}`;
