@@ -16,6 +16,7 @@ import { discrepancyRoutes } from './discrepancies/routes';
 import { fillRoutes } from './fills/routes';
 import { sendError } from './http/errorHandler';
 import { notFound } from './http/errors';
+import { allowEmptyJsonBody } from './http/json';
 import { loggerOptions, type LogOptions, OneLinePerRequest } from './http/logging';
 import { serveOpenApi } from './http/openApi';
 import { applySchemas } from './http/schemas';
@@ -80,6 +81,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     frameworkErrors: sendError,
   });
   applySchemas(app);
+  allowEmptyJsonBody(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound('route');

@@ -4,7 +4,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { credentials } from '../src/auth/tables';
 
 import { type Agency, arrangeAgency, PASSWORD } from './support/agency';
-import { type Client, clientOf } from './support/client';
+import { type Client, clientOf, send } from './support/client';
 import { startServer, type TestServer } from './support/server';
 
 const MINUTE_MS = 60_000;
@@ -49,6 +49,13 @@ describe('signing in', () => {
     expect(new Set(rows.map((row) => row.passwordHash.split('$')[1]))).toEqual(
       new Set(['argon2id']),
     );
+  });
+
+  test('sign-out accepts a JSON content type with an empty body', async () => {
+    const { accessToken } = await agency.addStaff();
+    const headers = { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' };
+    await send(`${server.url}/auth/signout`, 'POST', undefined, headers);
+    expect(await readUnits(accessToken)).toMatchObject(refusal(401, 'signed_out'));
   });
 
   test('signing out ends that sign-in only', async () => {
