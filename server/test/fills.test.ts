@@ -154,6 +154,7 @@ test('a fill deducts once: in a file, across files and against a typed one', asy
   expect(await balances()).toEqual([30, 80]);
   expect((await preview(csv(fill(72, 15)))).errors[0].message).toMatch(/with 10 tablets.*says 15/);
   expect((await admin.read('/doses?reference=71')).rows).toMatchObject([{ id: doseId }]);
+  expect(await admin.read(`/items/${later.id}/verification`)).toMatchObject({ sound: true });
 });
 
 test('overlapping imports at the same moment deduct each fill once, and a resend none', async () => {

@@ -70,7 +70,7 @@ export function FillFlow({ itemId, onAnother }: Props): ReactElement {
         entries: draft.entries,
         count: {
           always: backCount,
-          prompt: `Count what is left${draft.counted.length > 1 ? ', in every bottle' : ''}`,
+          prompt: `Count what is left${draft.counted.length > 1 ? ', in every usable bottle' : ''}`,
         },
         actor: {
           role: 'Pharmacist',

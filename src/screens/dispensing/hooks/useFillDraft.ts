@@ -39,7 +39,8 @@ export function useFillDraft(first: Item | undefined, bottles: Item[]): FillDraf
   const { fillNo, qty, backCount } = form.values;
   const fill = { reference: form.values.reference.trim(), fillNo: fillNo ?? 0 };
   const key = fillKey(fill, now, timeZone);
-  const prescription = useDoses(fill.reference, key !== null).rows;
+  // Offline, the search by reference fails, so the cached unfiltered list is checked too.
+  const knownFills = [...useDoses(fill.reference, key !== null).rows, ...useDoses().rows];
 
   const shelf = first
     ? [first, ...bottles.filter((item) => item !== first && shelfOf(item) === shelfOf(first))]
@@ -63,7 +64,7 @@ export function useFillDraft(first: Item | undefined, bottles: Item[]): FillDraf
     fill,
     draws,
     lacking,
-    repeats: prescription.find(
+    repeats: knownFills.find(
       (dose) => key && dose.fillKey === key && dose.drugId === first?.drugId,
     ),
     counted: backCount ? [...drawnOn, ...untouched] : [],
