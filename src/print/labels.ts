@@ -1,4 +1,4 @@
-import type { Drug } from '@vialtrail/core/contract/directory';
+import type { Drug, Unit } from '@vialtrail/core/contract/directory';
 import type { Item } from '@vialtrail/core/contract/stock';
 import { dateText } from '@vialtrail/core/words/dates';
 import { drugLabel } from '@vialtrail/core/words/phrases';
@@ -18,7 +18,7 @@ const CSS = `
   .code { font-size: 10pt; font-weight: 700; }
 `;
 
-async function labelOf(item: Item, drug: Drug | undefined): Promise<Html> {
+async function labelOf(item: Item, drug?: Drug, destination?: Unit): Promise<Html> {
   return html`<div class="label">
     <div class="qr">${await qrSvg(item.bagSeal)}</div>
     <div>
@@ -26,12 +26,19 @@ async function labelOf(item: Item, drug: Drug | undefined): Promise<Html> {
       <div>${drug && `${drugLabel(drug)} · C-${drug.schedule}`}</div>
       <div>Lot ${item.lotNo}</div>
       <div>Expires ${dateText(item.expiry)}</div>
+      <b>${destination && `For ${destination.name}`}</b>
     </div>
   </div>`;
 }
 
-/** A sheet with a QR label for each item. */
-export async function labelSheet(items: Item[], drugs: ReadonlyMap<string, Drug>): Promise<string> {
-  const labels = await Promise.all(items.map((item) => labelOf(item, drugs.get(item.drugId))));
+/** A sheet with a QR label for each item. It gives no quantity, since counts are blind. */
+export async function labelSheet(
+  items: Item[],
+  drugs: ReadonlyMap<string, Drug>,
+  units: ReadonlyMap<string, Unit>,
+): Promise<string> {
+  const labels = await Promise.all(
+    items.map((item) => labelOf(item, drugs.get(item.drugId), units.get(item.toUnitId ?? ''))),
+  );
   return printPage({ title: 'Stock labels', css: CSS, body: html`<main>${labels}</main>` });
 }

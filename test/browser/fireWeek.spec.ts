@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
-import { HOUR_MS } from '@vialtrail/core/time';
+import { addHours } from '@vialtrail/core/time';
 
 import { createFirstAdmin } from '../../server/src/staff/create';
 import { enrolPerson } from '../../server/test/support/agency';
 
 import { balancesOf, readRegister } from './steps/books';
+import { setClocks } from './steps/clocks';
 import { giveDose, wasteRemainder } from './steps/doses';
 import { fillToPar, moreActions, reseal } from './steps/kits';
 import { chooseLot, sealBags } from './steps/receiving';
@@ -161,8 +162,7 @@ test('a fire department’s week', async ({ page, server }) => {
   await test.step('a day passes with no hand-over', async () => {
     await openDashboard(page);
     await expect(boxOnDashboard(page, 'Ben Brooks.*In order')).toBeVisible();
-    server.clock.advance(27 * HOUR_MS);
-    await page.clock.setSystemTime(server.clock.now());
+    await setClocks(page, server, addHours(server.clock.now(), 27));
     await expect(boxOnDashboard(page, 'Hand-over overdue')).toBeVisible();
   });
 

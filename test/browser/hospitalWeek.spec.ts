@@ -79,7 +79,14 @@ test('a hospital’s week', async ({ page, agency }) => {
     await countPiles(page, Object.fromEntries(piles));
     await signAs(page, admin);
     await signAs(page, tech, 'Confirm release');
-    expect(await printLabels(page)).toHaveLength(4);
+    const sheet = await printedPage(button(page, 'Print labels'));
+    await expect(sheet.locator('.label')).toHaveText([
+      /Fentanyl.*Emergency/s,
+      /Hydromorphone.*Emergency/s,
+      /Hydromorphone.*ICU/s,
+      /Hydromorphone.*Surgical/s,
+    ]);
+    await sheet.close();
     await closeReceipt(page);
   });
 

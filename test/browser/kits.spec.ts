@@ -1,6 +1,18 @@
+import { handOver } from '../../server/test/support/custody';
+
+import { balancesOf } from './steps/books';
 import { test } from './steps/equipped';
-import { moreActions, openInCustody, packAndSeal } from './steps/kits';
-import { button, choose, closeReceipt, enterCount, field, goOn, signAs } from './steps/witnessing';
+import { moreActions, openInCustody, openKit, packAndSeal } from './steps/kits';
+import {
+  button,
+  choose,
+  closeReceipt,
+  enterCount,
+  enterSeal,
+  field,
+  goOn,
+  signAs,
+} from './steps/witnessing';
 import { signIn, typeCode } from './support/tablet';
 import { expect } from './support/test';
 
@@ -63,4 +75,52 @@ test('a new pouch is filled, packed and unpacked offline, and it all arrives', a
   ]);
   expect(await custody.current(early)).toMatchObject({ kitId: null, state: 'in_stock' });
   expect((await admin.read('/custody-events?flag=seal_mismatch')).rows).toEqual([]);
+});
+
+test('a pouch whose holder is away is topped up, counted under its seal and emptied', async ({
+  page,
+  custody,
+}) => {
+  const { admin, medic, partner } = custody;
+  const { kit, items } = await custody.packKit([await custody.receive({ qty: 1 })], 'Pouch 9');
+  await custody.record(handOver(items[0], medic, { scannedSeal: kit.seal }), { witness: medic });
+  await custody.receive({ bagSeal: 'T-1', unsealed: true });
+  await signIn(page, admin);
+
+  await openKit(page, 'Pouches', 'Pouch 9');
+  await moreActions(page, 'Pack');
+  await typeCode(field(page, 'Seal or label'), 'T-1');
+  await field(page, /T-1$/).fill('11');
+  await goOn(page);
+  await expect(page.getByText('That is more than the record holds')).toBeVisible();
+  await field(page, /T-1$/).fill('2');
+  await page.getByRole('checkbox', { name: 'Morgan Medic is away' }).click();
+  await packAndSeal(page, {
+    oldSeal: kit.seal,
+    newSeal: 'P-2',
+    count: { Fentanyl: 3 },
+    signers: [admin, partner],
+  });
+  await closeReceipt(page);
+
+  await button(page, 'Count').click();
+  await enterSeal(page, 'P-2');
+  await enterCount(page, 3);
+  await signAs(page, admin);
+  await signAs(page, partner, 'Save count');
+  await closeReceipt(page);
+
+  await moreActions(page, 'Unpack');
+  await button(page, 'Select all').click();
+  await goOn(page);
+  await enterSeal(page, 'P-2');
+  await signAs(page, admin);
+  await signAs(page, partner, 'Unpack');
+  await closeReceipt(page);
+
+  expect(await balancesOf(admin)).toEqual({
+    'HQ vault': { Fentanyl: 8 },
+    'Ambulance 7': { Fentanyl: 3 },
+  });
+  expect((await admin.read(`/items?custodianId=${medic.id}`)).rows).toHaveLength(2);
 });

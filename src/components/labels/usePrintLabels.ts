@@ -5,7 +5,7 @@ import { LABEL_SIDE_MARGIN, labelSheet } from '../../print/labels';
 import { usePrint } from '../../print/usePrint';
 
 export function usePrintLabels(): (items: Item[]) => void {
-  const { drugs } = useLedger();
+  const { drugs, units } = useLedger();
   const { print } = usePrint();
-  return (items) => print(() => labelSheet(items, drugs), LABEL_SIDE_MARGIN);
+  return (items) => print(() => labelSheet(items, drugs, units), LABEL_SIDE_MARGIN);
 }

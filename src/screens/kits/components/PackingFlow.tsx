@@ -63,7 +63,7 @@ export function PackingFlow({
             icon: 'list',
             summary: countText(new Set(added.map(({ drugId }) => drugId)).size, 'drug'),
             body: (
-              <FormStep {...choosing}>
+              <FormStep {...choosing} blocksOnRefusal>
                 {choosing.children}
                 {awaited && (
                   <CheckRow

@@ -17,12 +17,15 @@ export const OwnStepContext = createContext<OwnStepControls | null>(null);
 interface Props extends Omit<StepPaneProps, 'primary'> {
   /** Shows each problem beside its field, a refusal among them, and says whether there were none. */
   validate?: (refusal: Refusal | null) => boolean;
+  /** Set when the entries are complete at this step although it is not the last one. */
+  blocksOnRefusal?: boolean;
   continueLabel?: string;
 }
 
 /** The body of a screen's own step that ends with Continue. */
 export function FormStep({
   validate,
+  blocksOnRefusal,
   continueLabel = 'Continue',
   problem,
   ...pane
@@ -35,7 +38,7 @@ export function FormStep({
   const goOn = (): void => {
     Keyboard.dismiss();
     if (validate?.(refusal) === false) return;
-    if (refusal && isLast) setStoppedBy(refusal.message);
+    if (refusal && (isLast || blocksOnRefusal)) setStoppedBy(refusal.message);
     else pass();
   };
 
