@@ -14,7 +14,7 @@ import { useConnection } from '../../src/store/connection';
 import { acceptSignIn, loadSession, useSession } from '../../src/store/session';
 
 vi.mock('@react-native-async-storage/async-storage', () => ({
-  default: { getItem: async () => null },
+  default: { getItem: async () => null, setItem: vi.fn() },
 }));
 
 const secrets = { read: async () => null, write: vi.fn(), remove: vi.fn() };

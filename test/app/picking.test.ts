@@ -8,6 +8,7 @@ import { packInto } from '../../src/screens/kits/kitEntries';
 import { drawPicks } from '../../src/screens/picking/draw';
 import { deliveriesFor } from '../../src/screens/restock/deliveries';
 import { countOver } from '../../src/screens/witnessing/logic/entries';
+import { rehearse } from '../../src/screens/witnessing/logic/rehearse';
 import { placeOf } from '../../src/screens/witnessing/logic/stock';
 
 const TODAY = '2027-01-07';
@@ -130,7 +131,7 @@ test.each([
 
 test('an action that the server would find too large is refused before anyone counts', () => {
   const world = worldWithBag();
-  expect(answer(world.act(Array(2001).fill(world.counted('count', 'bag'))))).toBe(
-    'refused too_many_entries',
-  );
+  const entries = Array(2001).fill(world.counted('count', 'bag'));
+  const decision = rehearse(world.facts('chief', world.now), entries, world.staff.get('chief'));
+  expect(answer(decision)).toBe('refused too_many_entries');
 });

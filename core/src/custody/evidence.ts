@@ -1,5 +1,4 @@
 import type { Entry } from '../contract/actions';
-import { LIMITS } from '../limits';
 
 import { badgeKey } from './badges';
 import type { Hearing } from './hearing';
@@ -61,7 +60,6 @@ function hasRepeats(values: (string | undefined)[]): boolean {
 /** Checks who signed and that each of the levels that the action needs is there. */
 export function checkEvidence(hearing: Hearing): void {
   const { actor, witness, entries } = hearing.action;
-  if (entries.length > LIMITS.entriesPerAction) refuse('too_many_entries');
   checkSigners(hearing);
   checkEntries(hearing);
 

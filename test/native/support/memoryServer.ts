@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { actionSchema } from '@vialtrail/core/contract/actions';
+import { workingSetSchema } from '@vialtrail/core/contract/workingSet';
 import { groupBy } from '@vialtrail/core/stock/balances';
 
 import { World } from '../../../core/test/custody/world';
@@ -79,7 +80,7 @@ export class MemoryServer {
       case 'GET /custody-events':
         return page(this.history(searchParams.get('itemId')));
       case 'GET /working-set':
-        return [200, this.workingSet()];
+        return [200, this.getWorkingSet()];
       case 'GET /notifications':
         return page([]);
       default:
@@ -114,16 +115,18 @@ export class MemoryServer {
     }));
   }
 
-  private workingSet() {
+  private getWorkingSet() {
     const tables = ['units', 'vendors', 'drugs', 'staff', 'items', 'doses'];
-    return {
+    // Parsing makes a change to the contract fail here, with the name of the field.
+    return workingSetSchema.parse({
       ...Object.fromEntries(tables.map((table) => [table, [...this.world[table].values()]])),
       cursor: String(this.world.events.length),
       complete: true,
+      taken: [],
       company: COMPANY,
       discrepancies: this.world.open,
       kits: [],
       victims: [],
-    };
+    });
   }
 }

@@ -2,8 +2,9 @@ import type { Entry, Signer } from '@vialtrail/core/contract/actions';
 import { decideAction } from '@vialtrail/core/custody/decide';
 import type { Changes, Decision } from '@vialtrail/core/custody/decision';
 import type { Facts, Person } from '@vialtrail/core/custody/facts';
-import type { Refusal } from '@vialtrail/core/custody/refusals';
+import { type Refusal, refusal } from '@vialtrail/core/custody/refusals';
 import { requirementsOf } from '@vialtrail/core/custody/requirements';
+import { LIMITS } from '@vialtrail/core/limits';
 
 import type { ActionPlan } from './plan';
 
@@ -35,6 +36,11 @@ export function rehearse(
   actor: Person,
   witness: Person = ANY_WITNESS,
 ): Decision {
+  // The server enforces this limit in `actionSchema`, before it calls `decideAction`.
+  if (entries.length > LIMITS.entriesPerAction) {
+    return { outcome: 'refused', refusal: refusal('too_many_entries') };
+  }
+
   const { policy } = facts.company;
   const staff = { get: (id: string) => (id === witness.id ? witness : facts.staff.get(id)) };
   return decideAction(
