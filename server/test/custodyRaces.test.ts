@@ -14,7 +14,7 @@ import {
   on,
   waste,
 } from './support/custody';
-import { overlap } from './support/locks';
+import { runConcurrently } from './support/locks';
 import { startServer, type TestServer } from './support/server';
 
 let server: TestServer;
@@ -27,7 +27,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function race(...requests: [path: string, body: object][]) {
-  const answers = await overlap(
+  const answers = await runConcurrently(
     server.db,
     requests.map((request) => () => agency.admin.post(...request)),
   );
@@ -152,7 +152,7 @@ test('two resolutions of one shortage write it off once', async () => {
 test('a settled position waits for the write that is under way', async () => {
   const settled = () => settledPosition(server.db, agency.company.id);
   const action = await agency.sign([agency.receipt()]);
-  const [, position] = await overlap(server.db, [
+  const [, position] = await runConcurrently(server.db, [
     () => agency.admin.create('/custody-events', action),
     settled,
   ]);

@@ -5,9 +5,9 @@ import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { arrangeAgency } from './support/agency';
 import { arrangeCustody, count, type Custody } from './support/custody';
-import { eventually } from './support/eventually';
 import { greet, listen } from './support/live';
 import { startServer, type TestServer } from './support/server';
+import { waitUntil } from './support/waitUntil';
 
 const VICTIM = { tag: 'T-1', triage: 'red', locationText: 'North stairwell' };
 const LISTENING = sql`from pg_stat_activity
@@ -36,7 +36,7 @@ test("news reaches a company's admins on every server, once, and no other compan
   await agency.record([count(item, 9)], { witness: agency.medic });
   const victim = await agency.medic.create('/victims', VICTIM);
   for (const { got } of tablets) {
-    await eventually(() => got('victim.updated')).toEqual([
+    await waitUntil(() => got('victim.updated')).toEqual([
       { type: 'victim.updated', data: victim },
     ]);
     expect(got('event.created')).toMatchObject([
@@ -47,7 +47,7 @@ test("news reaches a company's admins on every server, once, and no other compan
   }
 
   const own = await other.admin.create('/victims', VICTIM);
-  await eventually(() => outsider.messages.filter((message) => 'data' in message)).toEqual([
+  await waitUntil(() => outsider.messages.filter((message) => 'data' in message)).toEqual([
     { type: 'victim.updated', data: own },
   ]);
 });
@@ -58,17 +58,17 @@ test('news larger than a NOTIFY payload arrives whole and in order', async () =>
   const locationText = '\u0001界'.repeat(LIMITS.note / 2);
   await agency.medic.create('/victims', { ...VICTIM, locationText });
 
-  await eventually(() => got('victim.updated')).toMatchObject([{ data: { locationText } }]);
+  await waitUntil(() => got('victim.updated')).toMatchObject([{ data: { locationText } }]);
   expect(got('event.created')).toMatchObject(events.map(({ id }) => ({ data: { id } })));
 });
 
 test('a server whose database connection is cut recovers, and has its tablets refetch', async () => {
   const { got } = await listen(second, agency.admin);
   await first.db.execute(sql`select pg_terminate_backend(pid) ${LISTENING}`);
-  await eventually(() => got('ready')).toHaveLength(2);
+  await waitUntil(() => got('ready')).toHaveLength(2);
 
   await agency.medic.create('/victims', VICTIM);
-  await eventually(() => got('victim.updated')).toHaveLength(1);
+  await waitUntil(() => got('victim.updated')).toHaveLength(1);
 });
 
 test('only an admin with a good token is let in', async () => {
@@ -100,7 +100,7 @@ test('heartbeats go out, and a tablet that answers no ping is dropped', async ()
   const { got, closed } = await listen(server, agency.admin, { autoPong: false });
 
   vi.advanceTimersByTime(HEARTBEAT_MS);
-  await eventually(() => got('heartbeat')).toHaveLength(1);
+  await waitUntil(() => got('heartbeat')).toHaveLength(1);
   vi.advanceTimersByTime(HEARTBEAT_MS);
   expect(await closed).toBe(1006);
 });

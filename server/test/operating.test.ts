@@ -9,19 +9,19 @@ import { arrangeAgency, PASSWORD } from './support/agency';
 import { clientOf } from './support/client';
 import { arrangeCustody, dose, handOver } from './support/custody';
 import { createDatabase, runOnPostgres } from './support/database';
-import { emptyDatabase, ownServer } from './support/owned';
 import { runAdminCommand, spawnServer } from './support/processes';
 import { startServer } from './support/server';
+import { createScopedDatabase, startScopedServer } from './support/testScoped';
 
 test('the admin command makes a first admin on an empty database, and resets a password', async () => {
-  const { url } = await emptyDatabase();
+  const { url } = await createScopedDatabase();
   const admin = (...args: string[]) =>
     runAdminCommand({ DATABASE_URL: url, SERVER_SECRET: undefined }, ...args);
   const { userId, temporaryPassword } = JSON.parse(
     (await admin('create', '--name', 'Dana Reyes', '--json')).stdout,
   );
 
-  const anonymous = clientOf((await ownServer(url)).url);
+  const anonymous = clientOf((await startScopedServer(url)).url);
   const signIn = async (password: string) =>
     (await anonymous.post('/auth/signin', { userId, password })).status;
   expect(await signIn(temporaryPassword)).toBe(200);
@@ -42,7 +42,7 @@ test('the server names each setting that is missing or wrong', async () => {
 });
 
 test('with its database gone the server answers 503, and recovers by itself', async () => {
-  const { name, url } = await emptyDatabase();
+  const { name, url } = await createScopedDatabase();
   const server = await startServer({ databaseUrl: url, log: undefined });
   onTestFinished(server.stop);
   const { admin } = await arrangeAgency(server);
@@ -74,7 +74,7 @@ test('a role with the least rights runs the product, and cannot alter its histor
   await runOnPostgres(grants.replaceAll(':"role"', role), ownerUrl);
 
   const url = Object.assign(new URL(ownerUrl), { username: role, password: role }).href;
-  const server = await ownServer(url);
+  const server = await startScopedServer(url);
   const custody = await arrangeCustody(server);
   const { admin, medic } = custody;
   const item = await custody.receive();

@@ -4,7 +4,7 @@ import { count, type Custody, dose, handOver } from '../../server/test/support/c
 
 import { test } from './steps/equipped';
 import { chooseLot, sealBags } from './steps/receiving';
-import { tapsDuring } from './steps/taps';
+import { countTaps } from './steps/taps';
 import {
   button,
   choose,
@@ -15,7 +15,7 @@ import {
   enterSeal,
   field,
   fillSignerStep,
-  goOn,
+  clickContinue,
   handOverOnScreen,
   showBadge,
   signAs,
@@ -75,10 +75,10 @@ test('acceptance check 6: a resolved discrepancy returns the item to stock', asy
   await expect(page.getByText('Morgan Medic', { exact: true })).toBeVisible();
   await button(page, 'Resolve').click();
   await expect(page.getByText('The record will change from 10 to 9')).toBeVisible();
-  await goOn(page);
+  await clickContinue(page);
   await expect(page.getByText('Write what you checked and found')).toBeVisible();
   await field(page, 'Note').fill('Searched the vault with both crews');
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, custody.admin, 'Resolve discrepancy');
   await closeReceipt(page);
 
@@ -155,7 +155,7 @@ test('a bag is handed over in at most 8 taps, and a four-drug box in 12', async 
   await signIn(page, admin);
 
   const tapsToHandOver = (handing: Parameters<typeof handOverOnScreen>[1]) =>
-    tapsDuring(page, async () => {
+    countTaps(page, async () => {
       await button(page, 'Transfer').click();
       await handOverOnScreen(page, handing);
       await closeReceipt(page);
@@ -187,7 +187,7 @@ test('stock is sent for an absent custodian and accepted, or taken back', async 
   await enterSeal(page, sent.bagSeal);
   await page.getByRole('radio', { name: 'accepted later' }).click();
   await choose(page, 'Receiving unit', ambulance.name);
-  await goOn(page);
+  await clickContinue(page);
   await button(page, 'Act for Alex Away, who is away').click();
   await signAs(page, admin);
   await enterCount(page, 10);
@@ -234,7 +234,7 @@ test('a wrong seal blocks a hand-over until it is replaced, and then it carries 
   await expect(page.getByRole('heading', { name: /Seal doesn.t match/ })).toBeVisible();
 
   await button(page, 'Replace seal').click();
-  await goOn(page);
+  await clickContinue(page);
   await typeCode(field(page, 'New seal number'), 's-0001');
   await expect(page.getByText('has been used before')).toBeVisible();
   await typeCode(field(page, 'New seal number'), 'S-0002');
@@ -267,8 +267,8 @@ test('a change to what was signed takes a new signature, and leaving on a mismat
   await signAs(page, custody.admin);
   await button(page, /^Step: What happened/).click();
   await field(page, 'Quantity').fill('2');
-  await goOn(page);
-  await goOn(page);
+  await clickContinue(page);
+  await clickContinue(page);
   await expect(page.getByText('Read it and sign again')).toBeVisible();
   await signAs(page, custody.admin);
 
@@ -290,13 +290,13 @@ test('a resolution takes a fresh count once the record has moved', async ({ page
   await button(page, /1 vial short/).click();
   await button(page, 'Resolve').click();
   await field(page, 'Note').fill('Found it under the tray');
-  await goOn(page);
+  await clickContinue(page);
   await custody.record([dose(bag)]);
 
   await expect(field(page, /^Recount of/)).toHaveValue('');
   await field(page, /^Recount of/).fill('9');
   await expect(page.getByText('The balance stays as it is')).toBeVisible();
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, custody.admin, 'Resolve discrepancy');
   await closeReceipt(page);
   expect(await custody.current(bag)).toMatchObject({ state: 'in_stock', qtyUnits: 9 });
@@ -322,7 +322,7 @@ test('a pouch is checked out, resealed on suspicion of tampering, and checked in
   await button(page, 'Replace seal').click();
   await enterSeal(page, `${kit.seal}`);
   await page.getByRole('radio', { name: 'Suspect tampering' }).click();
-  await goOn(page);
+  await clickContinue(page);
   await typeCode(field(page, 'New seal number'), '48191');
   await enterCount(page, 2);
   await signAs(page, admin);
@@ -331,7 +331,7 @@ test('a pouch is checked out, resealed on suspicion of tampering, and checked in
 
   await button(page, 'Check in').click();
   await enterSeal(page, '48191');
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, medic);
   await enterCount(page, 2);
   await signAs(page, admin, 'Accept custody');
@@ -351,7 +351,7 @@ test('an admin confirms an expiry alone, and the stock stays on hand', async ({
   await button(page, 'Record loss').click();
   await enterSeal(page, bag.bagSeal);
   await page.getByRole('radio', { name: 'Expiry' }).click();
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, custody.admin, 'Confirm expiry');
   await closeReceipt(page);
   expect(await custody.current(bag)).toMatchObject({ state: 'expired', qtyUnits: 10 });
@@ -366,7 +366,7 @@ test('a signature and a photo outlast a rotation', async ({ page, custody }) => 
   await showBadge(page, custody.medic);
   await fillSignerStep(page, custody.admin);
   await page.setViewportSize(SIZES.portrait);
-  await goOn(page);
+  await clickContinue(page);
   await button(page, '1').click();
   await page.setViewportSize(SIZES.phone);
   await button(page, '0').click();
@@ -394,14 +394,14 @@ test.describe('on a phone', () => {
     await chooseLot(page, 'Fentanyl', 'A1905', '2098-03-31');
     await sealBags(page, { 'S-0001': 10 });
     await choose(page, 'Unit', 'HQ vault');
-    await goOn(page);
+    await clickContinue(page);
     await signAs(page, admin, 'Receive stock');
     await closeReceipt(page);
 
     await button(page, 'Transfer').click();
     await enterSeal(page, 'S-0001');
     await choose(page, 'Receiver', medic.name);
-    await goOn(page);
+    await clickContinue(page);
     await signAs(page, admin);
     await enterCount(page, 8);
     await enterCount(page, 9);
@@ -410,7 +410,7 @@ test.describe('on a phone', () => {
     await button(page, /1 discrepancy opened/).click();
     await button(page, 'Resolve').click();
     await field(page, 'Note').fill('The tray held nine');
-    await goOn(page);
+    await clickContinue(page);
     await signAs(page, admin, 'Resolve discrepancy');
     await closeReceipt(page);
 
@@ -420,7 +420,7 @@ test.describe('on a phone', () => {
     await button(page, /^Step: What happened/).click();
     await choosePhoto(button(page, 'Take photo: Photo of the bag'));
     await expect(button(page, 'Retake: Photo of the bag')).toBeVisible();
-    await goOn(page);
+    await clickContinue(page);
     await signAs(page, admin);
     await signAs(page, medic, 'Record breakage');
     await expect(currentStep(page).getByText('8 vials')).toBeVisible();

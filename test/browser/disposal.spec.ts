@@ -7,7 +7,7 @@ import {
   enterCount,
   enterSeal,
   field,
-  goOn,
+  clickContinue,
   signAs,
 } from './steps/witnessing';
 import { signIn } from './support/tablet';
@@ -24,11 +24,11 @@ test('a split reseals the bag that it opens, and labels the new part', async ({
   await openInCustody(page, 'Split');
   await enterSeal(page, 'S-1');
   await field(page, 'Quantity').fill('10');
-  await goOn(page);
+  await clickContinue(page);
   await expect(page.getByText('A split must leave something behind')).toBeVisible();
   await field(page, 'Quantity').fill('3');
   await page.getByRole('radio', { name: 'With a printed label' }).click();
-  await goOn(page);
+  await clickContinue(page);
   await resealBags(page, { 'S-1': 'S-2' });
   await enterCount(page, 7);
   await signAs(page, admin);
@@ -56,10 +56,10 @@ test('past-date stock is destroyed together, and a vial that is missing stays on
   await openInCustody(page, 'Disposal');
   await confirmExpiries(page, admin);
   await page.getByRole('radio', { name: 'Destroyed' }).click();
-  await goOn(page);
+  await clickContinue(page);
   await expect(page.getByText('Say how it is destroyed')).toBeVisible();
   await field(page, 'Method of destruction').fill('chemical digestion');
-  await goOn(page);
+  await clickContinue(page);
   await enterSeal(page, 'S-2');
   await enterSeal(page, 'S-1');
   for (const round of [13, 13, [4, 9]]) await enterCount(page, round);

@@ -2,7 +2,15 @@ import { dose } from '../../server/test/support/custody';
 
 import { giveDose, wasteRemainder } from './steps/doses';
 import { test } from './steps/equipped';
-import { button, choose, closeReceipt, enterSeal, field, goOn, signAs } from './steps/witnessing';
+import {
+  button,
+  choose,
+  closeReceipt,
+  enterSeal,
+  field,
+  clickContinue,
+  signAs,
+} from './steps/witnessing';
 import { signIn } from './support/tablet';
 import { expect } from './support/test';
 
@@ -61,10 +69,10 @@ test('a dose in mL spans two vials, is repeated from the rest, and the last of i
   await field(page, 'Or by volume').fill('2.5');
   await expect(field(page, 'Amount given')).toHaveValue('125');
   await field(page, 'Incident number').fill('27-0413');
-  await goOn(page);
+  await clickContinue(page);
   await expect(page.getByText('Choose where the rest came from')).toBeVisible();
   await choose(page, 'Also taken from', 'F-3');
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, admin, 'Save dose');
   await closeReceipt(page);
 
@@ -75,7 +83,7 @@ test('a dose in mL spans two vials, is repeated from the rest, and the last of i
   await button(page, 'Waste the rest').click();
   await page.getByRole('radio', { name: 'It is lost' }).click();
   await field(page, 'What happened').fill('Left at the hospital');
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, admin);
   await signAs(page, medic, 'Report lost');
   await closeReceipt(page);
@@ -105,10 +113,10 @@ test('amendments state a missing amount, and correct a settled dose and an empty
   await button(page, /Missing amount given/).click();
   await button(page, 'Complete record').click();
   await field(page, 'Amount given').fill('160');
-  await goOn(page);
+  await clickContinue(page);
   await expect(page.getByText(/more than was drawn up/)).toBeVisible();
   await field(page, 'Amount given').fill('60');
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, admin);
   await signAs(page, medic, 'Save amendment');
   await closeReceipt(page);
@@ -118,7 +126,7 @@ test('amendments state a missing amount, and correct a settled dose and an empty
   await button(page, /^Fentanyl 100 mcg Morgan/).click();
   await button(page, 'Amend').click();
   await field(page, 'Incident number').fill('A-2');
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, admin, 'Save amendment');
   await closeReceipt(page);
   await expect(page.getByRole('article', { name: 'Dose record amended' })).toContainText('A-2');
@@ -128,7 +136,7 @@ test('amendments state a missing amount, and correct a settled dose and an empty
   await button(page, 'More actions').click();
   await button(page, /^Correct lot or expiry/).click();
   await field(page, 'Lot number').fill('A1950');
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, admin);
   await signAs(page, medic, 'Save correction');
   await closeReceipt(page);

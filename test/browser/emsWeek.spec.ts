@@ -18,7 +18,7 @@ import {
   enterCount,
   enterSeal,
   field,
-  goOn,
+  clickContinue,
   handOverOnScreen,
   signAs,
 } from './steps/witnessing';
@@ -60,11 +60,11 @@ test('a week at an EMS agency', async ({ page, server }) => {
     await button(page, 'Receive').click();
     await enterPack(page, `01${TRAY}1733063010A1905`);
     await field(page, 'First number').fill('F-001');
-    await goOn(page);
+    await clickContinue(page);
     await choose(page, 'Vendor', 'Test Wholesale');
     await field(page, 'Order number').fill('222-4471');
     await choose(page, 'Unit', 'Vault');
-    await goOn(page);
+    await clickContinue(page);
     await signAs(page, admin, 'Receive stock');
     const labels = await printLabels(page);
     expect([labels.length, labels[0], labels.at(-1)]).toEqual([25, 'F-001', 'F-025']);
@@ -114,7 +114,7 @@ test('a week at an EMS agency', async ({ page, server }) => {
     await button(page, /60 mcg.*Missing: Authorized by/).click();
     await button(page, 'Complete record').click();
     await field(page, 'Authorized by').fill('Dr. Okafor');
-    await goOn(page);
+    await clickContinue(page);
     await signAs(page, admin, 'Save amendment');
     await closeReceipt(page);
     await expect(page.getByText('1 with waste owed', { exact: true })).toBeVisible();
@@ -133,7 +133,7 @@ test('a week at an EMS agency', async ({ page, server }) => {
   await test.step('the pouch is checked back in', async () => {
     await openInCustody(page, 'Check in');
     await enterSeal(page, 'P-101');
-    await goOn(page);
+    await clickContinue(page);
     await signAs(page, medic);
     await enterCount(page, 1);
     await signAs(page, admin, 'Accept custody');
@@ -145,12 +145,12 @@ test('a week at an EMS agency', async ({ page, server }) => {
     await enterPack(page, `01${TRAY}1732123110H77`);
     await field(page, 'First number').fill('F-026');
     await field(page, 'Last number').fill('F-028');
-    await goOn(page);
+    await clickContinue(page);
     await page.getByRole('radio', { name: 'Hospital restock' }).click();
     await choose(page, 'Hospital', 'County Hospital');
     await choose(page, 'Unit', 'Ambulance 1');
     await choose(page, 'Custodian', medic.name);
-    await goOn(page);
+    await clickContinue(page);
     await signAs(page, admin, 'Receive stock');
     await expect(systemAlert(page, 'A hospital restocked Ambulance 1')).toBeVisible();
     await closeReceipt(page);

@@ -9,7 +9,7 @@ import { setClocks } from './steps/clocks';
 import { giveDose, wasteRemainder } from './steps/doses';
 import { fillToPar, moreActions, reseal } from './steps/kits';
 import { chooseLot, sealBags } from './steps/receiving';
-import { tapsDuring } from './steps/taps';
+import { countTaps } from './steps/taps';
 import {
   button,
   choose,
@@ -17,7 +17,7 @@ import {
   currentStep,
   enterCount,
   enterSeal,
-  goOn,
+  clickContinue,
   handOverOnScreen,
   showBadge,
   signAs,
@@ -83,7 +83,7 @@ test('a fire department’s week', async ({ page, server }) => {
         await expect(button(page, 'Vendor: County Medical Supply')).toBeVisible();
         await expect(button(page, 'Unit: HQ vault')).toBeVisible();
       }
-      await goOn(page);
+      await clickContinue(page);
       await signAs(page, chief, 'Receive stock');
     }
     await closeReceipt(page);
@@ -105,7 +105,7 @@ test('a fire department’s week', async ({ page, server }) => {
 
   await test.step('hand the box over at shift change in at most 12 taps', async () => {
     await openDashboard(page);
-    const taps = await tapsDuring(page, async () => {
+    const taps = await countTaps(page, async () => {
       await button(page, 'Transfer').click();
       await handOverOnScreen(page, { seal: 'B-1', from: ben, to: ana, count: PAR });
       await closeReceipt(page);

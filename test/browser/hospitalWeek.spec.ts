@@ -9,10 +9,10 @@ import {
   enterCount,
   enterSeal,
   field,
-  goOn,
+  clickContinue,
   signAs,
 } from './steps/witnessing';
-import { printedPage, signIn } from './support/tablet';
+import { capturePrintedPage, signIn } from './support/tablet';
 import { expect, test } from './support/test';
 
 test.use({
@@ -55,8 +55,8 @@ test('a hospital’s week', async ({ page, agency }) => {
       await button(page, 'Receive').click();
       await chooseLot(page, drug, lotNo, '2099-06-30');
       await field(page, 'Quantity in container 1').fill(qty);
-      await goOn(page);
-      await goOn(page);
+      await clickContinue(page);
+      await clickContinue(page);
       await signAs(page, admin, 'Receive stock');
       printed.push(...(await printLabels(page)));
       await closeReceipt(page);
@@ -66,7 +66,7 @@ test('a hospital’s week', async ({ page, agency }) => {
 
   await test.step('refill three cabinets from one pick list', async () => {
     await openInCustody(page, 'Restock');
-    const pickList = await printedPage(button(page, 'Print pick list'));
+    const pickList = await capturePrintedPage(button(page, 'Print pick list'));
     await expect(pickList.locator('h2')).toHaveText(Object.keys(DELIVERIES));
     await expect(pickList.getByText('Not enough in stock')).toHaveText(/10 vials short/);
     await pickList.close();
@@ -79,7 +79,7 @@ test('a hospital’s week', async ({ page, agency }) => {
     await countPiles(page, Object.fromEntries(piles));
     await signAs(page, admin);
     await signAs(page, tech, 'Confirm release');
-    const sheet = await printedPage(button(page, 'Print labels'));
+    const sheet = await capturePrintedPage(button(page, 'Print labels'));
     await expect(sheet.locator('.label')).toHaveText([
       /Fentanyl.*Emergency/s,
       /Hydromorphone.*Emergency/s,
@@ -136,7 +136,7 @@ test('a hospital’s week', async ({ page, agency }) => {
 
     await button(page, 'Resolve').click();
     await field(page, 'Note').fill('Searched the cabinet and spoke to each nurse');
-    await goOn(page);
+    await clickContinue(page);
     await signAs(page, admin, 'Resolve discrepancy');
     await closeReceipt(page);
   });

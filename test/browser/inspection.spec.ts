@@ -5,7 +5,7 @@ import { count, dose, on, waste } from '../../server/test/support/custody';
 import { runOnPostgres } from '../../server/test/support/database';
 
 import { test } from './steps/equipped';
-import { printedPage, sharedFile, signIn } from './support/tablet';
+import { capturePrintedPage, captureSharedFile, signIn } from './support/tablet';
 import { expect } from './support/test';
 
 const button = (page: Page, name: string | RegExp) =>
@@ -31,7 +31,7 @@ test('loss cases run on the Dashboard until they are filed or judged not signifi
   });
 
   await button(page, /^4 vials of Fentanyl.*Written notice by.*Form 106 by/).click();
-  const printed = await printedPage(button(page, 'Export PDF'));
+  const printed = await capturePrintedPage(button(page, 'Export PDF'));
   await expect(printed.getByRole('row', { name: /Fentanyl.*A1905.*4 vials/ })).toBeVisible();
   await printed.close();
   for (const step of ['Mark notice sent', 'Mark Form 106 filed']) {
@@ -98,7 +98,7 @@ test('the diversion review sets a person beside their peers, opens the events an
 
   await expect(button(page, /Worth a review/)).toHaveCount(1);
   await button(page, /^Morgan Medic.*Worth a review/).click();
-  const { text: csv } = await sharedFile(button(page, 'Export CSV'));
+  const { text: csv } = await captureSharedFile(button(page, 'Export CSV'));
   expect(csv).toContain('Morgan Medic,Field staff,8,10,0%,Worth a review');
   expect(csv).toContain('Avery Admin,Administrator');
 

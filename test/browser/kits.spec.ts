@@ -10,7 +10,7 @@ import {
   enterCount,
   enterSeal,
   field,
-  goOn,
+  clickContinue,
   signAs,
 } from './steps/witnessing';
 import { signIn, typeCode } from './support/tablet';
@@ -60,7 +60,7 @@ test('a new pouch is filled, packed and unpacked offline, and it all arrives', a
 
   await moreActions(page, 'Unpack');
   await page.getByRole('checkbox').filter({ hasText: 'F-2' }).click();
-  await goOn(page);
+  await clickContinue(page);
   await typeCode(field(page, 'Old seal number'), 'P-2');
   await typeCode(field(page, 'New seal number'), 'P-3');
   await enterCount(page, 2);
@@ -91,7 +91,7 @@ test('a pouch whose holder is away is topped up, counted under its seal and empt
   await moreActions(page, 'Pack');
   await typeCode(field(page, 'Seal or label'), 'T-1');
   await field(page, /T-1$/).fill('11');
-  await goOn(page);
+  await clickContinue(page);
   await expect(page.getByText('That is more than the record holds')).toBeVisible();
   await field(page, /T-1$/).fill('2');
   await page.getByRole('checkbox', { name: 'Morgan Medic is away' }).click();
@@ -112,7 +112,7 @@ test('a pouch whose holder is away is topped up, counted under its seal and empt
 
   await moreActions(page, 'Unpack');
   await button(page, 'Select all').click();
-  await goOn(page);
+  await clickContinue(page);
   await enterSeal(page, 'P-2');
   await signAs(page, admin);
   await signAs(page, partner, 'Unpack');

@@ -13,11 +13,11 @@ import {
   describeLoss,
   enterCount,
   field,
-  goOn,
+  clickContinue,
   handOverOnScreen,
   signAs,
 } from './steps/witnessing';
-import { leaveWaiting, storedFile } from './support/outbox';
+import { seedOutbox, readStoredFile } from './support/outbox';
 import { openApp, signIn } from './support/tablet';
 import { expect } from './support/test';
 
@@ -82,7 +82,7 @@ test('the app starts offline, with the stock and the history that was looked at'
   const received = page.getByRole('article', { name: '10 vials received' });
   await openItem(page, /S-0001/);
   await expect(received).toBeVisible();
-  await expect.poll(() => storedFile(page, 'history.json')).toContain('{"itemId"');
+  await expect.poll(() => readStoredFile(page, 'history.json')).toContain('{"itemId"');
 
   await context.setOffline(true);
   await openApp(page);
@@ -104,7 +104,7 @@ test('a bag is received, handed over and wasted offline, and all arrives in orde
   await chooseLot(page, 'Fentanyl', 'A1905', '2098-03-31');
   await sealBags(page, { 'S-0001': 10 });
   await choose(page, 'Unit', 'HQ vault');
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, admin, 'Receive stock');
   await closeReceipt(page, 'Pending sync');
 
@@ -161,7 +161,7 @@ test('two tablets hand over one bag offline, and the second is held and reviewed
   await button(second, 'Review').click();
   await button(second, 'Apply').click();
   await field(second, 'Note').fill('Parker has the bag');
-  await goOn(second);
+  await clickContinue(second);
   await signAs(second, admin, 'Apply held action');
   await closeReceipt(second);
   await expect(button(second, /needs attention/)).toBeHidden();
@@ -177,7 +177,7 @@ test('50 waiting actions outlast restarts, and each arrives once, in order', asy
   const bag = await custody.receive({ bagSeal: 'S-0001', qty: 60 });
   const works = Array.from({ length: 50 }, () => signed([breakage(bag)], admin, medic));
   await signInAndGoOffline(page, admin);
-  await leaveWaiting(page, { id: admin.id, companyId: company.id }, works);
+  await seedOutbox(page, { id: admin.id, companyId: company.id }, works);
 
   await openApp(page);
   await expect(waitingBanner(page)).toContainText('50 actions');
@@ -207,7 +207,7 @@ test('signing out clears the cache, and the next admin sends what was left', asy
   const bag = await custody.receive();
   const next = await custody.addStaff({ role: 'admin' });
   await signInAndGoOffline(page, admin);
-  await leaveWaiting(page, { id: admin.id, companyId: company.id }, [
+  await seedOutbox(page, { id: admin.id, companyId: company.id }, [
     signed([breakage(bag)], admin, medic),
   ]);
   await openApp(page);
@@ -220,7 +220,7 @@ test('signing out clears the cache, and the next admin sends what was left', asy
     .getByRole('button', { name: 'Sign out' })
     .click();
   await expect(page.getByRole('textbox', { name: 'User ID' })).toBeVisible();
-  await expect.poll(() => storedFile(page, 'working-set.json')).toBe('');
+  await expect.poll(() => readStoredFile(page, 'working-set.json')).toBe('');
 
   await context.setOffline(false);
   await signIn(page, next);

@@ -15,7 +15,7 @@ import {
   currentStep,
   enterCount,
   field,
-  goOn,
+  clickContinue,
   signAs,
 } from './steps/witnessing';
 import { signIn, typeCode } from './support/tablet';
@@ -49,7 +49,7 @@ async function enterFill(page: Page, rxNumber: string, qty: number) {
 
 async function enterBottle(page: Page, qty: number) {
   await field(page, 'Quantity in container 1').fill(String(qty));
-  await goOn(page);
+  await clickContinue(page);
 }
 
 test.use({ ownServer: true });
@@ -74,7 +74,7 @@ test('a week at a pharmacy', async ({ page, server }) => {
       await enterBottle(page, qty);
       await page.getByRole('radio', { name: 'Opening balance' }).click();
       await choose(page, 'Unit', unit);
-      await goOn(page);
+      await clickContinue(page);
       await signAs(page, admin, 'Receive stock');
     }
     await button(page, 'Receive').click();
@@ -104,7 +104,7 @@ test('a week at a pharmacy', async ({ page, server }) => {
     await field(page, 'Order number').fill('31X000417');
     await field(page, 'Quantity ordered').fill('200');
     await choose(page, 'Unit', 'Schedule II safe');
-    await goOn(page);
+    await clickContinue(page);
     await signAs(page, admin, 'Receive stock');
     await closeReceipt(page);
   });
@@ -113,7 +113,7 @@ test('a week at a pharmacy', async ({ page, server }) => {
     await openInCustody(page, 'Dispense');
     await enterFill(page, '604211', 60);
     await expect(currentStep(page)).toContainText(/Lot K11.*All that is left.*Lot K42.*The rest/);
-    await goOn(page);
+    await clickContinue(page);
     await enterCount(page, 40 + 100 - 60);
     await signAs(page, admin, 'Save fill');
 

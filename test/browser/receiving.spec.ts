@@ -2,8 +2,8 @@ import { waste } from '../../server/test/support/custody';
 
 import { test } from './steps/equipped';
 import { chooseLot, enterLot, enterPack, sealBags } from './steps/receiving';
-import { button, choose, closeReceipt, field, goOn, signAs } from './steps/witnessing';
-import { printedPage, signIn } from './support/tablet';
+import { button, choose, closeReceipt, field, clickContinue, signAs } from './steps/witnessing';
+import { capturePrintedPage, signIn } from './support/tablet';
 import { expect } from './support/test';
 
 const GTIN = '00304099094224';
@@ -21,7 +21,7 @@ test('acceptance check 4: a lot of 10 under seal S-0001 is in stock, signed for'
   await button(page, 'Link pack').click();
   await sealBags(page, { 'S-0001': 10 });
   await expect(button(page, 'Unit: HQ vault')).toBeVisible();
-  await goOn(page);
+  await clickContinue(page);
   await button(page, 'Receive stock').click();
   await expect(page.getByText('Sign above the line')).toBeVisible();
   await signAs(page, custody.admin, 'Receive stock');
@@ -48,7 +48,7 @@ test('a seal that the server refuses can be changed without starting again', asy
   await chooseLot(page, 'Fentanyl', 'B77', '2098-01-31');
   await sealBags(page, { 'S-0001': 5, 'S-0002': 20 });
   await choose(page, 'Unit', 'HQ vault');
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, custody.admin, 'Receive stock');
   await expect(page.getByRole('alert')).toHaveText(/Seal S-0001 has been used before/);
   await expect(page.getByLabel('Signatures: 1 of 1')).toBeVisible();
@@ -76,14 +76,14 @@ test('a short tray becomes numbered vials with labels, and a lost separator gues
   await enterLot(page, 'A19052', '2098-10-29');
   await field(page, 'First number').fill('F-0091');
   await expect(field(page, 'Last number')).toHaveValue('F-0115');
-  await goOn(page);
+  await clickContinue(page);
   await field(page, 'Order number').fill('222-4471');
   await field(page, 'Quantity ordered').fill('50');
   await choose(page, 'Unit', 'HQ vault');
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, admin, 'Receive stock');
 
-  const labels = await printedPage(button(page, 'Print labels'));
+  const labels = await capturePrintedPage(button(page, 'Print labels'));
   await expect(labels.locator('svg')).toHaveCount(25);
   await expect(labels.getByText('F-0115')).toBeVisible();
   await labels.close();
@@ -95,9 +95,9 @@ test('a short tray becomes numbered vials with labels, and a lost separator gues
   await chooseLot(page, 'Fentanyl', 'OLD1', '2098-01-31');
   await page.getByRole('radio', { name: 'Unsealed' }).click();
   await field(page, 'Quantity in container 1').fill('37');
-  await goOn(page);
+  await clickContinue(page);
   await page.getByRole('radio', { name: 'Opening balance' }).click();
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, admin, 'Receive stock');
   await closeReceipt(page);
   expect((await admin.read('/items?lotNo=OLD1')).rows).toMatchObject([

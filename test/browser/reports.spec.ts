@@ -6,7 +6,7 @@ import { runJobs } from '../../server/src/jobs/runJobs';
 import { arrangeCustody, breakage, dose, equip, waste } from '../../server/test/support/custody';
 
 import { openRecord, readPrintedRecord, takeInventory } from './steps/records';
-import { sharedFile, signIn } from './support/tablet';
+import { captureSharedFile, signIn } from './support/tablet';
 import { expect, test } from './support/test';
 
 test.describe(() => {
@@ -69,7 +69,7 @@ test('two years of Schedule II records export whole, with users’ text as text'
   expect(pictures).toBe(0);
   expect(text).not.toContain('Midazolam');
 
-  const csv = await sharedFile(page.getByRole('button', { name: 'Export CSV' }));
+  const csv = await captureSharedFile(page.getByRole('button', { name: 'Export CSV' }));
   expect(csv.name).toMatch(/^controlled-substance-register-schedule-ii-.+\.csv$/);
   expect(csv.text).toMatch(/^\uFEFFDrug,/);
   expect(csv.text.trim().split('\r\n')).toHaveLength(1 + 64);

@@ -4,7 +4,7 @@ import type { Person } from '../../server/test/support/agency';
 import { clientOf } from '../../server/test/support/client';
 import { equip } from '../../server/test/support/custody';
 
-import { choosePhoto, printedPage, signIn, typeCode } from './support/tablet';
+import { choosePhoto, capturePrintedPage, signIn, typeCode } from './support/tablet';
 import { expect, test } from './support/test';
 
 const button = (page: Page, name: string | RegExp) =>
@@ -102,7 +102,7 @@ test('acceptance check 3: a CSV creates 3 staff and reports the row with an unkn
 
   await button(page, 'Create 3 accounts').click();
   await expect(page.getByText('3 accounts created · 1 row skipped')).toBeVisible();
-  const printed = await printedPage(button(page, 'Print badges and passwords'));
+  const printed = await capturePrintedPage(button(page, 'Print badges and passwords'));
   await expect(printed.locator('.badge:has(svg) h2')).toHaveText([
     'Núñez, José',
     'Kim <b>Lee</b>',

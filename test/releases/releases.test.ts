@@ -6,7 +6,7 @@ import { verifyLedger } from '../../server/src/verification/verify';
 import { PASSWORD } from '../../server/test/support/agency';
 import { restoreDatabase } from '../../server/test/support/backups';
 import { clientOf } from '../../server/test/support/client';
-import { emptyDatabase, ownServer } from '../../server/test/support/owned';
+import { createScopedDatabase, startScopedServer } from '../../server/test/support/testScoped';
 import { createDisk } from '../app/support/disk';
 import { startTablet } from '../app/support/tablet';
 
@@ -19,9 +19,9 @@ test.each(keptVersions())(
   async (version) => {
     const files = filesOf(version);
     const { keptAt, userId, inTheDump, onceSent } = readJson(files.expected);
-    const { url } = await emptyDatabase();
+    const { url } = await createScopedDatabase();
     await restoreDatabase(files.database, url);
-    const server = await ownServer(url);
+    const server = await startScopedServer(url);
     server.clock.set(keptAt);
 
     const { accessToken, staff } = await clientOf(server.url).create('/auth/signin', {

@@ -11,7 +11,7 @@ import { dumpDatabase, restoreDatabase } from '../support/backups';
 import { clientOf } from '../support/client';
 import { runOnPostgres } from '../support/database';
 import { arrangeHistory } from '../support/history';
-import { emptyDatabase, ownServer } from '../support/owned';
+import { createScopedDatabase, startScopedServer } from '../support/testScoped';
 
 async function everyTable(url: string) {
   const { rows } = await runOnPostgres(
@@ -26,7 +26,7 @@ async function everyTable(url: string) {
 }
 
 test('a restored dump lacks nothing, verifies, and carries on', async () => {
-  const original = await ownServer();
+  const original = await startScopedServer();
   const agency = await arrangeHistory(original);
   const ledger = { companyId: agency.company.id };
   const unsent = await agency.sign([agency.receipt()]);
@@ -35,13 +35,13 @@ test('a restored dump lacks nothing, verifies, and carries on', async () => {
   const folder = await mkdtemp(path.join(tmpdir(), 'vialtrail-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   const dump = path.join(folder, 'vialtrail.dump');
-  const { url } = await emptyDatabase();
+  const { url } = await createScopedDatabase();
   await dumpDatabase(original.databaseUrl, dump);
   await restoreDatabase(dump, url);
 
   expect(await everyTable(url)).toEqual(await everyTable(original.databaseUrl));
   await expect(runOnPostgres('delete from events', url)).rejects.toThrow('append-only');
-  const restored = await ownServer(url);
+  const restored = await startScopedServer(url);
   restored.clock.set(original.clock.now());
   const before = await verifyLedger(original, ledger);
   expect(before).toMatchObject({ sound: true, lastCheckpoint: { number: 2 } });

@@ -4,10 +4,10 @@ import { expect, test } from 'vitest';
 import { verifyLedger } from '../../src/verification/verify';
 import { clientOf } from '../support/client';
 import { arrangeCustody, dose } from '../support/custody';
-import { eventually } from '../support/eventually';
 import { listen } from '../support/live';
-import { holding, MID_WRITE } from '../support/locks';
-import { ownProcess, ownServer } from '../support/owned';
+import { holdLock, MID_WRITE } from '../support/locks';
+import { spawnScopedServer, startScopedServer } from '../support/testScoped';
+import { waitUntil } from '../support/waitUntil';
 
 import { bundleServer } from './bundle';
 
@@ -29,7 +29,7 @@ const bundle = await bundleServer();
 
 /** Tablets that each sign for two bags at a time, and send an action until it is acknowledged. */
 async function arrangeTablets() {
-  const observer = await ownServer();
+  const observer = await startScopedServer();
   const { $client: pool } = observer.db;
   const agency = await arrangeCustody(observer);
   const receive = () => agency.receive({ qty: BAG_SIZE });
@@ -71,9 +71,9 @@ async function arrangeTablets() {
   async function writeThrough(url: string, blow: () => Promise<unknown>) {
     await sign();
     const lock = MOMENTS[rounds % MOMENTS.length];
-    const sending = await holding(observer.db, lock ?? 'select', async (untilWaiting) => {
+    const sending = await holdLock(observer.db, lock ?? 'select', async (waitForBlocked) => {
       const requests = send(url);
-      await (lock ? untilWaiting(TABLETS) : Promise.race(requests));
+      await (lock ? waitForBlocked(TABLETS) : Promise.race(requests));
       await blow();
       return requests;
     });
@@ -86,7 +86,7 @@ async function arrangeTablets() {
 
   async function expectRecovery(url: string) {
     await sign();
-    await eventually(() => Promise.all(send(url)).then(() => waiting.size)).toBe(0);
+    await waitUntil(() => Promise.all(send(url)).then(() => waiting.size)).toBe(0);
     expect(acknowledged).toHaveLength(rounds * TABLETS);
     expect(await stored()).toEqual(wholeAndOnce());
     for (const bag of pairs.flat()) {
@@ -106,7 +106,7 @@ test(
   { timeout: 300_000 },
   async () => {
     const { observer, unanswered, writeThrough, expectRecovery } = await arrangeTablets();
-    const start = () => ownProcess(observer.databaseUrl, bundle);
+    const start = () => spawnScopedServer(observer.databaseUrl, bundle);
 
     // Starting is the slow part, so the next one is always on its way.
     let next = start();
@@ -127,7 +127,7 @@ test('a server whose database connections are cut in mid-write recovers, live fe
   const { observer, agency, unanswered, writeThrough, expectRecovery } = await arrangeTablets();
   const marked = new URL(observer.databaseUrl);
   marked.searchParams.set('application_name', 'doomed');
-  const server = await ownProcess(marked.href, bundle);
+  const server = await spawnScopedServer(marked.href, bundle);
   const { got } = await listen(server, agency.admin);
   const itsConnections = `from pg_stat_activity
     where datname = current_database() and application_name = 'doomed'`;
@@ -140,8 +140,8 @@ test('a server whose database connections are cut in mid-write recovers, live fe
   await expectRecovery(server.url);
 
   const listening = `select ${itsConnections} and query like 'listen %' and state = 'idle'`;
-  await eventually(() => run(listening)).toMatchObject({ rowCount: 1 });
+  await waitUntil(() => run(listening)).toMatchObject({ rowCount: 1 });
   const { id: itemId } = await agency.receive();
-  await eventually(() => got('event.created').at(-1)).toMatchObject({ data: { itemId } });
+  await waitUntil(() => got('event.created').at(-1)).toMatchObject({ data: { itemId } });
   expect(await server.stop()).toMatchObject({ code: 0, stderr: '' });
 });

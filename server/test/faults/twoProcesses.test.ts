@@ -7,18 +7,18 @@ import { openDatabase } from '../../src/db/connection';
 import { verifyLedger } from '../../src/verification/verify';
 import { clientOf } from '../support/client';
 import { arrangeCustody, dose, handOver, waste } from '../support/custody';
-import { eventually } from '../support/eventually';
 import { listen } from '../support/live';
-import { holding, MID_WRITE, overlap } from '../support/locks';
-import { emptyDatabase, ownProcess, ownServer } from '../support/owned';
+import { holdLock, MID_WRITE, runConcurrently } from '../support/locks';
+import { createScopedDatabase, spawnScopedServer, startScopedServer } from '../support/testScoped';
+import { waitUntil } from '../support/waitUntil';
 
 import { bundleServer } from './bundle';
 
 const bundle = await bundleServer();
 
 async function arrangePair() {
-  const observer = await ownServer();
-  const start = () => ownProcess(observer.databaseUrl, bundle);
+  const observer = await startScopedServer();
+  const start = () => spawnScopedServer(observer.databaseUrl, bundle);
   const [agency, ...processes] = await Promise.all([arrangeCustody(observer), start(), start()]);
   const servers = processes.map((server) => ({
     ...server,
@@ -28,16 +28,20 @@ async function arrangePair() {
 }
 
 test('two that start together on an empty database run each migration once', async () => {
-  const { url } = await emptyDatabase();
+  const { url } = await createScopedDatabase();
   const db = openDatabase(url, 2);
   onTestFinished(() => db.$client.end());
-  const start = () => ownProcess(url, bundle);
+  const start = () => spawnScopedServer(url, bundle);
 
   // The first to migrate stops at the journal, until the second has come as far as it can.
   await db.$client.query(`
     create schema drizzle;
     create table drizzle.__drizzle_migrations (id serial, hash text, created_at bigint)`);
-  const servers = await overlap(db, [start, start], 'lock table drizzle.__drizzle_migrations');
+  const servers = await runConcurrently(
+    db,
+    [start, start],
+    'lock table drizzle.__drizzle_migrations',
+  );
 
   for (const server of servers) {
     expect(await clientOf(server.url).read('/health')).toEqual({ status: 'ok' });
@@ -59,7 +63,7 @@ test('races between them have one winner, and the tablets of both hear of it', a
   const recorded = new Set<string>();
   const sign = (entries, witness = medic) => agency.sign(entries, { witness });
   async function race(...actions) {
-    const answers = await overlap(
+    const answers = await runConcurrently(
       observer.db,
       servers.map(
         ({ tablet }, index) =>
@@ -89,21 +93,27 @@ test('races between them have one winner, and the tablets of both hear of it', a
       got('event.created')
         .map(({ data }) => data.id)
         .filter((id) => recorded.has(id));
-    await eventually(() => heard().sort()).toEqual([...recorded].sort());
+    await waitUntil(() => heard().sort()).toEqual([...recorded].sort());
   }
   expect((await verifyLedger(observer, { companyId: agency.company.id })).faults).toEqual([]);
 });
 
 test('a daily report that is due is made by one of them', async () => {
-  const observer = await ownServer();
+  const observer = await startScopedServer();
   observer.clock.advance(-DAY_MS);
   const { admin } = await arrangeCustody(observer);
 
-  const servers = await holding(observer.db, 'lock table daily_reports', async (untilWaiting) => {
-    const started = await Promise.all([1, 2].map(() => ownProcess(observer.databaseUrl, bundle)));
-    await untilWaiting(1);
-    return started;
-  });
+  const servers = await holdLock(
+    observer.db,
+    'lock table daily_reports',
+    async (waitForBlocked) => {
+      const started = await Promise.all(
+        [1, 2].map(() => spawnScopedServer(observer.databaseUrl, bundle)),
+      );
+      await waitForBlocked(1);
+      return started;
+    },
+  );
   // A server finishes its jobs before it stops.
   for (const { stop } of servers) expect((await stop()).stdout).not.toContain('a job failed');
 
@@ -120,9 +130,9 @@ test('on SIGTERM one finishes the write in hand, tells the other, and exits', as
   );
   const action = await agency.sign([agency.receipt()]);
 
-  const [answer, ended] = await holding(observer.db, MID_WRITE, async (untilWaiting) => {
+  const [answer, ended] = await holdLock(observer.db, MID_WRITE, async (waitForBlocked) => {
     const writing = leaving.tablet.post('/custody-events', action);
-    await untilWaiting(1);
+    await waitForBlocked(1);
     const ending = leaving.stop();
     await onLeaving.closed;
     await expect(leaving.tablet.read('/health')).rejects.toThrow();
@@ -131,7 +141,7 @@ test('on SIGTERM one finishes the write in hand, tells the other, and exits', as
 
   expect(await answer).toMatchObject({ status: 201 });
   expect(await ended).toMatchObject({ code: 0, stderr: '' });
-  await eventually(() => onStaying.got('event.created')).toMatchObject([
+  await waitUntil(() => onStaying.got('event.created')).toMatchObject([
     { data: { actionId: action.id } },
   ]);
 });
@@ -141,9 +151,9 @@ test('on SIGTERM one gives up a write that cannot finish, and the other takes it
   const [leaving, staying] = servers;
   const action = await agency.sign([agency.receipt()]);
 
-  await holding(observer.db, MID_WRITE, async (untilWaiting) => {
+  await holdLock(observer.db, MID_WRITE, async (waitForBlocked) => {
     const writing = leaving.tablet.post('/custody-events', action).catch(() => 'no answer');
-    await untilWaiting(1);
+    await waitForBlocked(1);
     expect((await leaving.stop()).code).toBe(1);
     expect(await writing).toBe('no answer');
   });

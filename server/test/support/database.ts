@@ -7,13 +7,13 @@ const postgresUrl =
   process.env.DATABASE_URL ??
   `postgres://${process.env.PGUSER ?? userInfo().username}@127.0.0.1:5432/postgres`;
 
-export function urlOfDatabase(name: string) {
+export function getDatabaseUrl(name: string) {
   const url = new URL(postgresUrl);
   url.pathname = name;
   return url.href;
 }
 
-export async function runOnPostgres(statement: string, url = urlOfDatabase('postgres')) {
+export async function runOnPostgres(statement: string, url = getDatabaseUrl('postgres')) {
   const client = new pg.Client(url);
   await client.connect();
   try {
@@ -29,7 +29,7 @@ export async function createDatabase() {
   await runOnPostgres(`create database ${name} template template0 encoding 'UTF8'`);
   return {
     name,
-    url: urlOfDatabase(name),
+    url: getDatabaseUrl(name),
     drop: () => runOnPostgres(`drop database ${name} with (force)`),
   };
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { choose, currentStep, enterSeal, field, goOn, signAs } from './witnessing';
+import { choose, currentStep, enterSeal, field, clickContinue, signAs } from './witnessing';
 
 type Signer = Parameters<typeof signAs>[1];
 
@@ -26,7 +26,7 @@ export async function giveDose(page: Page, dose: Dose) {
     await field(page, label).fill(value);
   if (dose.order) await page.getByRole('radio', { name: dose.order }).click();
   if (dose.victim) await choose(page, 'Victim', dose.victim);
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, dose.giver, 'Save dose');
 }
 
@@ -35,9 +35,9 @@ export async function wasteRemainder(
   page: Page,
   waste: { amount: number; giver: Signer; witness: Signer },
 ) {
-  await goOn(page);
+  await clickContinue(page);
   await field(page, 'Amount seen').fill(String(waste.amount));
-  await goOn(page);
+  await clickContinue(page);
   await signAs(page, waste.giver);
   await signAs(page, waste.witness, 'Record waste');
 }

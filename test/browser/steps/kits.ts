@@ -10,7 +10,7 @@ import {
   enterCount,
   enterSeal,
   field,
-  goOn,
+  clickContinue,
   signAs,
 } from './witnessing';
 
@@ -71,7 +71,7 @@ export async function packAndSeal(page: Page, packing: Packing) {
   const picks = await currentStep(page)
     .getByText(/ · lot .+ · expires /)
     .allInnerTexts();
-  await goOn(page);
+  await clickContinue(page);
   for (const pick of picks) await enterSeal(page, pick.replace(/ · .*/, ''));
   const opened = Object.entries(bags);
   await resealBags(page, Object.fromEntries(opened.map(([old, [seal]]) => [old, seal])));
@@ -109,7 +109,7 @@ export async function reseal(
   sealing: { newSeal: string; count: Figures; signers: [Signer, Signer] },
 ) {
   await expect(currentStep(page).getByRole('radio', { checked: true })).toBeVisible();
-  await goOn(page);
+  await clickContinue(page);
   await typeCode(field(page, 'New seal number'), sealing.newSeal);
   await enterCount(page, sealing.count);
   await signAs(page, sealing.signers[0]);

@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { typeCode } from '../support/tablet';
 
-import { button, currentStep, enterSeal, field, goOn } from './witnessing';
+import { button, currentStep, enterSeal, field, clickContinue } from './witnessing';
 
 export const enterPack = (page: Page, code: string) => typeCode(field(page, 'Pack barcode'), code);
 
 export async function enterLot(page: Page, lotNo: string, expiry: string) {
   await field(page, 'Lot number').fill(lotNo);
   await currentStep(page).getByLabel('Expiry date').fill(expiry);
-  await goOn(page);
+  await clickContinue(page);
 }
 
 /** The first two steps of Receive, with no barcode. */
@@ -25,5 +25,5 @@ export async function sealBags(page: Page, bags: Record<string, number>) {
     await enterSeal(page, seal);
     await field(page, `Quantity in ${seal}`).fill(String(qty));
   }
-  await goOn(page);
+  await clickContinue(page);
 }

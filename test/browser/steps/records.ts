@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { printedPage } from '../support/tablet';
+import { capturePrintedPage } from '../support/tablet';
 
 interface Choices {
   range?: '7 days' | '30 days' | '1 year' | '2 years';
@@ -37,7 +37,7 @@ export async function takeInventory(
  * with its `section` and all its `text`.
  */
 export async function readPrintedRecord(page: Page) {
-  const tab = await printedPage(page.getByRole('button', { name: 'Export PDF' }));
+  const tab = await capturePrintedPage(page.getByRole('button', { name: 'Export PDF' }));
   const printed = await tab.evaluate(() => {
     const tables: Record<string, Record<string, string>[]> = {};
     for (const table of document.querySelectorAll('table')) {

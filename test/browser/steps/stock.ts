@@ -1,16 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { printedPage } from '../support/tablet';
+import { capturePrintedPage } from '../support/tablet';
 
 import { openInCustody } from './kits';
-import { button, choose, enterCount, enterSeal, field, goOn, signAs } from './witnessing';
+import { button, choose, enterCount, enterSeal, field, clickContinue, signAs } from './witnessing';
 
 type Signer = Parameters<typeof signAs>[1];
 type Figures = Parameters<typeof enterCount>[1];
 
 /** Prints a receipt's labels, and reads the code on each. */
 export async function printLabels(page: Page) {
-  const sheet = await printedPage(button(page, /^Print labels?$/));
+  const sheet = await capturePrintedPage(button(page, /^Print labels?$/));
   const codes = await sheet.locator('.code').allInnerTexts();
   await sheet.close();
   return codes;
@@ -43,7 +43,7 @@ export async function sendAway(
 ) {
   if (disposal.party) await choose(page, '(Distributor|Vendor|Registrant)', disposal.party);
   await field(page, 'Order number').fill(disposal.orderNo);
-  await goOn(page);
+  await clickContinue(page);
   for (const seal of disposal.scans) await enterSeal(page, seal);
   await enterCount(page, disposal.count);
   await signAs(page, disposal.signers[0]);

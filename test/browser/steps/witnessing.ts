@@ -17,7 +17,7 @@ export const button = (page: Page, name: string | RegExp) =>
 export const field = (page: Page, name: string | RegExp) =>
   currentStep(page).getByRole('textbox', { name, exact: true });
 
-export const goOn = (page: Page) => button(page, 'Continue').click();
+export const clickContinue = (page: Page) => button(page, 'Continue').click();
 
 export const enterSeal = (page: Page, seal: string) => typeCode(field(page, 'Seal number'), seal);
 
@@ -93,5 +93,5 @@ export async function describeLoss(
   await page.getByRole('radio', { name: loss.kind }).click();
   await field(page, 'Quantity').fill(String(loss.qty));
   await field(page, 'Reason').fill(loss.reason);
-  await goOn(page);
+  await clickContinue(page);
 }

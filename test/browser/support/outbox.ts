@@ -27,7 +27,7 @@ function parcelOf(maker: Sender, [work, pictures]: ReturnType<typeof signed>): P
  * Leaves work on a tablet as if it had been signed there offline, which is too slow to do by hand
  * many times. The app finds it at its next start.
  */
-export async function leaveWaiting(page: Page, maker: Sender, works: ReturnType<typeof signed>[]) {
+export async function seedOutbox(page: Page, maker: Sender, works: ReturnType<typeof signed>[]) {
   const stored = {
     parcels: works.map((work) => parcelOf(maker, work)),
     png: [...(await drawSignature())],
@@ -46,7 +46,7 @@ export async function leaveWaiting(page: Page, maker: Sender, works: ReturnType<
 }
 
 /** The text of one of the tablet's files; empty if there is none. */
-export async function storedFile(page: Page, name: string) {
+export async function readStoredFile(page: Page, name: string) {
   return (await filesOf(page)).evaluate(async (files, name): Promise<string> => {
     const reading = files.transaction('files').objectStore('files').get(name);
     await new Promise((read) => (reading.onsuccess = read));

@@ -58,7 +58,7 @@ export async function choosePhoto(control: Locator) {
 }
 
 /** Taps a control that shares a text file, and gives that file. */
-export async function sharedFile(control: Locator) {
+export async function captureSharedFile(control: Locator) {
   const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
   return {
     name: download.suggestedFilename(),
@@ -67,7 +67,7 @@ export async function sharedFile(control: Locator) {
 }
 
 /** Taps a control that prints or shares a PDF, and gives the tab that holds its pages. */
-export async function printedPage(control: Locator) {
+export async function capturePrintedPage(control: Locator) {
   // Nobody would close the print dialog, and an open one blocks `tab.pdf()`.
   await control.page().context().addInitScript('window.print = () => {}');
   const [tab] = await Promise.all([control.page().waitForEvent('popup'), control.click()]);

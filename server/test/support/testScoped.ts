@@ -5,19 +5,19 @@ import { createDatabase } from './database';
 import { spawnServer } from './processes';
 import { startServer } from './server';
 
-export async function emptyDatabase() {
+export async function createScopedDatabase() {
   const database = await createDatabase();
   onTestFinished(async () => void (await database.drop()));
   return database;
 }
 
-export async function ownServer(databaseUrl?: string) {
+export async function startScopedServer(databaseUrl?: string) {
   const server = await startServer({ databaseUrl });
   onTestFinished(server.stop);
   return server;
 }
 
-export function ownProcess(databaseUrl: string, bundle?: string) {
+export function spawnScopedServer(databaseUrl: string, bundle?: string) {
   const starting = spawnServer({ DATABASE_URL: databaseUrl }, bundle);
   onTestFinished(async () => void (await (await starting).stop('SIGKILL')));
   return starting;
