@@ -1,16 +1,15 @@
 import type { AbandonedCount } from '@vialtrail/core/contract/actions';
 import { refusal } from '@vialtrail/core/custody/refusals';
-import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
-import { and, eq, inArray } from 'drizzle-orm';
+import { dotted } from '@vialtrail/core/words/phrases';
+import { and, eq } from 'drizzle-orm';
 
 import { logActivity } from '../activity/log';
 import { inTransaction, type Transaction } from '../db/connection';
-import { drugs } from '../directory/tables';
 import { found } from '../http/errors';
 import { notifyAdmins } from '../notifications/notify';
 import type { Services } from '../services';
 import { people } from '../staff/queries';
-import { items } from '../stock/tables';
+import { loadItemLabels } from '../stock/itemLabels';
 
 import type { Sender } from './facts';
 import { hashRequest } from './hashing';
@@ -42,32 +41,21 @@ async function takeIn(
   return false;
 }
 
-async function describe(tx: Transaction, companyId: string, { counts }: AbandonedCount) {
-  const rows = await tx
-    .select({
-      id: items.id,
-      bagSeal: items.bagSeal,
-      name: drugs.name,
-      concentration: drugs.concentration,
-    })
-    .from(items)
-    .innerJoin(drugs, eq(drugs.id, items.drugId))
-    .where(
-      and(
-        eq(items.companyId, companyId),
-        inArray(
-          items.id,
-          counts.map(({ itemId }) => itemId),
-        ),
-      ),
-    );
-  const labels = new Map(rows.map((row) => [row.id, dotted(drugLabel(row), row.bagSeal)]));
-  return counts
-    .filter(({ itemId }) => labels.has(itemId))
-    .map((count) => ({
+async function describeCounts(
+  tx: Transaction,
+  companyId: string,
+  { counts }: AbandonedCount,
+): Promise<{ itemId: string; text: string }[]> {
+  const itemIds = counts.map(({ itemId }) => itemId);
+  const labels = await loadItemLabels(tx, companyId, itemIds);
+  return counts.flatMap((count) => {
+    const label = labels.get(count.itemId);
+    if (!label) return [];
+    return {
       itemId: count.itemId,
-      text: `${labels.get(count.itemId)}: ${countedText(count)}`,
-    }));
+      text: `${dotted(label.drug, label.seal)}: ${countedText(count)}`,
+    };
+  });
 }
 
 /** Walking away from a wrong count must leave a trace, or a blind count could be probed for free. */
@@ -85,7 +73,7 @@ export async function recordAbandonedCount(
       throw refused(refusal('account_must_sign'));
     await people.get(tx, companyId, madeBy);
 
-    const lines = await describe(tx, companyId, count);
+    const lines = await describeCounts(tx, companyId, count);
     const first = found(lines, 'item');
     await logActivity(tx, { companyId, staffId: madeBy }, now, {
       topic: 'stock',

@@ -1,11 +1,8 @@
 import type { Fault, Verification } from '@vialtrail/core/contract/verification';
-import { drugLabel } from '@vialtrail/core/words/phrases';
-import { and, eq, inArray } from 'drizzle-orm';
 
 import { type Database, inTransaction, type Transaction } from '../db/connection';
-import { drugs } from '../directory/tables';
 import type { Services } from '../services';
-import { items } from '../stock/tables';
+import { loadItemLabels } from '../stock/itemLabels';
 
 import { checkChains } from './checkChains';
 import { checkCheckpoints } from './checkCheckpoints';
@@ -33,29 +30,12 @@ function inSnapshot(
   return inTransaction(db, work, { isolationLevel: 'repeatable read', accessMode: 'read only' });
 }
 
-async function withItems(db: Database, companyId: string, faults: Finding[]): Promise<Fault[]> {
-  const rows = await db
-    .select({
-      id: items.id,
-      bagSeal: items.bagSeal,
-      name: drugs.name,
-      concentration: drugs.concentration,
-    })
-    .from(items)
-    .innerJoin(drugs, eq(drugs.id, items.drugId))
-    .where(
-      and(
-        eq(items.companyId, companyId),
-        inArray(
-          items.id,
-          faults.flatMap(({ itemId }) => itemId ?? []),
-        ),
-      ),
-    );
-  const byId = new Map(rows.map((row) => [row.id, row]));
+async function labelFaults(db: Database, companyId: string, faults: Finding[]): Promise<Fault[]> {
+  const itemIds = faults.flatMap(({ itemId }) => itemId ?? []);
+  const labels = await loadItemLabels(db, companyId, itemIds);
   return faults.map((fault) => {
-    const item = byId.get(fault.itemId ?? '');
-    return { ...fault, drug: item ? drugLabel(item) : null, seal: item?.bagSeal ?? null };
+    const label = labels.get(fault.itemId ?? '');
+    return { ...fault, drug: label?.drug ?? null, seal: label?.seal ?? null };
   });
 }
 
@@ -84,6 +64,6 @@ export async function verifyLedger(
     sound: faults.length === 0,
     at,
     lastCheckpoint,
-    faults: await withItems(db, scope.companyId, faults),
+    faults: await labelFaults(db, scope.companyId, faults),
   };
 }
