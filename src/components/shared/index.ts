@@ -3,7 +3,6 @@ export { Button, type ButtonProps, IconButton } from './Button';
 export { Card, SectionHeading } from './Card';
 export { Chip, type Choice, ChoiceChips, FilterChips } from './Chips';
 export { CountBadge } from './CountBadge';
-export { type Column, DataTable } from './DataTable';
 export { type Fact, FactsStrip } from './FactsStrip';
 export { Field, type FieldProps, PickerField } from './Field';
 export { FieldRow } from './FieldRow';
