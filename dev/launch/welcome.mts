@@ -12,7 +12,7 @@ function columns(rows: string[][]): string {
     .join('\n');
 }
 
-export const LOGIN_HEADINGS = ['User ID', 'Password', 'Role', 'Organisation'];
+export const LOGIN_HEADINGS = ['User ID', 'Password', 'Role', 'Organization'];
 
 export function loginCells({ userId, password, role, organisation }: SampleLogin): string[] {
   return [userId, password, ROLE_LABELS[role], organisation ?? 'None yet: set up your own'];

@@ -4,9 +4,11 @@ import type { Setup } from '@vialtrail/core/contract/setups';
 import type { CredentialedStaff } from '@vialtrail/core/contract/staff';
 import { addDays, addHours } from '@vialtrail/core/time';
 import type { Role } from '@vialtrail/core/vocabulary';
+import { inArray } from 'drizzle-orm';
 
 import { createAnnouncer } from '../../server/src/announcer';
 import { buildServer } from '../../server/src/buildServer';
+import { companies } from '../../server/src/company/tables';
 import { runCompanyJobs } from '../../server/src/jobs/runJobs';
 import type { Services } from '../../server/src/services';
 import { openAccounts } from '../../server/src/staff/create';
@@ -115,8 +117,21 @@ async function loadMissing({ db, secret }: Store): Promise<void> {
   }
 }
 
+/** A production database must never receive the test logins or checkpoints keyed with the dev secret. */
+async function assertSampleDatabase({ db }: Store): Promise<void> {
+  const sampleUserIds = SAMPLES.map(({ admin }) => admin.userId);
+  const sampleAdminCount = await db.$count(staff, inArray(staff.userId, sampleUserIds));
+  const companyCount = await db.$count(companies);
+  if (companyCount > 0 && sampleAdminCount === 0) {
+    throw new Error(
+      'DATABASE_URL names a database that has companies and no sample data, so no test logins were added. Unset it, or name a new database.',
+    );
+  }
+}
+
 /** Loads each sample that the database lacks. Call it before the real server starts its jobs. */
 export async function loadSamples(store: Store): Promise<Samples> {
+  await assertSampleDatabase(store);
   await loadMissing(store);
   const badges = await store.db.select({ userId: staff.userId, badge: staff.badge }).from(staff);
   const login = { role: 'admin', password: SAMPLE_PASSWORD } as const;

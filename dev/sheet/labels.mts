@@ -102,7 +102,7 @@ async function packLabels(db: Database, companyId: string): Promise<Label[]> {
     }),
   );
   if (labels.length > 0) return labels;
-  return [packLabel('Fentanyl 100 mcg/2 mL', 'Not in the catalogue yet', FENTANYL_GTIN)];
+  return [packLabel('Fentanyl 100 mcg/2 mL', 'Not in the catalog yet', FENTANYL_GTIN)];
 }
 
 /** What there is to scan in a company just now, under each heading of the sheet. */

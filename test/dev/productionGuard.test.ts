@@ -1,0 +1,14 @@
+import { expect, test } from 'vitest';
+
+import { loadSamples } from '../../dev/samples/loadSamples.mts';
+import { staff } from '../../server/src/staff/tables';
+import { arrangeAgency } from '../../server/test/support/agency';
+import { ownServer } from '../../server/test/support/owned';
+
+test('test logins are never added to a database that holds a real company', async () => {
+  const server = await ownServer();
+  await arrangeAgency(server);
+
+  await expect(loadSamples(server)).rejects.toThrow(/DATABASE_URL/);
+  expect(await server.db.$count(staff)).toBe(1);
+});
