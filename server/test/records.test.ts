@@ -235,3 +235,57 @@ test('an inventory needs today’s count, holds stock awaiting disposal and neve
     kind: 'biennial',
   });
 });
+
+describe('a dose that syncs after its bag was handed over and counted one short', () => {
+  let a: Custody;
+
+  beforeAll(async () => {
+    a = await arrangeCustody(server, REGISTRANT);
+    const { admin, medic, ambulance, vault } = a;
+    await admin.patch(`/units/${ambulance.id}`, { deaNumber: OUTPOST_DEA });
+    const bag = await a.receive({ toUnitId: ambulance.id, toStaffId: medic.id }, day('06-01'));
+    await a.record(handOver(bag, admin, { toUnitId: vault.id, countedQty: 9 }), {
+      actor: medic,
+      witness: admin,
+    });
+    await foldTotals(server.db, a.company.id);
+    await a.record([dose(bag)], { actor: medic, queued: true, ...day('06-29') });
+  });
+
+  test('is in the register of the location where it was given', async () => {
+    const { rows } = await a.admin.read(`/records/register?${JUNE}&location=${OUTPOST_DEA}`);
+    expect(cells(rows, ...LINE)).toEqual([
+      ['Opening balance', null, null, 0],
+      ['Received', 10, null, 10],
+      ['Given', null, 1, 9],
+      ['Transferred out', null, 9, 0],
+      ['Closing balance', null, null, 0],
+    ]);
+  });
+
+  test('is logged at the unit where it was given', async () => {
+    const { rows } = await a.admin.read(`/records/dose-log?${JUNE}&location=${OUTPOST_DEA}`);
+    expect(cells(rows, 'unit')).toEqual([['Ambulance 7']]);
+  });
+
+  test('explains the short count in the reconciliation', async () => {
+    const { rows } = await a.admin.read('/records/reconciliation?from=2027-06-30&to=2027-06-30');
+    expect(cells(rows, ...RECONCILED)).toEqual([[0, 9, 0, 9, 9, 'Matches']]);
+  });
+
+  test('makes an inventory ask for a new count', async () => {
+    const { body } = await a.admin.post('/inventories', { moment: 'close' });
+    expect(body.message).toBe(
+      'Earlier entries have arrived since the last count. Count the stock at HQ vault first.',
+    );
+  });
+});
+
+test('a short count is not reconciled once a fill has been imported after it', async () => {
+  const a = await arrangeCustody(server);
+  const bottle = await a.receive({}, day('06-01'));
+  await a.record([count(bottle, 7)]);
+  await a.record([dose(bottle, { type: 'dispensed', qty: 3, fillDate: '2027-06-30' })]);
+  const { rows } = await a.admin.read(`/records/reconciliation?${JUNE}`);
+  expect(cells(rows, 'closing', 'counted', 'result')).toEqual([[7, null, 'Count again']]);
+});

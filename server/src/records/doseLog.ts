@@ -11,7 +11,8 @@ import { found } from '../http/errors';
 import { entryBasics, pageOfEntries } from '../reports/eventRows';
 import { column } from '../reports/machinery/columns';
 import { defineReport } from '../reports/machinery/definition';
-import { type Scope, withNamedEvents } from '../reports/machinery/scope';
+import { namesOf, type Scope, withNamedEvents } from '../reports/machinery/scope';
+import { SIGNING_UNIT_ID } from '../reports/totals/lateEvents';
 import { doses } from '../stock/tables';
 import { victims } from '../victims/tables';
 
@@ -69,24 +70,30 @@ export const doseLog = defineReport({
     const ids = page.rows.map(({ event }) => event.id);
     const wastesOf = await wastesByDose(scope, ids);
     const records = await scope.db
-      .select({ dose: doses, tag: victims.tag })
+      .select({ dose: doses, tag: victims.tag, unitId: SIGNING_UNIT_ID })
       .from(doses)
+      .innerJoin(events, eq(events.id, doses.id))
       .leftJoin(
         victims,
         and(eq(victims.id, doses.victimId), eq(victims.companyId, doses.companyId)),
       )
       .where(inArray(doses.id, ids));
     const recordsOf = groupBy(records, (record) => record.dose.id);
+    const unitNames = await namesOf(
+      scope,
+      records.map((record) => record.unitId),
+    );
 
     const rows = page.rows.map((entry) => {
       const { event } = entry;
-      const { dose, tag } = found(recordsOf.get(event.id) ?? [], 'dose');
+      const { dose, tag, unitId } = found(recordsOf.get(event.id) ?? [], 'dose');
       const { patientRef, reference, authorisedBy, orderType } = dose.paperwork;
       const amount = (value: number): string => amountText(value, event);
       const ofWastes = (read: (waste: CustodyEvent) => string | null): string =>
         [...new Set(wastesOf.get(dose.id)?.map(read))].join('; ');
       const wholeUnits = dose.drawn === null ? quantityText(dose.qty, event.form) : MISSING;
       return entryBasics(entry, {
+        unit: unitNames[unitId],
         substance: event.drugName,
         finishedForm: `${event.concentration}, ${formText(scope.drug(event.drugId))}`,
         patient: dotted(patientRef, tag && `Tag ${tag}`) || MISSING,

@@ -1,6 +1,7 @@
 import type { Page } from '@vialtrail/core/contract/common';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { RecordQuery, ReportRow } from '@vialtrail/core/contract/reports';
+import { groupBy } from '@vialtrail/core/stock/balances';
 import {
   CAUSE_LABELS,
   DISPOSAL_METHOD_LABELS,
@@ -12,9 +13,11 @@ import { amountText, numberText } from '@vialtrail/core/words/quantities';
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 
 import { events } from '../custody/tables';
+import { found } from '../http/errors';
 import { during, periodOf } from '../reports/days';
 import { type Entry, entryBasics, pageOfEntries } from '../reports/eventRows';
-import type { Scope } from '../reports/machinery/scope';
+import { namesOf, type Scope } from '../reports/machinery/scope';
+import { SIGNING_UNIT_ID } from '../reports/totals/lateEvents';
 import { changeAt, MOVES_STOCK } from '../reports/totals/measures';
 import { doses } from '../stock/tables';
 
@@ -111,12 +114,22 @@ export async function pageOfMovements(
     scope,
     page.rows.map((entry) => entry.event),
   );
+  const eventIds = page.rows.map((entry) => entry.event.id);
+  const changes = await scope.db
+    .select({ id: events.id, unitId: SIGNING_UNIT_ID, change: changeAt(scope, location.key) })
+    .from(events)
+    .where(inArray(events.id, eventIds));
+  const changesByEventId = groupBy(changes, ({ id }) => id);
+  const unitNames = await namesOf(
+    scope,
+    changes.map(({ unitId }) => unitId),
+  );
 
   const rows = page.rows.map((entry): Movement => {
     const { event } = entry;
     const origin = event.type === 'transfer_in' ? event.fromUnitId : null;
-    const leaves = !location.unitIds.includes(event.unitId);
-    const change = origin ? event.balance * (leaves ? -1 : 1) : event.delta;
+    const { unitId, change } = found(changesByEventId.get(event.id) ?? [], 'event');
+    const leaves = !location.unitIds.includes(unitId);
     const party = origin
       ? locationAsParty(scope, leaves ? event.unitId : origin)
       : vendors.get(event.details.vendorId);
@@ -124,7 +137,7 @@ export async function pageOfMovements(
     return {
       change,
       row: entryBasics(entry, {
-        unit: leaves ? event.fromUnitName : event.unitName,
+        unit: leaves ? event.fromUnitName : unitNames[unitId],
         schedule: event.schedule,
         what: movementText(event, change),
         details: detailsText(scope, entry),

@@ -1,7 +1,7 @@
 import { type RecordQuery, recordQuery, type ReportRow } from '@vialtrail/core/contract/reports';
 import { dateIn } from '@vialtrail/core/time';
 import { differenceText } from '@vialtrail/core/words/quantities';
-import { and, desc, eq, gt, gte, inArray, lt, min, ne, or } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, lt, min, ne, or, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 
 import { events } from '../custody/tables';
@@ -10,6 +10,7 @@ import { column } from '../reports/machinery/columns';
 import { defineReport } from '../reports/machinery/definition';
 import { pageOfList } from '../reports/machinery/pageOfList';
 import type { Scope } from '../reports/machinery/scope';
+import { getUnitIdAt } from '../reports/totals/lateEvents';
 import { total } from '../reports/totals/measures';
 import { isOnHand } from '../stock/conditions';
 import { items } from '../stock/tables';
@@ -35,10 +36,14 @@ export const RECONCILIATION_TABLE = {
   ],
 };
 
+const LAST_INSTANT = sql`${BEFORE}::timestamptz - interval '1 millisecond'`;
+const DIFFERENCE = sql`${lastCount.difference} - ${lastCount.lateDelta}`;
+
 interface Counts {
   drugId: string;
   countedAt: string | null;
   difference: number;
+  needsRecount: boolean;
 }
 
 /** By drug, what the last counts say of the stock that the location held at the range's end. */
@@ -63,7 +68,7 @@ function countsAtEnd(scope: Scope, query: RecordQuery): Promise<Counts[]> {
       ),
   );
   const lastEntry = db
-    .select({ unitId: events.unitId, balance: events.balance })
+    .select({ unitId: getUnitIdAt(LAST_INSTANT).as('last_unit_id'), balance: events.balance })
     .from(events)
     .where(and(eq(events.itemId, items.id), lt(events.effectiveAt, BEFORE)))
     .orderBy(desc(events.seq))
@@ -73,7 +78,8 @@ function countsAtEnd(scope: Scope, query: RecordQuery): Promise<Counts[]> {
     .select({
       drugId: items.drugId,
       countedAt: min(lastCount.countedAt),
-      difference: total(lastCount.difference),
+      difference: total(DIFFERENCE),
+      needsRecount: sql<boolean>`bool_or(${lastCount.hasLaterImport})`,
     })
     .from(items)
     .crossJoinLateral(lastEntry)
@@ -83,7 +89,7 @@ function countsAtEnd(scope: Scope, query: RecordQuery): Promise<Counts[]> {
         inArray(items.id, mayHaveBeenHeld),
         lt(items.receivedAt, BEFORE),
         inArray(lastEntry.unitId, locationNumbered(scope, query.location).unitIds),
-        or(gt(lastEntry.balance, 0), ne(lastCount.difference, 0)),
+        or(gt(lastEntry.balance, 0), ne(DIFFERENCE, 0)),
       ),
     )
     .groupBy(items.drugId)
@@ -94,17 +100,18 @@ export async function reconcile(scope: Scope, query: RecordQuery): Promise<Repor
   const counts = new Map((await countsAtEnd(scope, query)).map((count) => [count.drugId, count]));
   return (await balancesOf(scope, query)).map((balance) => {
     const drug = scope.drug(balance.drugId);
-    const { countedAt, difference = 0 } = counts.get(drug.id) ?? {};
+    const { countedAt, difference = 0, needsRecount = false } = counts.get(drug.id) ?? {};
     const counted = balance.closing + difference;
-    const agreement = countedAt ? 'Matches' : 'None on hand';
+    const resultWithoutCount = balance.closing === 0 ? 'None on hand' : null;
+    const agreement = countedAt ? 'Matches' : resultWithoutCount;
+    const countedOn = countedAt ? dateIn(scope.company.timeZone, countedAt) : null;
+    const row = { ...balance, id: drug.id, form: formText(drug), countedOn };
+    if (needsRecount) return { ...row, counted: null, result: 'Count again', strong: true };
     return {
-      ...balance,
-      id: drug.id,
-      form: formText(drug),
+      ...row,
       counted: countedAt ? counted : null,
       difference,
       result: difference === 0 ? agreement : differenceText(balance.closing, counted, drug.form),
-      countedOn: countedAt ? dateIn(scope.company.timeZone, countedAt) : null,
       strong: difference !== 0,
     };
   });

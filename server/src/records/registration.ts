@@ -12,6 +12,7 @@ import { found } from '../http/errors';
 import { during, periodOf } from '../reports/days';
 import type { Summary } from '../reports/machinery/definition';
 import type { Scope } from '../reports/machinery/scope';
+import { SIGNING_UNIT_ID } from '../reports/totals/lateEvents';
 
 export function locationNumbered(
   { company, locations }: Scope,
@@ -49,7 +50,7 @@ export function eventsInRecord(scope: Scope, query: RecordQuery, type: EventType
     eq(events.type, type),
     during(events.effectiveAt, periodOf(scope.company.timeZone, query)),
     inArray(events.schedule, SCHEDULES_IN[query.schedule]),
-    inArray(events.unitId, locationNumbered(scope, query.location).unitIds),
+    inArray(SIGNING_UNIT_ID, locationNumbered(scope, query.location).unitIds),
     query.drugId ? eq(events.drugId, query.drugId) : undefined,
   );
 }

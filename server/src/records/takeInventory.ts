@@ -24,14 +24,14 @@ export function toInventory(row: typeof inventories.$inferSelect): Inventory {
   return { ...row, nextDue: nextInventoryDue(row.date) };
 }
 
-function countRequired(unitNames: string[]): HttpError {
-  const names = [...new Set(unitNames)];
+function createCountRequiredError(reason: string, stock: { unitName: string }[]): HttpError {
+  const names = [...new Set(stock.map((row) => row.unitName))];
   const others = names.splice(UNITS_NAMED).length;
   if (others > 0) names.push(countText(others, 'other unit'));
   return new HttpError(
     422,
     'count_required',
-    `An inventory needs a count from today. Count the stock at ${listText(names)} first.`,
+    `${reason}. Count the stock at ${listText(names)} first.`,
   );
 }
 
@@ -51,6 +51,8 @@ export async function takeInventory(
       eventId: lastCount.eventId,
       counted: lastCount.counted,
       difference: lastCount.difference,
+      lateDelta: lastCount.lateDelta,
+      hasLaterImport: lastCount.hasLaterImport,
     })
     .from(items)
     .innerJoin(drugs, eq(drugs.id, items.drugId))
@@ -66,7 +68,14 @@ export async function takeInventory(
     .orderBy(drugs.name, drugs.concentration, units.name, items.bagSeal)
     .execute({ before: 'infinity' });
   const uncounted = stock.filter(({ item }) => awaitsInventoryCount(item, timeZone, date));
-  if (uncounted.length > 0) throw countRequired(uncounted.map((row) => row.unitName));
+  if (uncounted.length > 0)
+    throw createCountRequiredError('An inventory needs a count from today', uncounted);
+  const outdated = stock.filter(
+    ({ item, lateDelta, hasLaterImport }) =>
+      item.qtyUnits > 0 && (lateDelta !== 0 || hasLaterImport),
+  );
+  if (outdated.length > 0)
+    throw createCountRequiredError('Earlier entries have arrived since the last count', outdated);
 
   const earlier = await tx.$count(
     inventories,

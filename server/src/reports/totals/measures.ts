@@ -6,6 +6,8 @@ import { inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { events } from '../../custody/tables';
 import type { Scope } from '../machinery/scope';
 
+import { getNetDelta, SIGNING_UNIT_ID, TRANSFERRED_UNITS } from './lateEvents';
+
 export const ofType = (...types: EventType[]): SQL => inArray(events.type, types);
 
 export const IS_LOSS = sql`(${ofType('lost')} or (${ofType('resolved')} and ${events.delta} < 0))`;
@@ -30,11 +32,12 @@ export function locationOf(scope: Scope, unitId: SQLWrapper): SQL {
 }
 
 /** What an event adds to a registered location's stock. Stock moves when it is accepted. */
-export function changeAt(scope: Scope, location: SQLWrapper | string): SQL<number> {
+export function changeAt(scope: Scope, location: string): SQL<number> {
   const isHere = (unitId: SQLWrapper): SQL =>
     sql`(${locationOf(scope, unitId)} = ${location})::int`;
-  return sql`(case ${events.type}
-    when 'split' then 0
-    when 'transfer_in' then ${events.balance} * (${isHere(events.unitId)} - ${isHere(events.fromUnitId)})
-    else ${events.delta} * ${isHere(events.unitId)} end)`;
+  const direction = sql`(${isHere(events.unitId)} - ${isHere(events.fromUnitId)})`;
+  return sql`(case
+    when ${events.type} <> 'transfer_in' then ${getNetDelta(events)} * ${isHere(SIGNING_UNIT_ID)}
+    when ${direction} = 0 then 0
+    else ${direction} * ${TRANSFERRED_UNITS} end)`;
 }

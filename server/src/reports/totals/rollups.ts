@@ -4,27 +4,47 @@ import { events } from '../../custody/tables';
 import type { Scope } from '../machinery/scope';
 import { drugTotals, staffTotals } from '../tables';
 
-import { changeAt, IS_LOSS, locationOf, ofType, total } from './measures';
+import { getNetDelta, SIGNING_UNIT_ID, TRANSFER_CORRECTIONS } from './lateEvents';
+import { IS_LOSS, locationOf, ofType, total } from './measures';
 
 /** How events add up to the rows of a table of totals, which also has a company and a date. */
 export interface Rollup {
   table: typeof drugTotals | typeof staffTotals;
-  /** The rows, named `share`, that one event is counted under. */
+  /** The rows, named `share`, that one event is counted under. Column `at` dates each. */
   shares: SQL;
   keys: Record<string, SQLWrapper>;
   sums: Record<string, SQL>;
 }
 
+/** A share at each end of a transfer between locations: the event's own, or one that it corrects. */
+function selectTransferShares(scope: Scope): SQL {
+  const origin = locationOf(scope, sql`transfer.from_unit_id`);
+  const destination = locationOf(scope, sql`transfer.to_unit_id`);
+  return sql`
+    select endpoint.location, transfer.at, 0, endpoint.units_in, endpoint.units_out
+    from (
+      select ${events.fromUnitId}, ${events.unitId}, ${events.effectiveAt}, ${events.balance}
+      where ${ofType('transfer_in')}
+      union all ${TRANSFER_CORRECTIONS}
+    ) transfer (from_unit_id, to_unit_id, at, units)
+    cross join lateral (
+      values (${origin}, 0, transfer.units), (${destination}, transfer.units, 0)
+    ) endpoint (location, units_in, units_out)
+    where ${origin} <> ${destination}`;
+}
+
 export function byDrug(scope: Scope): Rollup {
-  const here = locationOf(scope, events.unitId);
-  const origin = locationOf(scope, events.fromUnitId);
-  const crosses = sql`${ofType('transfer_in')} and ${origin} <> ${here}`;
-  const change = changeAt(scope, sql`share.location`);
+  const delta = getNetDelta(events);
+  const entryShare = sql`
+    select ${locationOf(scope, SIGNING_UNIT_ID)} as location, ${events.effectiveAt} as at,
+      1 as entries, greatest(${delta}, 0) as units_in, greatest(-${delta}, 0) as units_out`;
+  const entryUnits = sql`${events.qty} * share.entries`;
   return {
     table: drugTotals,
-    shares: sql`
-      select ${here} as location
-      union all select ${origin} where ${crosses}`,
+    shares:
+      scope.locations.length > 1
+        ? sql`${entryShare} union all ${selectTransferShares(scope)}`
+        : entryShare,
     keys: {
       drugId: events.drugId,
       location: sql`share.location`,
@@ -33,16 +53,16 @@ export function byDrug(scope: Scope): Rollup {
       schedule: events.schedule,
     },
     sums: {
-      usage: total(events.qty, ofType('administered', 'dispensed')),
-      waste: total(events.qty, ofType('wasted')),
-      breakage: total(events.qty, ofType('broken')),
-      expired: total(events.qty, ofType('expired')),
-      lost: total(events.qty, IS_LOSS),
+      usage: total(entryUnits, ofType('administered', 'dispensed')),
+      waste: total(entryUnits, ofType('wasted')),
+      breakage: total(entryUnits, ofType('broken')),
+      expired: total(entryUnits, ofType('expired')),
+      lost: total(entryUnits, IS_LOSS),
       amountWasted: total(events.amount, sql`${ofType('wasted')} and ${events.qty} = 0`),
       amountLost: total(events.amount, sql`${ofType('lost')} and ${events.qty} = 0`),
-      unitsIn: total(sql`greatest(${change}, 0)`),
-      unitsOut: total(sql`greatest(-${change}, 0)`),
-      entries: total(sql`1`, sql`share.location = ${here}`),
+      unitsIn: total(sql`share.units_in`),
+      unitsOut: total(sql`share.units_out`),
+      entries: total(sql`share.entries`),
     },
   };
 }
@@ -52,8 +72,8 @@ const signedUnits = sql`${events.qty} * share.signs`;
 export const BY_STAFF: Rollup = {
   table: staffTotals,
   shares: sql`
-    select ${events.actorId} as staff_id, 1 as signs
-    union all select ${events.witnessId}, 0 where ${events.witnessId} is not null`,
+    select ${events.actorId} as staff_id, 1 as signs, ${events.effectiveAt} as at
+    union all select ${events.witnessId}, 0, ${events.effectiveAt} where ${events.witnessId} is not null`,
   keys: { staffId: sql`share.staff_id` },
   sums: {
     signed: total(sql`share.signs`),

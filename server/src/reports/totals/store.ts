@@ -36,7 +36,7 @@ const allColumns = (rollup: Rollup): SQL => list([...keyColumns(rollup), ...sumC
 
 const basisOf = (scope: Scope): string => `${scope.company.timeZone} ${ownRegistrations(scope)}`;
 
-/** Some of a company's events, with the date that each is counted under. */
+/** Some of a company's events, with the date that each of their shares is counted under. */
 export interface DatedEvents {
   where: SQL | undefined;
   date: SQL;
@@ -72,14 +72,15 @@ async function eventsAfter(
   );
   // Grouped, or PostgreSQL would walk the whole index by time to find the earliest.
   const [span] = await db
-    .select({ first: min(events.effectiveAt), last: max(events.effectiveAt) })
+    // A late event has shares dated up to the time at which it was recorded.
+    .select({ first: min(events.effectiveAt), last: max(events.recordedAt) })
     .from(events)
     .where(where)
     .groupBy(events.companyId);
   if (!span?.first || !span.last) return undefined;
   const { timeZone } = company;
   const range = { from: dateIn(timeZone, span.first), to: dateIn(timeZone, span.last) };
-  return { where, date: dateOf(events.effectiveAt, timeZone, range) };
+  return { where, date: dateOf(sql`share.at`, timeZone, range) };
 }
 
 function inPlaceOf({ db }: Scope, { table }: Rollup, rows: SQL): WithSubquery {

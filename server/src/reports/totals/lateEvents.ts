@@ -1,0 +1,53 @@
+// A late event can follow, in its item's chain, transfers that it preceded in time. Reports put it
+// at the unit where it was signed, and apply its delta to the quantity of each of those transfers.
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { alias, type PgColumn } from 'drizzle-orm/pg-core';
+
+import { events } from '../../custody/tables';
+
+type EventColumns = Record<'itemId' | 'seq' | 'effectiveAt' | 'flags' | 'type' | 'delta', PgColumn>;
+
+const lateEvent = alias(events, 'late_event');
+
+const isLate = (event: EventColumns): SQL => sql`${event.flags} && '{queued,applied_after_review}'`;
+
+/** A split moves units between two items, so it changes no total. */
+export function getNetDelta(event: EventColumns): SQL<number> {
+  return sql`(case ${event.type} when 'split' then 0 else ${event.delta} end)`;
+}
+
+/** A column of the first transfer that was signed after `time` and recorded before `event`, or null. */
+function selectFromFirstLaterTransfer(
+  event: EventColumns,
+  column: 'seq' | 'from_unit_id',
+  time: SQLWrapper = event.effectiveAt,
+): SQL {
+  return sql`(case when ${isLate(event)} then (
+    select later.${sql.identifier(column)} from ${events} later
+    where later.item_id = ${event.itemId} and later.type = 'transfer_in'
+      and later.seq < ${event.seq} and later.effective_at > ${time}
+    order by later.seq limit 1) end)`;
+}
+
+/** The unit that held the event's item at `time`, which must not precede the event. */
+export function getUnitIdAt(time: SQLWrapper): SQL<string> {
+  const earlierUnitId = selectFromFirstLaterTransfer(events, 'from_unit_id', time);
+  return sql`(case ${events.type} when 'transfer_in' then ${events.unitId}
+    else coalesce(${earlierUnitId}, ${events.unitId}) end)`;
+}
+
+export const SIGNING_UNIT_ID = getUnitIdAt(events.effectiveAt);
+
+/** For a `transfer_in` event, its balance plus the deltas of the late events that preceded it. */
+export const TRANSFERRED_UNITS = sql<number>`(${events.balance} + (
+  select coalesce(sum(${getNetDelta(lateEvent)}), 0)::int from ${events} late_event
+  where ${lateEvent.itemId} = ${events.itemId} and ${lateEvent.seq} > ${events.seq}
+    and ${lateEvent.delta} <> 0 and ${selectFromFirstLaterTransfer(lateEvent, 'seq')} <= ${events.seq}))`;
+
+/** For a late event, a row with its delta for each transfer whose `TRANSFERRED_UNITS` includes it. */
+export const TRANSFER_CORRECTIONS = sql`
+  select corrected.from_unit_id, corrected.unit_id, corrected.effective_at, ${events.delta}
+  from ${events} corrected
+  where ${isLate(events)} and ${getNetDelta(events)} <> 0
+    and corrected.item_id = ${events.itemId} and corrected.type = 'transfer_in'
+    and corrected.seq between ${selectFromFirstLaterTransfer(events, 'seq')} and ${events.seq}`;
