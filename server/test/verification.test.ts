@@ -3,11 +3,13 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 
 import { custodyEventSchema } from '@vialtrail/core/contract/events';
+import { DAY_MS } from '@vialtrail/core/time';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { CHAIN_START, hashEvent } from '../src/custody/hashing';
 import { events } from '../src/custody/tables';
+import { runCompanyJobs } from '../src/jobs/runJobs';
 import { mediaIdOf } from '../src/media/references';
 import { addCheckpoint } from '../src/verification/checkpoints';
 import { verifyLedger } from '../src/verification/verify';
@@ -36,7 +38,7 @@ const verify = () => verifyLedger(server, { companyId: agency.company.id });
 /** What the database's owner can do: switch the guards off, and back on afterwards. */
 function tamper(statements: string) {
   const guards = (state: string) =>
-    ['events', 'checkpoints', 'checkpoint_heads', 'media_files']
+    ['events', 'checkpoints', 'checkpoint_heads', 'media_files', 'inventory_lines', 'daily_reports']
       .map((table) => `alter table ${table} ${state} trigger append_only;`)
       .join('');
   return runOnPostgres(
@@ -329,6 +331,30 @@ describe("after the database's owner has been at work, verification names", () =
     ]);
     await tamper(`delete from discrepancies where id = '${id}'`);
     expect(await faults()).toEqual([['event', id, 'The discrepancy that event 6 opened is gone']]);
+  });
+
+  test('an edited inventory', async () => {
+    const { id } = await agency.admin.create('/inventories', { moment: 'close' });
+    await checkpoint();
+    expect((await verify()).faults).toEqual([]);
+
+    await tamper(`update inventory_lines set on_hand = 6 where inventory_id = '${id}'`);
+    expect(named(await verify())).toEqual([
+      ['report', id, expect.stringMatching(/^The inventory of .* was changed after checkpoint 1$/)],
+    ]);
+  });
+
+  test('a deleted daily report', async () => {
+    server.clock.advance(2 * DAY_MS);
+    await runCompanyJobs(server, agency.company.id);
+    const [{ id }] = (await agency.admin.read('/daily-reports')).rows;
+    await checkpoint();
+    expect((await verify()).faults).toEqual([]);
+
+    await tamper(`delete from daily_reports where id = '${id}'`);
+    expect(named(await verify())).toEqual([
+      ['report', id, 'An inventory or a daily report was removed after checkpoint 2'],
+    ]);
   });
 
   test('a whole item removed', async () => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { id, instant } from './common';
 
 const faultSchema = z.object({
-  record: z.enum(['event', 'item', 'picture', 'checkpoint', 'dose', 'discrepancy']),
+  record: z.enum(['event', 'item', 'picture', 'checkpoint', 'dose', 'discrepancy', 'report']),
   id: z.string().describe("The record's id, or a checkpoint's number"),
   itemId: id.nullable(),
   drug: z.string().nullable(),

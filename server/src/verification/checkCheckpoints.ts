@@ -7,6 +7,7 @@ import { items } from '../stock/tables';
 
 import { headsHash, macOf } from './checkpoints';
 import { type Findings, itemFault, type Scope } from './findings';
+import { checkStoredRecords, STORED_RECORD_SEQ } from './storedRecords';
 import { checkpointHeads, checkpoints } from './tables';
 
 interface LostHead {
@@ -62,7 +63,7 @@ async function checkMacs(
   });
 }
 
-/** Checks that the checkpoints are genuine, and that each chain still holds what they vouch for. */
+/** Checks that the checkpoints are genuine, and that all that they cover is unchanged. */
 export async function checkCheckpoints(
   tx: Transaction,
   secret: string,
@@ -78,8 +79,9 @@ export async function checkCheckpoints(
         exists (select from ${items} where items.id = item_id) as "hasItem"
       from ${checkpointHeads} left join ${events} using (company_id, item_id, seq)
       where ${and(...equalIfGiven(checkpointHeads, scope, ['companyId', 'itemId']))}
-        and events.hash is distinct from ${checkpointHeads.hash}
+        and seq <> ${STORED_RECORD_SEQ} and events.hash is distinct from ${checkpointHeads.hash}
       order by item_id, number`,
     (head) => itemFault(head.itemId, whatBecameOf(head)),
   );
+  if (!scope.itemId) await checkStoredRecords(tx, scope.companyId, findings);
 }

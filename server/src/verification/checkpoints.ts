@@ -8,6 +8,7 @@ import { events } from '../custody/tables';
 import { type Database, inTransaction, type Queryable } from '../db/connection';
 import { keyset } from '../db/paging';
 
+import { addStoredRecordHeads } from './storedRecords';
 import { checkpointHeads, checkpoints } from './tables';
 
 type Row = typeof checkpoints.$inferSelect;
@@ -74,6 +75,7 @@ export async function addCheckpoint(
       select distinct on (item_id) company_id, ${next.number}::int, item_id, seq, hash from ${events}
       where company_id = ${companyId} and position > ${covered} and position <= ${next.position}
       order by item_id, seq desc`);
+    await addStoredRecordHeads(tx, companyId, next.number);
     const { rows } = await tx.execute<{ heads: string }>(
       sql`select ${headsHash(companyId, next.number)} as heads`,
     );

@@ -29,7 +29,10 @@ export const checkpoints = pgTable(
   (table) => [primaryKey({ name: 'checkpoints_number', columns: [table.companyId, table.number] })],
 );
 
-/** The last event, at a checkpoint, of each chain that had grown since the checkpoint before. */
+/**
+ * The last event, at a checkpoint, of each chain that had grown since the checkpoint before, and
+ * the hash of each new inventory and daily report (see `storedRecords.ts`).
+ */
 export const checkpointHeads = pgTable(
   'checkpoint_heads',
   {

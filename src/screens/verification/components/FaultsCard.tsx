@@ -15,10 +15,12 @@ const ICONS: Record<Fault['record'], IconName> = {
   checkpoint: 'key',
   dose: 'eyedrop',
   discrepancy: 'alert-circle',
+  report: 'clipboard',
 };
 
 function titleOf({ record, id, itemId, drug, seal }: Fault): string {
   if (record === 'checkpoint') return `Checkpoint ${id}`;
+  if (record === 'report') return 'A stored report';
   if (!itemId) return 'Evidence of a held action';
   return dotted(drug, seal) || 'An item that is no longer on record';
 }
