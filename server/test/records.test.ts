@@ -110,6 +110,13 @@ describe('two registered locations', () => {
       expect(await everyRow(a.admin, `/records/register?${JUNE}`, limit)).toEqual(own.rows);
   });
 
+  test('a unit that has records under a DEA number keeps that number', async () => {
+    expect(await a.admin.patch(`/units/${a.ambulance.id}`, { deaNumber: null })).toMatchObject({
+      status: 409,
+      body: { fields: { deaNumber: expect.stringContaining(OUTPOST_DEA) } },
+    });
+  });
+
   test('the reconciliation sets the book against the last count within the range', async () => {
     const june = await a.admin.read(`/records/reconciliation?${JUNE}`);
     expect(cells(june.rows, ...RECONCILED)).toEqual([[20, 5, 5 + 3, 17, 12 + 4, '1 vial short']]);
@@ -204,6 +211,19 @@ test('editing the catalogue does not rewrite an earlier register', async () => {
   ]);
   expect(await reconciled(JUNE)).toEqual([]);
   expect(await reconciled(`${JUNE}&schedule=III-V`)).toEqual([['Renamed 100 mcg/2 mL', 10, 9]]);
+});
+
+test('editing a vendor does not rewrite an earlier receipt, but fills a blank address', async () => {
+  const a = await arrangeCustody(server);
+  await a.receive();
+  const change = { name: 'Renamed', registrationNo: OUTPOST_DEA, address: '2 Dock Rd' };
+  await a.admin.patch(`/vendors/${a.vendor.id}`, change);
+  const { rows } = await a.admin.read(`/records/register?${JUNE}`);
+  expect(rows[1]).toMatchObject({
+    party: a.vendor.name,
+    partyNumber: a.vendor.registrationNo,
+    partyAddress: '2 Dock Rd',
+  });
 });
 
 test('an inventory needs today’s count, holds stock awaiting disposal and never changes', async () => {

@@ -1,6 +1,6 @@
 import type { Action } from '../contract/actions';
 import type { Company } from '../contract/company';
-import type { Drug, Unit } from '../contract/directory';
+import type { Drug, Unit, Vendor } from '../contract/directory';
 import type { Discrepancy } from '../contract/discrepancies';
 import type { BadgedStaff } from '../contract/staff';
 import type { Dose, Item, Kit } from '../contract/stock';
@@ -20,7 +20,7 @@ export interface Facts {
   company: Pick<Company, 'timeZone' | 'policy'>;
   staff: Lookup<Person>;
   units: Lookup<Pick<Unit, 'id' | 'active'>>;
-  vendors: Lookup<{ id: string }>;
+  vendors: Lookup<Omit<Vendor, 'companyId' | 'contactRole'>>;
   drugs: Lookup<Drug>;
   items: Lookup<Item>;
   kits: Lookup<Kit>;

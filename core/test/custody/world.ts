@@ -47,7 +47,9 @@ export class World {
     person('cy', 'field', 'medic1'),
   ]);
   units = byId(['vault', 'medic1', 'medic2'].map((id) => ({ id, active: true })));
-  vendors = byId([{ id: 'supplier' }]);
+  vendors = byId([
+    { id: 'supplier', name: 'Supplier', registrationNo: 'RW1234563', address: null },
+  ]);
   drugs = byId([
     {
       id: 'fentanyl',

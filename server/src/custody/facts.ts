@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Drug, drugSchema, type Unit } from '@vialtrail/core/contract/directory';
+import {
+  type Drug,
+  drugSchema,
+  type Unit,
+  type Vendor,
+  vendorSchema,
+} from '@vialtrail/core/contract/directory';
 import { type Discrepancy, discrepancySchema } from '@vialtrail/core/contract/discrepancies';
 import {
   type Dose,
@@ -65,7 +71,7 @@ interface Context extends Pick<Loaded, 'earlier'> {
   company: Facts['company'];
   staff: Person[];
   units: Pick<Unit, 'id' | 'active'>[];
-  vendors: { id: string }[];
+  vendors: Vendor[];
   drugs: Drug[];
   discrepancies: Discrepancy[];
   fills: Dose[];
@@ -155,7 +161,7 @@ const readContext = prepare<Context>(
       (${companyRules}) as company,
       ${jsonRows(byIds(staff, { id: staff.id, role, unitId, active, badge }, list('staff')))} as staff,
       ${jsonRows(byIds(units, { id: units.id, active: units.active }, list('units')))} as units,
-      ${jsonRows(byIds(vendors, { id: vendors.id }, list('vendors')))} as vendors,
+      ${jsonRows(byIds(vendors, columnsOf(vendors, vendorSchema), list('vendors')))} as vendors,
       ${jsonRows(byIds(drugs, columnsOf(drugs, drugSchema), list('drugs')))} as drugs,
       ${jsonRows(openDiscrepancies)} as discrepancies,
       ${jsonRows(recordedFills)} as fills,

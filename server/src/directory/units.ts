@@ -1,9 +1,14 @@
 import type { NewUnit, Unit } from '@vialtrail/core/contract/directory';
+import { locationKey } from '@vialtrail/core/records/locations';
+import { and, eq } from 'drizzle-orm';
 
 import { editOf } from '../activity/changes';
 import type { Edit } from '../activity/log';
+import { companyById } from '../company/queries';
+import { events } from '../custody/tables';
 import { companyTable } from '../db/companyTable';
-import { found } from '../http/errors';
+import type { Queryable } from '../db/connection';
+import { found, invalidField } from '../http/errors';
 
 import { checkDeaNumbers, checkPar } from './checks';
 import { units } from './tables';
@@ -33,6 +38,25 @@ export async function addUnit({ tx, companyId, log }: Edit, fields: NewUnit): Pr
   );
 }
 
+/** Federal records group events by their unit's `deaNumber`, so a change would move its history. */
+async function checkLocationUnchanged(tx: Queryable, before: Unit, after: Unit): Promise<void> {
+  if (!before.deaNumber) return;
+  const company = await companyById(tx, before.companyId);
+  if (locationKey(company, before.deaNumber) === locationKey(company, after.deaNumber)) return;
+
+  const [event] = await tx
+    .select({ id: events.id })
+    .from(events)
+    .where(and(eq(events.companyId, company.id), eq(events.unitId, before.id)))
+    .limit(1);
+  if (!event) return;
+  throw invalidField(
+    'deaNumber',
+    `This unit has records under ${before.deaNumber}. Add a unit with the new number, and transfer the stock to it.`,
+    409,
+  );
+}
+
 export async function changeUnit(
   { tx, companyId, log }: Edit,
   id: string,
@@ -42,6 +66,7 @@ export async function changeUnit(
   checkDeaNumbers({ deaNumber: change.deaNumber });
   await checkPar(tx, companyId, change.par);
   const after = await unitRecords.update(tx, id, change);
+  await checkLocationUnchanged(tx, before, after);
   await log(...editOf({ topic: 'unit', name: after.name }, before, after, LABELS));
   return after;
 }

@@ -5,7 +5,7 @@ import { entryBasics, pageOfEntries } from '../reports/eventRows';
 import { column } from '../reports/machinery/columns';
 import { defineReport } from '../reports/machinery/definition';
 
-import { containerText, ndcOf, vendorsAsParties } from './particulars';
+import { containerText, loadVendorParties, ndcOf } from './particulars';
 import { eventsInRecord, recordHeading } from './registration';
 import { SIGNATURE_COLUMNS, signaturesOf } from './signatures';
 
@@ -39,12 +39,12 @@ export const destructionRecord = defineReport({
 
   async rows(scope, query) {
     const page = await pageOfEntries(scope, query, eventsInRecord(scope, query, 'disposed'));
-    const vendors = await vendorsAsParties(scope);
+    const getVendorParty = await loadVendorParties(scope);
     const rows = page.rows.map((entry) => {
       const { event, item } = entry;
-      const { method, manner, place, orderNo, vendorId } = event.details;
+      const { method, manner, place, orderNo } = event.details;
       const drug = scope.drug(event.drugId);
-      const recipient = vendors.get(vendorId);
+      const recipient = getVendorParty(event.details);
       return entryBasics(entry, {
         container: containerText(drug, item.gtin),
         ndc: ndcOf(drug, item.gtin) ?? 'not on file',

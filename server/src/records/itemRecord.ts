@@ -19,7 +19,7 @@ import { defineReport } from '../reports/machinery/definition';
 import { namesOf } from '../reports/machinery/scope';
 import { items } from '../stock/tables';
 
-import { containerText, ndcOf, vendorsAsParties } from './particulars';
+import { containerText, loadVendorParties, ndcOf } from './particulars';
 import { locationHolding } from './registration';
 import { signaturesOf } from './signatures';
 
@@ -89,13 +89,13 @@ export const itemRecord = defineReport({
     );
     const drug = scope.drug(item.drugId);
     const names = await namesOf(scope, [item.unitId, item.custodianId]);
-    const vendors = await vendorsAsParties(scope);
+    const getVendorParty = await loadVendorParties(scope);
     const facts = {
       Drug: dotted(SCHEDULE_LABELS[drug.schedule], containerText(drug, item.gtin)),
       NDC: ndcOf(drug, item.gtin),
       Lot: item.lotNo,
       Expires: dateText(item.expiry),
-      Vendor: item.vendorId && vendors.get(item.vendorId)?.party,
+      Vendor: item.vendorId && getVendorParty({ vendorId: item.vendorId })?.party,
       State: dotted(ITEM_STATE_LABELS[item.state], quantityText(item.qtyUnits, drug.form)),
       'Last held by': `${names[item.custodianId]} at ${names[item.unitId]}`,
     };

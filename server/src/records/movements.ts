@@ -21,7 +21,7 @@ import { SIGNING_UNIT_ID } from '../reports/totals/lateEvents';
 import { changeAt, MOVES_STOCK } from '../reports/totals/measures';
 import { doses } from '../stock/tables';
 
-import { containerText, type Party, vendorsAsParties } from './particulars';
+import { containerText, loadVendorParties, type Party } from './particulars';
 import { locationHolding, locationNumbered } from './registration';
 
 export interface Movement {
@@ -109,7 +109,7 @@ export async function pageOfMovements(
     ),
   );
   if (page.rows.length === 0) return { rows: [], next: null };
-  const vendors = await vendorsAsParties(scope);
+  const getVendorParty = await loadVendorParties(scope);
   const amended = await amendedPaperwork(
     scope,
     page.rows.map((entry) => entry.event),
@@ -132,7 +132,7 @@ export async function pageOfMovements(
     const leaves = !location.unitIds.includes(unitId);
     const party = origin
       ? locationAsParty(scope, leaves ? event.unitId : origin)
-      : vendors.get(event.details.vendorId);
+      : getVendorParty(event.details);
     const { orderNo, reference } = amended.get(event.id) ?? event.details;
     return {
       change,

@@ -2,6 +2,7 @@
 import { packKey, packsOf } from '@vialtrail/core/codes/catalogue';
 import { ndcOfGtin } from '@vialtrail/core/codes/ndc';
 import type { Drug } from '@vialtrail/core/contract/directory';
+import type { EventDetails } from '@vialtrail/core/contract/events';
 import { capitalised } from '@vialtrail/core/words/phrases';
 import { numberText } from '@vialtrail/core/words/quantities';
 import { eq } from 'drizzle-orm';
@@ -41,18 +42,20 @@ export interface Party {
   partyNumber: string | null;
 }
 
-export async function vendorsAsParties({
+/** Returns a function that gives an event's vendor as recorded. A blank takes today's value. */
+export async function loadVendorParties({
   db,
   company,
-}: Scope): Promise<Map<string | undefined, Party>> {
-  const rows = await db
-    .select({
-      id: vendors.id,
-      party: vendors.name,
-      partyAddress: vendors.address,
-      partyNumber: vendors.registrationNo,
-    })
-    .from(vendors)
-    .where(eq(vendors.companyId, company.id));
-  return new Map(rows.map(({ id, ...party }) => [id, party]));
+}: Scope): Promise<(details: EventDetails) => Party | undefined> {
+  const rows = await db.select().from(vendors).where(eq(vendors.companyId, company.id));
+  const vendorsById = new Map(rows.map((vendor) => [vendor.id, vendor]));
+  return ({ vendorId = '', vendorName, vendorAddress, vendorRegistrationNo }) => {
+    const vendor = vendorsById.get(vendorId);
+    if (!vendor) return undefined;
+    return {
+      party: vendorName ?? vendor.name,
+      partyAddress: vendorAddress ?? vendor.address,
+      partyNumber: vendorRegistrationNo ?? vendor.registrationNo,
+    };
+  };
 }

@@ -1,12 +1,13 @@
 import type { EntryOf } from '../../contract/actions';
 import type { Item } from '../../contract/stock';
 import type { Hearing } from '../hearing';
-import { found, refuse } from '../refusals';
+import { refuse } from '../refusals';
 import { ownLabel } from '../seals';
 
 import { claimSeal, isSealUsed, usedSealMessage } from './sealing';
 import { checkReach, itemInHand, record, takeUnits } from './steps';
 import { checkDestination } from './transfers';
+import { getVendorDetails } from './vendors';
 
 type Origin = Pick<
   Item,
@@ -54,8 +55,8 @@ function startItem(hearing: Hearing, origin: Origin, qty: number): Item {
 export function receive(hearing: Hearing, entry: EntryOf<'received'>): void {
   const { itemId, drugId, lotNo, expiry, qty, toUnitId, toStaffId, vendorId = null } = entry;
   const { source = 'vendor', gtin, orderNo, shortBy, reference, unsealed = false } = entry;
-  if (vendorId) found(hearing.facts.vendors.get(vendorId), 'vendor');
-  else if (source === 'vendor' || source === 'hospital_restock')
+  const vendorDetails = getVendorDetails(hearing, vendorId);
+  if (!vendorId && (source === 'vendor' || source === 'hospital_restock'))
     refuse('vendor_required', { itemId });
   checkDestination(hearing, itemId, toUnitId, toStaffId);
   checkReach(hearing, itemId, hearing.concerns(toStaffId, toUnitId));
@@ -87,7 +88,6 @@ export function receive(hearing: Hearing, entry: EntryOf<'received'>): void {
     toStaffId,
     details: {
       source,
-      vendorId: vendorId ?? undefined,
       gtin,
       orderNo,
       shortBy,
@@ -96,6 +96,7 @@ export function receive(hearing: Hearing, entry: EntryOf<'received'>): void {
       expiry,
       newSeal: item.bagSeal,
       scannedSeal: relabelled ? entry.bagSeal : undefined,
+      ...vendorDetails,
     },
     flags: { short_delivery: shortBy },
   });

@@ -1,8 +1,9 @@
 import type { EntryOf } from '../../contract/actions';
 import type { Hearing } from '../hearing';
-import { found, refuse } from '../refusals';
+import { refuse } from '../refusals';
 
 import { itemInHand, record, takeUnits } from './steps';
+import { getVendorDetails } from './vendors';
 
 export function writeOff(hearing: Hearing, entry: EntryOf<'wasted' | 'broken' | 'lost'>): void {
   if (entry.qty === 0) refuse('quantity_required', { itemId: entry.itemId });
@@ -23,13 +24,13 @@ export function confirmExpiry(hearing: Hearing, entry: EntryOf<'expired'>): void
 }
 
 export function dispose(hearing: Hearing, entry: EntryOf<'disposed'>): void {
-  const { itemId, method, vendorId, orderNo, manner, place } = entry;
-  if (vendorId) found(hearing.facts.vendors.get(vendorId), 'vendor');
-  else if (method !== 'destroyed') refuse('vendor_required', { itemId });
+  const { itemId, method, vendorId = null, orderNo, manner, place } = entry;
+  const vendorDetails = getVendorDetails(hearing, vendorId);
+  if (!vendorId && method !== 'destroyed') refuse('vendor_required', { itemId });
   const item = itemInHand(hearing, entry);
   record(hearing, entry, item, {
     ...takeUnits(hearing, item, entry.qty),
     ifEmptied: 'disposed',
-    details: { method, vendorId, orderNo, manner, place },
+    details: { method, orderNo, manner, place, ...vendorDetails },
   });
 }
