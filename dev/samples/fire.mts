@@ -148,13 +148,7 @@ export const fire: Sample = {
         ],
       ),
     );
-    plan(12, 1, () =>
-      org.resolveOpen({
-        note: 'The vial had slipped under the foam insert.',
-        cause: 'miscount',
-        countedQty: 4,
-      }),
-    );
+    plan(12, 1, () => org.resolveAsMiscount('The vial had slipped under the foam insert.'));
     plan(2, 3, async () => {
       const cache = await receive(
         org,

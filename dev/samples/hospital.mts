@@ -87,7 +87,7 @@ function planCabinet(
     const [drug, amount] = inTurn(DOSES, daysAgo + order);
     plan(daysAgo, 1.5 + order * 6, async () => {
       const paperwork = {
-        reference: `MRN ${440_210 + daysAgo * 37}`,
+        reference: String(440_210 + daysAgo * 37),
         orderNo: `ORD-${9000 - daysAgo * 11}`,
       };
       const wasteRest = await give(org, inTurn(nurses, daysAgo), org.itemIn(cabinet, drug), {

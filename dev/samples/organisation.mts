@@ -129,14 +129,19 @@ export class Organisation {
     return this.keep(await signAndSend(this.api, this.clock.now(), signers, entries));
   }
 
-  async resolveOpen(resolution: Omit<Resolution, 'signatureUrl'>): Promise<void> {
-    for (const { id } of await this.api.firstPage<Discrepancy>('/discrepancies', {
+  /** Resolves each open discrepancy with a recount that equals its expected quantity. */
+  async resolveAsMiscount(note: string): Promise<void> {
+    for (const { id, expected } of await this.api.firstPage<Discrepancy>('/discrepancies', {
       status: 'open',
     })) {
       const signatureUrl = await this.api.upload(signatureOf(this.admin.name));
-      this.keep(
-        await this.api.post(`/discrepancies/${id}/resolve`, { ...resolution, signatureUrl }),
-      );
+      const resolution: Resolution = {
+        note,
+        cause: 'miscount',
+        countedQty: expected,
+        signatureUrl,
+      };
+      this.keep(await this.api.post(`/discrepancies/${id}/resolve`, resolution));
     }
   }
 
