@@ -7,6 +7,9 @@ import { Icon, Text } from '../shared';
 
 import { type Facing, type Photo, usePhotoCapture } from './usePhotoCapture';
 
+/** A narrower tile has room for "Retake" only. */
+const MIN_SIZE_FOR_CAPTION = 110;
+
 interface Props {
   /** What it is a photo of, for a screen reader. */
   label: string;
@@ -62,7 +65,7 @@ export function PhotoCapture({
         </View>
         {value && (
           <Text variant="caption" style={styles.below}>
-            {value.fromLibrary ? 'From library' : caption} ·{' '}
+            {size >= MIN_SIZE_FOR_CAPTION && `${value.fromLibrary ? 'From library' : caption} · `}
             <Text variant="label" tone="accent">
               Retake
             </Text>

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { palette, radii, space } from '../../theme/theme';
 import { Notice, useIsWide } from '../shared';
@@ -10,6 +10,8 @@ import { CodeField, type CodeFieldProps, type Scan } from './CodeField';
 import { ScannerCamera } from './ScannerCamera';
 
 export type { Scan };
+
+const MAX_CAMERA_HEIGHT = 420;
 
 interface Props extends CodeFieldProps {
   /** A smaller camera, for a step that has more on it. */
@@ -22,6 +24,8 @@ export function Scanner({ compact, onScan, ...field }: Props): ReactElement {
   const [lastTyped, setLastTyped] = useState('');
   const isOnTop = useIsFocused();
   const isWide = useIsWide();
+  const { height: windowHeight } = useWindowDimensions();
+  const fullHeight = Math.min(MAX_CAMERA_HEIGHT, windowHeight * (isWide ? 0.5 : 0.3));
   const hasCamera = permission?.granted !== false && !failed;
 
   const report = (scan: Scan): void => {
@@ -32,7 +36,7 @@ export function Scanner({ compact, onScan, ...field }: Props): ReactElement {
   return (
     <View style={styles.scanner}>
       {hasCamera && (
-        <View style={[styles.camera, isWide && !compact && styles.largeCamera]}>
+        <View style={[styles.camera, !compact && [styles.largeCamera, { height: fullHeight }]]}>
           {permission && isOnTop && (
             <ScannerCamera
               onCode={(code) => report({ code, typed: false })}
@@ -72,6 +76,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  largeCamera: { flexGrow: 6, height: 320 },
+  largeCamera: { flexGrow: 9 },
   entry: { flexBasis: 260, flexGrow: 3, flexShrink: 1, gap: space.gap },
 });

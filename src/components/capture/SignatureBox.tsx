@@ -79,6 +79,11 @@ export function SignatureBox({
               />
             )}
           </View>
+          {onPad === 'nothing' && (
+            <View style={styles.prompt}>
+              <Text tone="neutral">× Sign here</Text>
+            </View>
+          )}
         </View>
         <View style={styles.line}>
           <Text variant="caption" style={styles.caption}>
@@ -113,6 +118,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   invalid: { borderColor: tones.red.ink },
+  prompt: { bottom: space.sm, left: space.lg, pointerEvents: 'none', position: 'absolute' },
   line: {
     alignItems: 'center',
     borderTopColor: palette.line,

@@ -18,15 +18,17 @@ export function destinationOf(item: Item, { units, staff }: Ledger): string | un
   return (units.get(item.toUnitId ?? '') ?? staff.get(item.toStaffId ?? ''))?.name;
 }
 
+/** "Medic 1 box", "HQ vault" or, in transit, "to Station 2". */
+export function getLocationText(item: Item, ledger: Ledger): string | undefined {
+  if (item.releasedAt) return `to ${destinationOf(item, ledger)}`;
+  return (ledger.kits.get(item.kitId ?? '') ?? ledger.units.get(item.unitId))?.name;
+}
+
 export function itemWords(item: Item, ledger: Ledger): ItemWords {
   const drug = ledger.drugs.get(item.drugId);
-  const place = ledger.kits.get(item.kitId ?? '') ?? ledger.units.get(item.unitId);
   return {
     title: drug ? drugLabel(drug) : item.bagSeal,
-    subtitle: dotted(
-      item.bagSeal,
-      item.releasedAt ? `to ${destinationOf(item, ledger)}` : place?.name,
-    ),
+    subtitle: dotted(item.bagSeal, getLocationText(item, ledger)),
     value: quantityText(item.qtyUnits, drug?.form ?? 'unit'),
   };
 }

@@ -9,17 +9,17 @@ import type { PlannedPart } from '../logic/progress';
 import { BadgeScanner } from './BadgeScanner';
 import { StepPane } from './StepPane';
 
-const ANYONE = { actor: 'Whoever does this', witness: 'A second member of staff' };
-
 export function BadgeStep({ flow, part }: { flow: Flow; part: PlannedPart }): ReactElement {
   const { account, staff } = useLedger();
   const expected = staff.get(part.plan.expectedId ?? '');
+  const role = midSentence(part.role);
+  const unnamedSigner = part.party === 'witness' ? 'A second staff member' : `The ${role}`;
   const standsIn = expected !== undefined && expected.id !== account.id;
 
   return (
     <StepPane
-      title={`Scan the ${midSentence(part.role)}’s badge`}
-      hint={`${expected?.name ?? ANYONE[part.party]} shows their badge, then signs.`}
+      title={`Scan the ${role}’s badge`}
+      hint={`${expected?.name ?? unnamedSigner} shows their badge, then signs.`}
       secondary={
         !part.objectionTo(account) && (
           <Button

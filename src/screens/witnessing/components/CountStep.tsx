@@ -17,7 +17,7 @@ const LINE_HEIGHT = 63;
 const WORDS: Record<Round, { title: string; hint: string }> = {
   first: { title: 'Count what you see', hint: 'The record stays hidden until you have counted.' },
   again: { title: 'Count once more', hint: 'That didn’t match the record. Both counts are kept.' },
-  byItem: { title: 'Count each one', hint: 'The total is still off. This finds where.' },
+  byItem: { title: 'Count each one', hint: 'The total is still off. Count by seal or label.' },
 };
 
 interface Props {
@@ -66,6 +66,7 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
         WORDS[round].title
       }
       hint={WORDS[round].hint}
+      isHintWarning={round !== 'first'}
       problem={problem}
       secondary={
         <>

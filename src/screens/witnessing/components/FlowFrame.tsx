@@ -10,6 +10,7 @@ import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import type { Levels } from '../logic/levels';
 import type { ActionPlan, FlowStep } from '../logic/plan';
 
+import { NoWitnessNotice } from './NoWitnessNotice';
 import { Receipt } from './Receipt';
 import { StepRail } from './StepRail';
 
@@ -42,6 +43,7 @@ export function FlowFrame({ flow, dirty = false, ...live }: Props): ReactElement
 
   return (
     <Page hideBanner title={title} subtitle={subtitle} onClose={() => navigation.goBack()}>
+      {levels.signatures.length > 1 && <NoWitnessNotice />}
       <View style={wide ? styles.beside : styles.stacked}>
         <StepRail steps={steps} current={current} levels={levels} compact={!wide} />
         <View key={current?.key} role="region" aria-label="Current step" style={styles.pane}>

@@ -6,27 +6,23 @@ import { StyleSheet } from 'react-native';
 
 import {
   Button,
-  Card,
   type IconName,
   IconNode,
   Inline,
   Notice,
   Pill,
-  Row,
   Stack,
   Text,
   useIsWide,
 } from '../../../components/shared';
-import { ItemRow } from '../../../components/stock/ItemRow';
 import { useOutbox } from '../../../hooks/outbox/useOutbox';
 import { inCustody, useOpenPlace } from '../../../navigation/places';
 import type { Parcel } from '../../../sync/outbox/parcel';
 import { sizes, space, type Tone } from '../../../theme/theme';
 import type { ReceiptPlan } from '../logic/plan';
 
+import { ReceiptItems } from './ReceiptItems';
 import { StepPane } from './StepPane';
-
-const MOST_ROWS = 4;
 
 const STANDINGS: Record<Parcel['status'], { label: string; icon: IconName; tone: Tone }> = {
   recorded: { label: 'Saved on the server', icon: 'checkmark', tone: 'green' },
@@ -54,8 +50,7 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
   const items = changes.items
     .filter((item) => item.openDiscrepancies > 0 || (plan.lists?.(item) ?? true))
     .sort((a, b) => b.openDiscrepancies - a.openDiscrepancies);
-  const listed = items.length > MOST_ROWS ? items.slice(0, MOST_ROWS - 1) : items;
-  const unlisted = items.length - listed.length;
+  const itemList = stands && items.length > 0 && <ReceiptItems items={items} />;
 
   const review = (discrepancyId?: string): void =>
     openPlace(inCustody({ screen: 'Discrepancies', params: { discrepancyId } }));
@@ -107,19 +102,14 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
             onPress={() => review(opened[0]?.id)}
           />
         )}
-        {stands && (
-          <Card flush>
-            {listed.map((item) => (
-              <ItemRow key={item.id} item={item} />
-            ))}
-            {unlisted > 0 && <Row title={`And ${countText(unlisted, 'more item')}`} />}
-          </Card>
-        )}
+        {wide && itemList}
         {/* Away from the corner that the last button had, where a double tap would land. */}
         <Inline gap="gap" style={styles.buttons}>
           {stands && plan.followUp?.(changes)}
           <Button label="Done" onPress={() => navigation.goBack()} style={styles.done} />
         </Inline>
+        {/* On a phone the list would push the buttons out of view. */}
+        {!wide && itemList}
       </Stack>
     </StepPane>
   );

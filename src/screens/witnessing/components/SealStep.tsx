@@ -8,7 +8,7 @@ import { type Scan, Scanner } from '../../../components/capture/Scanner';
 import { Button, Card, ChoiceSheet, FactsStrip, Notice, Row } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import type { Flow } from '../hooks/useFlow';
-import { asSeal, type Stock, stockById, whereabouts } from '../logic/stock';
+import { asSeal, getCommonSealWord, type Stock, stockById, whereabouts } from '../logic/stock';
 
 import { StepPane } from './StepPane';
 
@@ -22,6 +22,7 @@ export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): R
   const resealing = useRef<Stock | null>(null);
   const { straySeal, update } = flow;
   const only = awaited.length === 1 ? awaited[0] : undefined;
+  const sealWord = getCommonSealWord(awaited);
 
   // Back from Replace seal, the seal that was just put on before a witness needs no second scan.
   useFocusEffect(
@@ -93,7 +94,7 @@ export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): R
         />
         <Notice
           tone="amber"
-          message="If that really is the seal in front of you, open it before a witness, count what is inside and put on a new seal. You then carry on from here."
+          message="If that really is the seal in front of you, open it with a witness, count what is inside and put on a new seal. You then continue from here."
         />
         {chooser}
       </StepPane>
@@ -102,13 +103,13 @@ export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): R
 
   return (
     <StepPane
-      title={only ? `Scan the ${only.sealWord}` : 'Scan each seal'}
+      title={`Scan ${only ? 'the' : 'each'} ${sealWord}`}
       hint={only ? dotted(only.name, !only.kit && whereabouts(ledger, only)) : 'In any order.'}
       secondary={
         <Button
           variant="secondary"
           icon="lock-open-outline"
-          label={only?.sealWord === 'label' ? 'Label is missing' : 'Seal is cut or missing'}
+          label={sealWord === 'label' ? 'Label is missing' : 'Seal is cut or missing'}
           onPress={() => reseal(only)}
         />
       }

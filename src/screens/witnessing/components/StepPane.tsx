@@ -11,11 +11,12 @@ import {
   Text,
   useIsWide,
 } from '../../../components/shared';
-import { space } from '../../../theme/theme';
+import { palette, space } from '../../../theme/theme';
 
 export interface StepPaneProps {
   title?: string;
   hint?: string;
+  isHintWarning?: boolean;
   /** Stays in view above the buttons. */
   problem?: string | null;
   /** The button that ends the step. */
@@ -31,6 +32,7 @@ export interface StepPaneProps {
 export function StepPane({
   title,
   hint,
+  isHintWarning,
   problem,
   primary,
   secondary,
@@ -47,13 +49,26 @@ export function StepPane({
             <Text role="heading" aria-level={2} variant={wide ? 'title' : 'heading'}>
               {title}
             </Text>
-            {hint ? <Text tone="neutral">{hint}</Text> : null}
+            {hint ? (
+              <Text
+                variant={isHintWarning ? 'strong' : 'body'}
+                tone={isHintWarning ? 'amber' : 'neutral'}
+              >
+                {hint}
+              </Text>
+            ) : null}
           </Stack>
         ) : null}
         {children}
       </FormScrollView>
       {primary || secondary || problem ? (
-        <View style={[styles.footer, { paddingHorizontal: padding, paddingBottom: padding }]}>
+        <View
+          style={[
+            styles.footer,
+            !wide && styles.ruled,
+            { paddingHorizontal: padding, paddingBottom: padding },
+          ]}
+        >
           <Notice tone="red" message={problem} />
           <Inline gap="gap">
             {secondary}
@@ -68,6 +83,7 @@ export function StepPane({
 const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: space.md, paddingBottom: space.sm },
   footer: { gap: space.gap, paddingTop: space.sm },
+  ruled: { borderTopColor: palette.line, borderTopWidth: 1, paddingTop: space.gap },
   atEnd: { marginLeft: 'auto', minWidth: 180 },
   filling: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, IconNode, SectionHeading, Text } from '../../../components/shared';
 import { palette, radii, sizes, space, surfaces } from '../../../theme/theme';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import type { Levels } from '../logic/levels';
 import type { FlowStep } from '../logic/plan';
 
@@ -33,7 +34,11 @@ function StepNode({ step, isCurrent }: { step: FlowStep; isCurrent: boolean }): 
   );
 }
 
-export function StepRail({ steps, current, levels, compact }: Props): ReactElement {
+export function StepRail({ steps, current, levels, compact }: Props): ReactElement | null {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Above a phone's keyboard, the step needs all the remaining height.
+  if (compact && isKeyboardVisible) return null;
+
   const stops = steps.map((step) => {
     const isCurrent = step === current;
     const summary = step.done ? step.summary : step.preview;
@@ -65,7 +70,9 @@ export function StepRail({ steps, current, levels, compact }: Props): ReactEleme
           </View>
         )}
         {!compact && step.done && step.reopen && (
-          <Icon name="pencil" size={14} color={palette.outline} />
+          <Text variant="label" tone="accent">
+            Edit
+          </Text>
         )}
       </Pressable>
     );
@@ -122,9 +129,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gap,
     paddingTop: space.gap,
   },
-  dots: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -space.gap },
+  dots: { flexDirection: 'row', justifyContent: 'center', marginTop: -space.gap },
   dot: {
     alignItems: 'center',
+    flexShrink: 1,
     height: sizes.target,
     justifyContent: 'center',
     width: sizes.target,

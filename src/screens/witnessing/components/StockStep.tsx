@@ -1,8 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { byEarliestExpiry } from '@vialtrail/core/stock/picking';
 import { type ReactElement, useState } from 'react';
 
 import { type Scan, Scanner } from '../../../components/capture/Scanner';
+import { sortedBy } from '../../../components/directory/sortedBy';
 import { Button, Card, type Choice, ChoiceSheet, Row } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
+import { shelfWords } from '../../picking/pickWords';
 import type { Flow } from '../hooks/useFlow';
 import { asSeal, type Stock, stockById, whereabouts } from '../logic/stock';
 
@@ -27,6 +31,7 @@ export function StockStep({
   onChoose,
 }: Props): ReactElement {
   const ledger = useLedger();
+  const { navigate } = useNavigation();
   const [problem, setProblem] = useState<string | null>(null);
   const [listing, setListing] = useState(false);
   const { capabilities, words } = ledger.company.policy;
@@ -50,21 +55,22 @@ export function StockStep({
   };
 
   if (openKit) {
+    const contents = [...openKit.items]
+      .sort(byEarliestExpiry)
+      .flatMap(({ id }) => stockById(ledger, id) ?? []);
     return (
       <StepPane title="Which item?" hint={`Choose one from ${openKit.name}.`}>
         <Card flush>
-          {openKit.items
-            .flatMap(({ id }) => stockById(ledger, id) ?? [])
-            .map((stock) => (
-              <Row
-                key={stock.id}
-                title={stock.name}
-                subtitle={obstacleOf(stock.id) ?? whereabouts(ledger, stock)}
-                chevron
-                disabled={obstacleOf(stock.id) !== null}
-                onPress={() => onChoose(stock.id)}
-              />
-            ))}
+          {sortedBy(contents, ({ name }) => name).map((stock) => (
+            <Row
+              key={stock.id}
+              title={stock.name}
+              subtitle={obstacleOf(stock.id) ?? shelfWords(stock.items[0])}
+              chevron
+              disabled={obstacleOf(stock.id) !== null}
+              onPress={() => onChoose(stock.id)}
+            />
+          ))}
         </Card>
       </StepPane>
     );
@@ -94,6 +100,11 @@ export function StockStep({
             ),
           ]}
           emptyMessage="No stock on hand can be used for this. Receive some first."
+          action={
+            ledger.items.size === 0
+              ? { label: 'Receive stock', icon: 'add', onPress: () => navigate('Receive') }
+              : undefined
+          }
           onChange={(id) => onChoose(id)}
           onClose={() => setListing(false)}
         />

@@ -5,6 +5,7 @@ import type { Flow } from '../hooks/useFlow';
 import type { ActionPlan, FlowStep } from '../logic/plan';
 import type { PlannedPart, Progress } from '../logic/progress';
 import { signerOf } from '../logic/signers';
+import { getCommonSealWord } from '../logic/stock';
 import { countVerdict, type Figures, mismatchesIn, nextQuestion, type Round } from '../logic/tally';
 
 import { BadgeStep } from './BadgeStep';
@@ -17,11 +18,12 @@ export function sealStep(flow: Flow, { toScan }: Progress): FlowStep | null {
   const [first, second] = stocks;
   if (!first) return null;
   const awaited = stocks.filter(({ id }) => !flow.seals[id]);
+  const sealWord = getCommonSealWord(stocks);
   return {
     key: 'seals',
-    title: second ? 'Scan the seals' : `Scan the ${first.sealWord}`,
+    title: second ? `Scan the ${sealWord}s` : `Scan the ${sealWord}`,
     icon: 'scan',
-    summary: second ? `All ${countText(stocks.length, 'seal')} match` : `${first.seal} matches`,
+    summary: second ? `All ${countText(stocks.length, sealWord)} match` : `${first.seal} matches`,
     done: awaited.length === 0,
     body: <SealStep flow={flow} awaited={awaited} />,
   };
@@ -87,7 +89,8 @@ export function signerStep(
     title: `${part.role} signs`,
     icon: 'create',
     summary: person?.name,
-    preview: person?.name,
+    // Until there are entries, the signer may still depend on which stock is chosen.
+    preview: progress.entries.length > 0 ? person?.name : undefined,
     done: !isLast && draft.confirmed === true && (!photos || draft.photo !== undefined),
     reopen: () => flow.changeSigner(party, { confirmed: false }),
     body: person ? (

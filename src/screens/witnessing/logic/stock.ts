@@ -58,6 +58,11 @@ export function whereabouts(
   );
 }
 
+/** "label" if all of `stocks` are unsealed, otherwise "seal". */
+export function getCommonSealWord(stocks: Stock[]): Stock['sealWord'] {
+  return stocks.every(({ sealWord }) => sealWord === 'label') ? 'label' : 'seal';
+}
+
 /** A kit's name is a proper name, and a drug's is not. */
 export function nameInSentence({ kit, name }: Stock): string {
   return kit ? name : name.replace(/^\S+/, midSentence);

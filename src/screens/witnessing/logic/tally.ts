@@ -5,6 +5,8 @@ import { groupBy } from '@vialtrail/core/stock/balances';
 import { drugLabel, listText, midSentence } from '@vialtrail/core/words/phrases';
 import { countText, numberText, quantityText } from '@vialtrail/core/words/quantities';
 
+import { sortedBy } from '../../../components/directory/sortedBy';
+
 /** An item to count, with the balance that the book will give it. */
 export type Expectation = Pick<
   LedgerEvent,
@@ -28,13 +30,16 @@ export interface Question {
   lines: CountLine[];
 }
 
+/** One line per drug and pile. Piles keep their order, and each pile's drugs are sorted by name. */
 function drugLines(expected: Expectation[]): (CountLine & { items: Expectation[] })[] {
-  return [...groupBy(expected, ({ drugId, pile = '' }) => drugId + pile)].flatMap(
+  const lines = [...groupBy(expected, ({ drugId, pile = '' }) => drugId + pile)].flatMap(
     ([key, items]) => {
       const balance = items.reduce((sum, item) => sum + item.balance, 0);
       return items[0] ? [{ ...items[0], key, balance, items }] : [];
     },
   );
+  const piles = groupBy(lines, ({ pile }) => pile);
+  return [...piles.values()].flatMap((pileLines) => sortedBy(pileLines, drugLabel));
 }
 
 /** What to ask next, or null once the count is over. It follows a book that moves meanwhile. */
