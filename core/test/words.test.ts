@@ -90,7 +90,7 @@ test.each([
       world.counted('seal_replaced', 'bag', { kitId: 'box1', newSeal: 'K-1' }),
     ],
     action: 'box1 packed',
-    event: 'box1 resealed with K-1',
+    event: 'box1 sealed with K-1',
   },
   {
     entries: (world) => world.entry('split', 'bag', { qty: 4, newItemId: 'part', newSeal: 'S-2' }),

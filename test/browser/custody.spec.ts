@@ -385,7 +385,7 @@ test('a signature and a photo outlast a rotation', async ({ page, custody }) => 
 test.describe('on a phone', () => {
   test.use({ viewport: SIZES.phone });
 
-  test('stock is received, handed over short, resolved and broken', async ({ page, custody }) => {
+  test('stock is received, handed over short, resolved and wasted', async ({ page, custody }) => {
     const { admin, medic } = custody;
     await signIn(page, admin);
     await openCustodyTab(page);
@@ -416,17 +416,22 @@ test.describe('on a phone', () => {
 
     await button(page, 'Back').click();
     await button(page, 'Record loss').click();
-    await describeLoss(page, { seal: 'S-0001', kind: 'Breakage', qty: 1, reason: 'Dropped' });
+    await describeLoss(page, { seal: 'S-0001', kind: 'Waste', qty: 1, reason: 'Cloudy' });
     await button(page, /^Step: What happened/).click();
     await choosePhoto(button(page, 'Take photo: Photo of the bag'));
     await expect(button(page, 'Retake: Photo of the bag')).toBeVisible();
     await clickContinue(page);
     await signAs(page, admin);
-    await signAs(page, medic, 'Record breakage');
+    await enterCount(page, 8);
+    await signAs(page, medic, 'Record waste');
     await expect(currentStep(page).getByText('8 vials')).toBeVisible();
     await closeReceipt(page);
 
-    const [broken] = (await admin.read('/custody-events?type=broken')).rows;
-    expect(broken).toMatchObject({ balance: 8, photoUrl: expect.stringContaining('/media/') });
+    const [wasted] = (await admin.read('/custody-events?type=wasted')).rows;
+    expect(wasted).toMatchObject({
+      balance: 8,
+      witnessId: medic.id,
+      photoUrl: expect.stringContaining('/media/'),
+    });
   });
 });

@@ -79,7 +79,7 @@ export function eventHeadline(event: CustodyEvent): string {
       return countedText(event);
     case 'seal_replaced':
       return details.newKitSeal
-        ? `${kitName} resealed with ${details.newKitSeal}`
+        ? `${kitName} ${details.previousSeal ? 'resealed' : 'sealed'} with ${details.newKitSeal}`
         : `Resealed with ${details.newSeal}`;
     case 'split':
       return isSplitOffPart(event) ? `${measureOf(event)} split from another item` : plain;

@@ -51,7 +51,7 @@ function judge(row: FillRow, shelves: Shelf[], known: KnownFill[], today: string
   const { draws, lacking } = shelf.take(row);
   if (lacking === 0) return { drugId, standing: 'new', reason: null, draws };
   return {
-    message: `${fillName(row)} takes ${quantityText(qty, form)} of ${drugLabel(shelf.drug)}, and the record has only ${numberText(qty - lacking)} left in date.`,
+    message: `${fillName(row)} takes ${quantityText(qty, form)} of ${drugLabel(shelf.drug)}, and the record has only ${numberText(qty - lacking)} left to dispense.`,
   };
 }
 

@@ -13,18 +13,20 @@ export function ActionButtons({
   const [showingMore, setShowingMore] = useState(false);
   const wide = useIsWide();
   const MoreButton = buttons.length > 0 ? IconButton : Button;
+  const [primary, ...secondaries] = buttons;
   return (
     <Inline>
-      {buttons.map(({ label, icon, onPress }, index) =>
-        index === 0 ? (
-          <Button
-            key={label}
-            label={label}
-            icon={icon}
-            onPress={onPress}
-            style={wide ? styles.grow : styles.ownLine}
-          />
-        ) : (
+      {primary && (
+        <Button
+          label={primary.label}
+          icon={primary.icon}
+          onPress={primary.onPress}
+          style={wide || secondaries.length === 0 ? styles.grow : styles.ownLine}
+        />
+      )}
+      {/* These wrap as one group, so that the menu button is never alone on a line. */}
+      <Inline style={[styles.group, { flexGrow: secondaries.length }]}>
+        {secondaries.map(({ label, onPress }) => (
           <Button
             key={label}
             label={label}
@@ -32,16 +34,16 @@ export function ActionButtons({
             onPress={onPress}
             style={styles.grow}
           />
-        ),
-      )}
-      {more.length > 0 && (
-        <MoreButton
-          variant="secondary"
-          icon="ellipsis-horizontal"
-          label="More actions"
-          onPress={() => setShowingMore(true)}
-        />
-      )}
+        ))}
+        {more.length > 0 && (
+          <MoreButton
+            variant="secondary"
+            icon="ellipsis-horizontal"
+            label="More actions"
+            onPress={() => setShowingMore(true)}
+          />
+        )}
+      </Inline>
       {showingMore && (
         <ActionSheet
           title={`More for ${subject}`}
@@ -55,5 +57,6 @@ export function ActionButtons({
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
+  group: { maxWidth: '100%' },
   ownLine: { width: '100%' },
 });

@@ -16,14 +16,14 @@ const NEWEST_DISCREPANCIES = 3;
 export function CustodyHomeScreen({
   navigation,
 }: NativeStackScreenProps<CustodyRoutes, 'CustodyHome'>): ReactElement {
-  const { actions, places } = useCustodyLinks();
+  const { mainAction, otherActions, places } = useCustodyLinks();
   const open = useOpenDiscrepancies();
   const review = (discrepancyId?: string): void =>
     navigation.navigate('Discrepancies', { discrepancyId });
 
   return (
     <Page scroll title="Custody" subtitle="Every move of stock is signed for">
-      <ActionTiles actions={actions} />
+      <ActionTiles mainAction={mainAction} otherActions={otherActions} />
       <Columns>
         <Stack>
           <Card flush heading="Discrepancies" aside={`${open.length || 'None'} open`}>

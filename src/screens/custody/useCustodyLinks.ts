@@ -15,21 +15,40 @@ export interface CustodyLink {
   needs?: Capability;
 }
 
+interface CustodyLinks {
+  /** The flow that the company uses most. */
+  mainAction: CustodyLink;
+  otherActions: CustodyLink[];
+  places: CustodyLink[];
+}
+
 /** The flows to start and the lists to open, as far as the company's capabilities go. */
-export function useCustodyLinks(): Record<'actions' | 'places', CustodyLink[]> {
+export function useCustodyLinks(): CustodyLinks {
   const { navigate } = useNavigation<NativeStackNavigationProp<RootRoutes & CustodyRoutes>>();
   const { capabilities, words } = useLedger().company.policy;
   const offered = (links: CustodyLink[]): CustodyLink[] =>
     links.filter(({ needs }) => !needs || capabilities.includes(needs));
 
+  const transfer: CustodyLink = {
+    title: 'Transfer',
+    subtitle: 'Hand over or send',
+    icon: 'swap-horizontal',
+    onPress: () => navigate('Transfer'),
+  };
+  const dispense: CustodyLink = {
+    title: 'Dispense',
+    subtitle: 'Fill a prescription',
+    icon: 'receipt',
+    needs: 'dispensing',
+    onPress: () => navigate('Dispense'),
+  };
+  const mainAction =
+    capabilities.includes('dispensing') && !capabilities.includes('kits') ? dispense : transfer;
+
   return {
-    actions: offered([
-      {
-        title: 'Transfer',
-        subtitle: 'Hand over or send',
-        icon: 'swap-horizontal',
-        onPress: () => navigate('Transfer'),
-      },
+    mainAction,
+    otherActions: offered([
+      transfer,
       {
         title: 'Receive',
         subtitle: 'Take in new stock',
@@ -69,13 +88,7 @@ export function useCustodyLinks(): Record<'actions' | 'places', CustodyLink[]> {
         needs: 'doses',
         onPress: () => navigate('RecordDose'),
       },
-      {
-        title: 'Dispense',
-        subtitle: 'Fill a prescription',
-        icon: 'receipt',
-        needs: 'dispensing',
-        onPress: () => navigate('Dispense'),
-      },
+      dispense,
       {
         title: 'Replace seal',
         subtitle: 'Open, count, reseal',
@@ -84,11 +97,11 @@ export function useCustodyLinks(): Record<'actions' | 'places', CustodyLink[]> {
       },
       {
         title: 'Split',
-        subtitle: 'Make two of one',
+        subtitle: 'Divide an item',
         icon: 'git-branch',
         onPress: () => navigate('Split'),
       },
-    ]),
+    ]).filter((action) => action !== mainAction),
     places: offered([
       {
         title: capitalised(words.kits),

@@ -4,16 +4,10 @@ import { dotted } from '@vialtrail/core/words/phrases';
 import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import {
-  Button,
-  type ButtonProps,
-  IconButton,
-  Inline,
-  Page,
-  useIsWide,
-} from '../../components/shared';
+import { Button, IconButton, Inline, Page, useIsWide } from '../../components/shared';
 import { useUnreadAlertCount } from '../../hooks/alerts/useAlerts';
 import { radii, space } from '../../theme/theme';
+import { useCustodyLinks } from '../custody/useCustodyLinks';
 
 import { ActivityCard } from './components/ActivityCard';
 import { CountTiles } from './components/CountTiles';
@@ -33,12 +27,7 @@ export function DashboardScreen(): ReactElement {
   const wide = useIsWide();
   const { height, fontScale } = useWindowDimensions();
   const inColumns = wide && height >= LEAST_HEIGHT_FOR_COLUMNS * fontScale;
-
-  const { capabilities } = outlook.ledger.company.policy;
-  const usualAction: ButtonProps =
-    capabilities.includes('dispensing') && !capabilities.includes('kits')
-      ? { icon: 'receipt-outline', label: 'Dispense', onPress: () => navigate('Dispense') }
-      : { icon: 'swap-horizontal', label: 'Transfer', onPress: () => navigate('Transfer') };
+  const { mainAction } = useCustodyLinks();
 
   const actions = (
     <>
@@ -56,13 +45,17 @@ export function DashboardScreen(): ReactElement {
         onPress={() => navigate('RecordLoss')}
         style={styles.action}
       />
-      <Button {...usualAction} style={styles.action} />
+      <Button
+        icon={mainAction.icon}
+        label={mainAction.title}
+        onPress={mainAction.onPress}
+        style={styles.action}
+      />
     </>
   );
   const cards = (
     <>
       <LossCasesCard />
-      <FirstRunCard />
       {panels.map((panel) => (
         <PanelCard key={panel.title} panel={panel} last={inColumns && panel === panels.at(-1)} />
       ))}
@@ -86,11 +79,13 @@ export function DashboardScreen(): ReactElement {
         </>
       }
     >
+      {!inColumns && <FirstRunCard />}
       {!wide && <Inline>{actions}</Inline>}
       <CountTiles outlook={outlook} />
       {inColumns ? (
         <View style={styles.columns}>
           <ScrollView style={styles.column} contentContainerStyle={styles.cards}>
+            <FirstRunCard />
             {cards}
           </ScrollView>
           <ActivityCard scroll />

@@ -45,7 +45,7 @@ export function DisposalScreen(): ReactElement {
         <FilterChips<Stage>
           label="Stage"
           options={[
-            { value: 'pastDate', label: counted('Past its date', pastDate) },
+            { value: 'pastDate', label: counted('Past expiry', pastDate) },
             { value: 'awaiting', label: counted('Awaiting disposal', awaiting) },
             { value: 'gone', label: 'Disposed of' },
           ]}
@@ -79,7 +79,7 @@ export function DisposalScreen(): ReactElement {
               icon: 'checkmark',
               tone: 'green',
               title: 'Nothing awaits disposal',
-              message: 'To return or destroy stock that is in date, open it and choose Dispose.',
+              message: 'To return or destroy unexpired stock, open it and choose Dispose.',
               action: { label: 'Open Inventory', onPress: () => open({ screen: 'Inventory' }) },
             }}
           />

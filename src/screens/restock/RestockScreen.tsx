@@ -87,14 +87,15 @@ export function RestockScreen({
         />
       </Card>
     );
-  const picks = <DeliveryCards deliveries={deliveries} />;
-  const others = <OtherShortfalls store={lowStore} kits={lowKits} />;
+  const belowParCount = low.length + lowKits.length + (lowStore ? 1 : 0);
+  // The transit card goes in whichever column is shorter.
+  const isTransitOnLeft = wide && belowParCount > 0;
 
   return (
     <Page
       scroll
       title="Restock"
-      subtitle={`${low.length + lowKits.length + (lowStore ? 1 : 0) || 'None'} below par`}
+      subtitle={`${belowParCount || 'None'} below par`}
       onBack={navigation.goBack}
       actions={
         from &&
@@ -119,12 +120,12 @@ export function RestockScreen({
       <Columns>
         <Stack>
           {choices}
-          {wide && others}
+          {isTransitOnLeft && <TransitCard />}
         </Stack>
         <Stack>
-          {picks}
-          {!wide && others}
-          <TransitCard />
+          <DeliveryCards deliveries={deliveries} />
+          <OtherShortfalls store={lowStore} kits={lowKits} />
+          {!isTransitOnLeft && <TransitCard />}
         </Stack>
       </Columns>
     </Page>

@@ -32,7 +32,7 @@ export function CountTile({ label, count, detail, icon, tone, place }: Props): R
         <Text variant="caps" maxFontSizeMultiplier={1.3} style={styles.label}>
           {label}
         </Text>
-        <IconNode icon={icon} tone={tone} size={wide ? undefined : 30} />
+        <IconNode icon={icon} tone={count > 0 ? tone : 'neutral'} size={wide ? undefined : 30} />
       </View>
       <Text variant="figure" maxFontSizeMultiplier={1.3}>
         {numberText(count)}

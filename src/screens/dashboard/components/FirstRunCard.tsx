@@ -51,7 +51,7 @@ export function FirstRunCard(): ReactElement | null {
     {
       icon: 'download',
       title: 'Receive your first stock',
-      subtitle: 'The chain of custody starts here',
+      subtitle: 'A delivery, or what you already hold',
       done: hasReceived,
       onPress: () => navigate('Receive'),
     },

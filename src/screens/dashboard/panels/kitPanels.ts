@@ -52,10 +52,11 @@ export function kits(outlook: Outlook): PanelContent {
 export function kitsOut(outlook: Outlook): PanelContent {
   const statuses = statusesOf(outlook);
   const out = statuses.filter(({ checkedOut }) => checkedOut);
+  const isAnyPacked = statuses.some(({ condition }) => condition !== 'empty');
   return {
     ...firstRows(out, (status) => rowOfKit(status, outlook)),
     aside: `${out.length} of ${statuses.length} checked out`,
-    allClear: 'None is checked out',
+    allClear: isAnyPacked ? 'None is checked out' : 'None is packed yet',
     place: inCustody({ screen: 'Kits' }),
   };
 }

@@ -42,19 +42,22 @@ export function countsDue({ ledger, onHand, now }: Outlook): PanelContent {
 }
 
 export function belowPar({ ledger, onHand, today }: Outlook): PanelContent {
-  const lineText = (line: Shortfall): string =>
-    `${ledger.drugs.get(line.drugId)?.name} ${line.onHand} of ${line.par}`;
+  // No quantities: this panel is shown beside the one that starts a unit's blind count.
+  const getDrugName = ({ drugId }: Shortfall): string | undefined => ledger.drugs.get(drugId)?.name;
   return {
     ...firstRows(unitsBelowPar(ledger.units.values(), onHand, today), ({ unit, shortfalls }) => ({
       id: unit.id,
       icon: 'trending-down',
       tone: 'amber',
       title: unit.name,
-      subtitle: dotted(...shortfalls.slice(0, MOST_DRUGS_NAMED).map(lineText)),
+      subtitle: dotted(
+        ...shortfalls.slice(0, MOST_DRUGS_NAMED).map(getDrugName),
+        shortfalls.length > MOST_DRUGS_NAMED && `${shortfalls.length - MOST_DRUGS_NAMED} more`,
+      ),
       pill: { label: `${countText(shortfalls.length, 'drug')} low`, tone: 'amber' },
       place: inCustody({ screen: 'Restock', params: { unitId: unit.id } }),
     })),
-    allClear: 'Every unit is at par',
+    allClear: 'No unit needs a delivery',
     place: inCustody({ screen: 'Restock' }),
   };
 }

@@ -67,7 +67,7 @@ export function BottleStep({ bottles, onChoose }: Props): ReactElement {
   return (
     <StepPane
       title="Scan the bottle"
-      hint="Its own label, or the maker’s barcode."
+      hint="Its own label, or the manufacturer’s barcode."
       secondary={
         <Button
           variant="secondary"

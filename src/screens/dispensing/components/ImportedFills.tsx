@@ -29,7 +29,7 @@ export function ImportedFills({ outcome, signedFor, unread }: Props): ReactEleme
         }
       />
       <ListCard
-        heading={errors.length > 0 ? 'Put these right, then import the file again' : undefined}
+        heading={errors.length > 0 ? 'Fix these, then import the file again' : undefined}
         rows={errors}
         keyOf={({ line }) => String(line)}
         renderRow={(error) => <LineErrorRow error={error} />}

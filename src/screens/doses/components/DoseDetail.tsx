@@ -6,7 +6,7 @@ import { addHours } from '@vialtrail/core/time';
 import { PAPERWORK_FIELDS } from '@vialtrail/core/vocabulary';
 import { whenText } from '@vialtrail/core/words/dates';
 import { ORDER_TYPE_LABELS, paperworkLabels } from '@vialtrail/core/words/labels';
-import { dotted } from '@vialtrail/core/words/phrases';
+import { capitalised, dotted } from '@vialtrail/core/words/phrases';
 import { amountText, doseText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -80,7 +80,11 @@ export function DoseDetail({ dose, drug, victimTag }: Props): ReactElement {
             { label: 'Wasted', value: figure(dose.wasted) },
             { label: 'Lost', value: figure(dose.lost), tone: 'red' },
             { label: 'Owed', value: figure(owed), tone },
-            { label: 'Due', value: owed > 0 ? whenText(dueAt, timeZone, now) : null, tone },
+            {
+              label: 'Due',
+              value: owed > 0 ? capitalised(whenText(dueAt, timeZone, now)) : null,
+              tone,
+            },
           ]}
         />
       )}
@@ -127,7 +131,7 @@ export function DoseDetail({ dose, drug, victimTag }: Props): ReactElement {
         {victimId && victimTag ? (
           <Button
             variant="secondary"
-            label="Open the victim"
+            label="Victim’s record"
             onPress={() => openPlace({ screen: 'Victims', params: { victimId } })}
           />
         ) : null}

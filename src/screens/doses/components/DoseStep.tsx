@@ -82,8 +82,8 @@ export function DoseStep({ draft, drug, item }: Props): ReactElement {
       <PaperworkFields form={paperwork} />
       {missing.length > 0 && (
         <Text variant="caption">
-          You can go on without {missingText(missing, policy.words)}. The record is then listed as
-          incomplete.
+          You can continue without {missingText(missing, policy.words)}. The record is then listed
+          as incomplete.
         </Text>
       )}
     </FormStep>

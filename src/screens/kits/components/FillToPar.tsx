@@ -31,7 +31,7 @@ export function FillToPar({ kit }: { kit: Kit }): ReactElement {
       kit={kit}
       title={`Fill ${kit.name} to par`}
       picks={list.picks}
-      note={list.unmet.length > 0 ? 'Topped up, still below par' : 'Filled to par'}
+      note={list.unmet.length > 0 ? 'Partly filled, still below par' : 'Filled to par'}
       choosing={{
         title: 'Take these from stock',
         hint: 'The earliest expiry goes first.',
@@ -62,7 +62,7 @@ export function FillToPar({ kit }: { kit: Kit }): ReactElement {
             {inside.some((item) => !isUsable(item, today)) && (
               <Notice
                 tone="amber"
-                message={`${kit.name} holds stock that is out of date or quarantined. It stays inside until you unpack it.`}
+                message={`${kit.name} holds stock that is past its expiry or quarantined. It stays inside until you unpack it.`}
               />
             )}
           </>

@@ -84,7 +84,7 @@ export function useKitActions({ kit, items, shortfalls, checkedOut }: KitStatus)
     inHand && pack,
     inHand && {
       label: 'Unpack',
-      hint: 'Take stock out, such as what is past its date',
+      hint: 'Take stock out, such as what has expired',
       icon: 'remove-circle-outline',
       onPress: () => navigate('PackKit', { kitId, mode: 'unpack' }),
     },

@@ -101,7 +101,7 @@ export function DeliveryStep({ form, drug, received }: Props): ReactElement {
         <TextField
           label={paperworkLabels(company.policy.words).reference}
           optional
-          hint="Of the fill that was not collected."
+          hint="Of the fill that was not picked up."
           maxLength={LIMITS.name}
           {...form.field('reference')}
         />

@@ -27,7 +27,9 @@ export function PackStep({ onFound }: { onFound: (lot: Lot) => void }): ReactEle
 
   const read = ({ code }: Scan): void => {
     const pack = readPackage(code, drugMatcher(drugs.values()));
-    setProblem(pack ? null : 'That is not a maker’s barcode. Scan again, or choose the drug.');
+    setProblem(
+      pack ? null : 'That is not a manufacturer’s barcode. Scan again, or choose the drug.',
+    );
     if (!pack) return;
     const { drugId, drugIds, gtin, packCount } = pack;
     const lot = { drugId, gtin, packCount, lotNo: pack.lot ?? '', expiry: pack.expiry ?? '' };
@@ -44,7 +46,7 @@ export function PackStep({ onFound }: { onFound: (lot: Lot) => void }): ReactEle
   return (
     <StepPane
       title="Scan the pack"
-      hint="The maker’s square code fills in the drug, lot and expiry."
+      hint="The square barcode on the pack fills in the drug, lot and expiry."
       secondary={
         <Button
           variant="secondary"

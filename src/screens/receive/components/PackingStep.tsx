@@ -90,6 +90,7 @@ export function PackingStep({ form, drugForm, packCount }: Props): ReactElement 
         <FieldRow>
           <TextField
             label="First number"
+            placeholder="Such as: F-0101"
             autoCapitalize="characters"
             maxLength={LIMITS.code - 1}
             {...form.field('firstNo')}
