@@ -12,12 +12,13 @@ import { KitsScreen } from '../screens/kits/KitsScreen';
 import { RestockScreen } from '../screens/restock/RestockScreen';
 
 import type { CustodyRoutes } from './routes';
+import { renderScreenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<CustodyRoutes>();
 
 export function CustodyNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       <Stack.Screen name="CustodyHome" component={CustodyHomeScreen} />
       <Stack.Screen name="Discrepancies" component={DiscrepanciesScreen} />
       <Stack.Screen name="Kits" component={KitsScreen} />

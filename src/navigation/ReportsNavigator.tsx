@@ -7,12 +7,13 @@ import { ReportsHomeScreen } from '../screens/reports/ReportsHomeScreen';
 import { VerificationScreen } from '../screens/verification/VerificationScreen';
 
 import type { ReportsRoutes } from './routes';
+import { renderScreenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<ReportsRoutes>();
 
 export function ReportsNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       <Stack.Screen name="ReportsHome" component={ReportsHomeScreen} />
       <Stack.Screen name="LossCases" component={LossCasesScreen} />
       <Stack.Screen name="Verification" component={VerificationScreen} />

@@ -11,12 +11,13 @@ import { UnitsScreen } from '../screens/units/UnitsScreen';
 import { VendorsScreen } from '../screens/vendors/VendorsScreen';
 
 import type { SettingsRoutes } from './routes';
+import { renderScreenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<SettingsRoutes>();
 
 export function SettingsNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       <Stack.Screen name="SettingsHome" component={SettingsHomeScreen} />
       <Stack.Screen name="Staff" component={StaffScreen} />
       <Stack.Screen name="StaffImport" component={StaffImportScreen} />

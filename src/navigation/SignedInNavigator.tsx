@@ -24,6 +24,7 @@ import { AcceptTransferScreen } from '../screens/transfer/AcceptTransferScreen';
 import { TransferScreen } from '../screens/transfer/TransferScreen';
 
 import type { RootRoutes } from './routes';
+import { renderScreenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -35,10 +36,10 @@ export function SignedInNavigator(): ReactElement {
       <DailyReportReminder />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Outbox" component={OutboxScreen} />
-        <Stack.Screen name="Alerts" component={AlertsScreen} />
+        <Stack.Screen name="Outbox" component={OutboxScreen} layout={renderScreenLayout} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} layout={renderScreenLayout} />
         {/* A pen stroke must never swipe a flow away. */}
-        <Stack.Group screenOptions={{ gestureEnabled: false }}>
+        <Stack.Group screenOptions={{ gestureEnabled: false }} screenLayout={renderScreenLayout}>
           <Stack.Screen name="Receive" component={ReceiveScreen} />
           <Stack.Screen name="Transfer" component={TransferScreen} />
           <Stack.Screen name="AcceptTransfer" component={AcceptTransferScreen} />

@@ -15,6 +15,7 @@ import { CustodyNavigator } from './CustodyNavigator';
 import { FloatingTabBar } from './FloatingTabBar';
 import { ReportsNavigator } from './ReportsNavigator';
 import type { TabRoutes } from './routes';
+import { renderScreenLayout } from './screenLayout';
 import { SettingsNavigator } from './SettingsNavigator';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -44,11 +45,13 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen
         name="Dashboard"
         component={DashboardScreen}
+        layout={renderScreenLayout}
         options={icons('speedometer', 'speedometer-outline')}
       />
       <Tabs.Screen
         name="Inventory"
         component={InventoryScreen}
+        layout={renderScreenLayout}
         options={icons('cube', 'cube-outline')}
       />
       <Tabs.Screen
@@ -62,6 +65,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen
         name="Victims"
         component={VictimsScreen}
+        layout={renderScreenLayout}
         options={{ ...icons('medkit', 'medkit-outline'), ...badge('Victims', victims, 'active') }}
       />
       <Tabs.Screen

@@ -21,6 +21,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenLedgerContext } from '../../sync/ledger/screenLedgerContext';
 import { palette, radii, space, surfaces } from '../../theme/theme';
 
 import { dropLayer, putLayer } from './modalStore';
@@ -33,23 +34,26 @@ interface Props {
   children: ReactNode;
 }
 
-/** Draws a panel in the modal host. Of the contexts between the two, only navigation carries over. */
+/** Draws a panel in the modal host, with only its screen's navigation and ledger contexts. */
 export function ModalLayer(props: Props): null {
   const id = useId();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const ledger = useContext(ScreenLedgerContext);
 
   // A layout effect updates the host in the same frame, which keeps an input's caret in place.
   useLayoutEffect(() => {
     const content = (
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <Panel {...props} />
+          <ScreenLedgerContext value={ledger}>
+            <Panel {...props} />
+          </ScreenLedgerContext>
         </NavigationRouteContext>
       </NavigationContext>
     );
     putLayer(id, { label: props.label, onRequestClose: props.onRequestClose, content });
-  }, [id, navigation, route, props]);
+  }, [id, navigation, route, ledger, props]);
   useLayoutEffect(() => () => dropLayer(id), [id]);
   // A panel makes room only for a keyboard that opens after it.
   useLayoutEffect(() => {
