@@ -1,5 +1,5 @@
 import { dateIn } from '@vialtrail/core/time';
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { useLedger } from './ledger/useLedger';
 
@@ -19,5 +19,7 @@ export function useNow(): string {
 
 /** The company's date. */
 export function useToday(): string {
-  return dateIn(useLedger().company.timeZone, useNow());
+  const { timeZone } = useLedger().company;
+  const now = useNow();
+  return useMemo(() => dateIn(timeZone, now), [timeZone, now]);
 }

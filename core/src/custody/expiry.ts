@@ -1,5 +1,5 @@
 import type { Item } from '../contract/stock';
-import { DAY_MS } from '../time';
+import { addDays } from '../time';
 
 export const EXPIRING_SOON_DAYS = 30;
 
@@ -10,8 +10,15 @@ export function isPastExpiry(expiry: string, today: string): boolean {
   return expiry < today;
 }
 
-/** Includes stock that is past its date and not yet confirmed, which needs attention most. */
+/**
+ * `isExpiringSoon` for filtering a list, with the date arithmetic done once. Includes stock that is
+ * past its date and not yet confirmed, which needs attention most.
+ */
+export function createExpiringSoonFilter(today: string): (item: Dated) => boolean {
+  const lastDate = addDays(today, EXPIRING_SOON_DAYS);
+  return (item) => item.qtyUnits > 0 && !item.confirmedExpired && item.expiry <= lastDate;
+}
+
 export function isExpiringSoon(item: Dated, today: string): boolean {
-  const daysLeft = (Date.parse(item.expiry) - Date.parse(today)) / DAY_MS;
-  return item.qtyUnits > 0 && !item.confirmedExpired && daysLeft <= EXPIRING_SOON_DAYS;
+  return createExpiringSoonFilter(today)(item);
 }

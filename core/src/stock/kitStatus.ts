@@ -44,13 +44,20 @@ function conditionOf({
   return shortfalls.length > 0 ? 'below_par' : 'in_order';
 }
 
-export function kitStatus(kit: Kit, stock: Items, company: Company, now: string): KitStatus {
+/** A caller with many kits passes `today`, since a time zone conversion is slow. */
+export function kitStatus(
+  kit: Kit,
+  stock: Items,
+  company: Company,
+  now: string,
+  today: string = dateIn(company.timeZone, now),
+): KitStatus {
   const items = kit.itemIds.flatMap((id) => stock.get(id) ?? []);
   const status = {
     kit,
     items,
     count: countSchedule(items, company.policy.kitCountEveryHours, now),
-    shortfalls: shortfalls(kit.par, items, dateIn(company.timeZone, now)),
+    shortfalls: shortfalls(kit.par, items, today),
     checkedOut: items.length > 0 && kit.unitId !== kit.homeUnitId,
   };
   return { ...status, condition: conditionOf(status) };
@@ -63,9 +70,10 @@ export function kitStatuses(
   company: Company,
   now: string,
 ): KitStatus[] {
+  const today = dateIn(company.timeZone, now);
   const urgency = (status: KitStatus): number => KIT_CONDITIONS.indexOf(status.condition);
   return [...kits]
     .filter((kit) => kit.active || kit.itemIds.length > 0)
-    .map((kit) => kitStatus(kit, stock, company, now))
+    .map((kit) => kitStatus(kit, stock, company, now, today))
     .sort((a, b) => urgency(a) - urgency(b) || naturalOrder(a.kit.name, b.kit.name));
 }

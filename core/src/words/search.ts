@@ -1,8 +1,12 @@
-const fold = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+const NON_ASCII = /[\u0080-\uffff]/;
+
+function fold(text: string): string {
+  // A search folds every row on each keystroke, and `normalize` is most of that cost.
+  const unaccented = NON_ASCII.test(text)
+    ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
+    : text;
+  return unaccented.toLowerCase();
+}
 
 /** Tests that every word of a search is somewhere in the texts, whatever its case or accents. */
 export function matcherFor(search: string): (...texts: (string | null | undefined)[]) => boolean {

@@ -1,5 +1,9 @@
 import type { Item } from '@vialtrail/core/contract/stock';
-import { EXPIRING_SOON_DAYS, isExpiringSoon, isPastExpiry } from '@vialtrail/core/custody/expiry';
+import {
+  EXPIRING_SOON_DAYS,
+  createExpiringSoonFilter,
+  isPastExpiry,
+} from '@vialtrail/core/custody/expiry';
 import { addDays } from '@vialtrail/core/time';
 import { END_STATES, type ItemState } from '@vialtrail/core/vocabulary';
 import { choicesOf, ITEM_STATE_LABELS } from '@vialtrail/core/words/labels';
@@ -10,12 +14,16 @@ import type { Ledger } from '../../sync/ledger/ledger';
 
 const QUARTER_DAYS = 90;
 
-const EXPIRY_TESTS = {
-  past: (item: Item, today: string) => isPastExpiry(item.expiry, today),
-  soon: isExpiringSoon,
-  quarter: (item: Item, today: string) =>
-    !item.confirmedExpired && item.expiry <= addDays(today, QUARTER_DAYS),
-};
+type ItemFilter = (item: Item) => boolean;
+
+const EXPIRY_FILTERS = {
+  past: (today) => (item) => isPastExpiry(item.expiry, today),
+  soon: createExpiringSoonFilter,
+  quarter(today) {
+    const lastDate = addDays(today, QUARTER_DAYS);
+    return (item) => !item.confirmedExpired && item.expiry <= lastDate;
+  },
+} satisfies Record<string, (today: string) => ItemFilter>;
 
 export interface StockFilters {
   unitId?: string;
@@ -23,7 +31,7 @@ export interface StockFilters {
   custodianId?: string;
   /** Without one, all that is on hand. */
   state?: ItemState | 'ended';
-  expiry?: keyof typeof EXPIRY_TESTS;
+  expiry?: keyof typeof EXPIRY_FILTERS;
 }
 
 const STATE_LABELS = { ...ITEM_STATE_LABELS, ended: 'No longer on hand' };
@@ -47,15 +55,15 @@ function isIn(state: StockFilters['state'], item: Item): boolean {
   return state === 'expired' ? item.confirmedExpired : item.state === state;
 }
 
-export function passes(item: Item, filters: StockFilters, today: string): boolean {
+export function createItemFilter(filters: StockFilters, today: string): ItemFilter {
   const { unitId, drugId, custodianId, state, expiry } = filters;
-  return (
+  const matchesExpiry = expiry && EXPIRY_FILTERS[expiry](today);
+  return (item) =>
     (!unitId || item.unitId === unitId) &&
     (!drugId || item.drugId === drugId) &&
     (!custodianId || item.custodianId === custodianId) &&
     (!state || isIn(state, item)) &&
-    (!expiry || EXPIRY_TESTS[expiry](item, today))
-  );
+    (!matchesExpiry || matchesExpiry(item));
 }
 
 /** The filters that are set, in words. */

@@ -8,7 +8,7 @@ import { type ReactElement, useCallback } from 'react';
 import { DirectoryPage, type DirectoryRow } from '../../components/directory/DirectoryPage';
 import { kitPill } from '../../components/stock/pills';
 import { useLedger } from '../../hooks/ledger/useLedger';
-import { useNow } from '../../hooks/useNow';
+import { useNow, useToday } from '../../hooks/useNow';
 import type { CustodyRoutes } from '../../navigation/routes';
 
 import { KitDetail } from './components/KitDetail';
@@ -20,6 +20,7 @@ export function KitsScreen({
 }: NativeStackScreenProps<CustodyRoutes, 'Kits'>): ReactElement {
   const ledger = useLedger();
   const now = useNow();
+  const today = useToday();
   const { words } = ledger.company.policy;
   const [one, many] = [midSentence(words.kit), midSentence(words.kits)];
 
@@ -34,10 +35,10 @@ export function KitsScreen({
             )
           : 'Ready to be packed',
       keywords: kit.seal ?? undefined,
-      pill: kitPill(kitStatus(kit, ledger.items, ledger.company, now), ledger),
+      pill: kitPill(kitStatus(kit, ledger.items, ledger.company, now, today), ledger),
       inactive: !kit.active,
     }),
-    [ledger, now],
+    [ledger, now, today],
   );
 
   return (

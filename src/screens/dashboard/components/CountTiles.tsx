@@ -1,4 +1,8 @@
-import { EXPIRING_SOON_DAYS, isExpiringSoon, isPastExpiry } from '@vialtrail/core/custody/expiry';
+import {
+  EXPIRING_SOON_DAYS,
+  createExpiringSoonFilter,
+  isPastExpiry,
+} from '@vialtrail/core/custody/expiry';
 import { earlier } from '@vialtrail/core/time';
 import { agoText, dateText } from '@vialtrail/core/words/dates';
 import { TRIAGE_LABELS } from '@vialtrail/core/words/labels';
@@ -27,7 +31,7 @@ function discrepancies({ ledger, now }: Outlook): Tally {
 }
 
 function expiring({ onHand, today }: Outlook): Tally {
-  const dates = onHand.filter((item) => isExpiringSoon(item, today)).map((item) => item.expiry);
+  const dates = onHand.filter(createExpiringSoonFilter(today)).map((item) => item.expiry);
   const count = dates.length;
   const past = dates.filter((date) => isPastExpiry(date, today)).length;
   if (count === 0) return { count, detail: 'Nothing is close' };

@@ -1,6 +1,6 @@
 import type { Discrepancy } from '@vialtrail/core/contract/discrepancies';
 import type { Item } from '@vialtrail/core/contract/stock';
-import { isExpiringSoon } from '@vialtrail/core/custody/expiry';
+import { createExpiringSoonFilter } from '@vialtrail/core/custody/expiry';
 import { groupBy } from '@vialtrail/core/stock/balances';
 import { isTransitOverdue } from '@vialtrail/core/stock/deadlines';
 import { DISCREPANCY_KIND_LABELS } from '@vialtrail/core/words/labels';
@@ -60,7 +60,7 @@ export function needsAttention(outlook: Outlook): PanelContent {
       (item) => flagged(item, 'navigate', { label: 'Not yet accepted', tone: 'amber' }),
     ),
     firstRows(
-      onHand.filter((item) => isExpiringSoon(item, today)).sort(earliest((item) => item.expiry)),
+      onHand.filter(createExpiringSoonFilter(today)).sort(earliest((item) => item.expiry)),
       (item) => flagged(item, 'time', expiryPill(item, today)),
     ),
     wasteOwed(outlook),

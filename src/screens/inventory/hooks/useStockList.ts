@@ -1,14 +1,16 @@
 import type { Item } from '@vialtrail/core/contract/stock';
+import { groupBy } from '@vialtrail/core/stock/balances';
 import { drugLabel } from '@vialtrail/core/words/phrases';
 import { countText } from '@vialtrail/core/words/quantities';
-import { matcherFor, naturalOrder } from '@vialtrail/core/words/search';
+import { matcherFor } from '@vialtrail/core/words/search';
 import { useDeferredValue, useMemo } from 'react';
 
+import { sortedBy } from '../../../components/directory/sortedBy';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useItems } from '../../../hooks/stock/useItems';
 import { useToday } from '../../../hooks/useNow';
 import type { Paged } from '../../../hooks/usePagedQuery';
-import { isEnded, passes, type StockFilters } from '../stockFilters';
+import { createItemFilter, isEnded, type StockFilters } from '../stockFilters';
 
 export interface StockList {
   rows: readonly Item[];
@@ -33,29 +35,27 @@ export function useStockList(typed: string, filters: StockFilters): StockList {
   );
 
   const onHand = useMemo(() => {
-    const ranks = new Map(
-      [...labels].sort((a, b) => naturalOrder(a[1], b[1])).map(([id], rank) => [id, rank]),
+    const unsorted = [...items.values()].filter(
+      (item) => item.qtyUnits > 0 || item.state === 'quarantined',
     );
-    const rankOf = (item: Item): number => ranks.get(item.drugId) ?? 0;
-    return [...items.values()]
-      .filter((item) => item.qtyUnits > 0 || item.state === 'quarantined')
-      .sort((a, b) => rankOf(a) - rankOf(b) || byCode(a.bagSeal, b.bagSeal));
+    const byDrug = groupBy(unsorted, (item) => item.drugId);
+    return sortedBy(byDrug, ([drugId]) => labels.get(drugId) ?? '').flatMap(([, drugItems]) =>
+      drugItems.sort((a, b) => byCode(a.bagSeal, b.bagSeal)),
+    );
   }, [items, labels]);
 
-  const found = useMemo(() => {
-    const matches = matcherFor(search);
-    const rows = onHand.filter(
-      (item) =>
-        passes(item, filters, today) &&
-        matches(
-          labels.get(item.drugId),
-          item.lotNo,
-          item.bagSeal,
-          kits.get(item.kitId ?? '')?.seal,
-        ),
-    );
+  const filtered = useMemo(() => {
+    const rows = onHand.filter(createItemFilter(filters, today));
     return filters.expiry ? rows.sort((a, b) => byCode(a.expiry, b.expiry)) : rows;
-  }, [onHand, labels, kits, search, filters, today]);
+  }, [onHand, filters, today]);
+
+  const found = useMemo(() => {
+    if (!search) return filtered;
+    const matches = matcherFor(search);
+    return filtered.filter((item) =>
+      matches(labels.get(item.drugId), item.lotNo, item.bagSeal, kits.get(item.kitId ?? '')?.seal),
+    );
+  }, [filtered, labels, kits, search]);
 
   const unitCount = useMemo(() => new Set(onHand.map((item) => item.unitId)).size, [onHand]);
   const summary =
