@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import {
   ActivityIndicator,
   Pressable,
@@ -9,6 +9,7 @@ import {
 
 import { palette, sizes, space, surfaces, textStyles, tones } from '../../theme/theme';
 
+import { StretchButtonsContext } from './ButtonBar';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -50,6 +51,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const wide = useIsWide();
+  const isStretched = useContext(StretchButtonsContext);
   if (compactOnPhone && icon && !wide) {
     return <IconButton {...{ label, onPress, variant, icon, style }} disabled={disabled || busy} />;
   }
@@ -66,6 +68,7 @@ export function Button({
         styles.button,
         fill,
         large && styles.large,
+        isStretched && styles.stretched,
         variant === 'quiet' && styles.quiet,
         pressed && surfaces.pressed,
         disabled && surfaces.disabled,
@@ -134,6 +137,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   large: { minHeight: 56, paddingHorizontal: space.xl },
+  stretched: { flexGrow: 1 },
   quiet: { paddingHorizontal: space.sm },
   label: { flexShrink: 1, textAlign: 'center' },
   largeLabel: { fontSize: textStyles.lead.fontSize },

@@ -12,19 +12,28 @@ export interface Fact {
   tone?: Tone;
 }
 
+const LONG_VALUE_LENGTH = 32;
+
 export function FactsStrip({ facts }: { facts: readonly Fact[] }): ReactElement {
+  const visibleFacts = facts.filter((fact) => fact.value);
   return (
     <View style={styles.strip}>
-      {facts
-        .filter((fact) => fact.value)
-        .map(({ label, value, tone }) => (
-          <View key={label} accessible style={styles.fact}>
-            <Text variant="caps">{label}</Text>
-            <Text variant="strong" tone={tone}>
-              {value}
-            </Text>
-          </View>
-        ))}
+      {visibleFacts.map(({ label, value, tone }) => (
+        <View
+          key={label}
+          accessible
+          style={[
+            styles.fact,
+            visibleFacts.length === 3 && styles.narrowFact,
+            (value?.length ?? 0) > LONG_VALUE_LENGTH && styles.wideFact,
+          ]}
+        >
+          <Text variant="caps">{label}</Text>
+          <Text variant="strong" tone={tone}>
+            {value}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
@@ -38,4 +47,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.gap,
   },
   fact: { flexBasis: 124, flexGrow: 1, flexShrink: 1, gap: 2 },
+  narrowFact: { flexBasis: 108 },
+  wideFact: { flexBasis: 280 },
 });

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, sizes, space } from '../../theme/theme';
 
 import { IconButton } from './Button';
+import { ButtonBar } from './ButtonBar';
 import { FormScrollView } from './FormScrollView';
 import { Inline } from './Stack';
 import { Text } from './Text';
@@ -13,6 +14,16 @@ import { useIsWide } from './useIsWide';
 
 /** What every page shows under its header. */
 export const PageBannerContext = createContext<ReactNode>(null);
+
+interface BackAction {
+  label: string;
+  onPress: () => void;
+}
+
+/** Lets a page's content override the header's back button; null restores it. */
+export const OverrideBackContext = createContext<((action: BackAction | null) => void) | null>(
+  null,
+);
 
 interface Props {
   title: string;
@@ -46,6 +57,8 @@ export function Page({
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const [backOverride, setBackOverride] = useState<BackAction | null>(null);
+  const backAction = backOverride ?? (onBack && { label: 'Back', onPress: onBack });
   const margin = wide ? space.lg : space.md;
   const column = [{ paddingHorizontal: margin }, narrow && styles.narrow];
   const safeArea = {
@@ -61,13 +74,13 @@ export function Page({
         <View style={[styles.top, column]}>
           <View style={styles.header}>
             <View style={styles.lead}>
-              {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+              {backAction && <IconButton icon="chevron-back" {...backAction} />}
               {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
               <View style={styles.shrink}>
                 <Text
                   role="heading"
                   aria-level={1}
-                  variant={wide || !(onBack ?? onClose) ? 'title' : 'heading'}
+                  variant={wide || !(backAction ?? onClose) ? 'title' : 'heading'}
                   maxFontSizeMultiplier={1.5}
                 >
                   {title}
@@ -88,13 +101,11 @@ export function Page({
             {children}
           </FormScrollView>
         ) : (
-          <View style={[styles.fill, column]}>{children}</View>
+          <View style={[styles.fill, column]}>
+            <OverrideBackContext value={setBackOverride}>{children}</OverrideBackContext>
+          </View>
         )}
-        {footer ? (
-          <Inline gap="gap" style={[styles.footer, column]}>
-            {footer}
-          </Inline>
-        ) : null}
+        {footer ? <ButtonBar style={column}>{footer}</ButtonBar> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -103,7 +114,7 @@ export function Page({
 const styles = StyleSheet.create({
   page: { backgroundColor: palette.page, flex: 1 },
   fill: { flex: 1, gap: space.md },
-  narrow: { alignSelf: 'center', maxWidth: sizes.column, width: '100%' },
+  narrow: { alignSelf: 'center', maxWidth: sizes.column + 2 * space.lg, width: '100%' },
   top: { gap: space.gap },
   header: {
     alignItems: 'center',
@@ -121,5 +132,4 @@ const styles = StyleSheet.create({
   },
   shrink: { flexShrink: 1 },
   scrolled: { flexGrow: 1, gap: space.md, paddingBottom: space.xs },
-  footer: { justifyContent: 'flex-end' },
 });

@@ -12,7 +12,7 @@ export interface RowProps {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** In the icon's place, such as a photo. */
+  /** Replaces the icon, as a photo does. Screen readers skip it. */
   leading?: ReactNode;
   /** Bold at the right, such as "4 vials". */
   value?: string;
@@ -49,7 +49,7 @@ export function Row({
   const lonePill = pill && !value && !meta;
   const content = (
     <>
-      {leading ?? (icon && <IconNode icon={icon} tone={tone} />)}
+      {leading ? <View aria-hidden>{leading}</View> : icon && <IconNode icon={icon} tone={tone} />}
       <View style={[styles.line, lonePill && styles.wrapping]}>
         <View style={[styles.words, lonePill && styles.unsqueezed]}>
           <Text variant="strong">{title}</Text>

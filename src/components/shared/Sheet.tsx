@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { palette, sizes, space } from '../../theme/theme';
 
 import { IconButton } from './Button';
+import { ButtonBar } from './ButtonBar';
 import { FormScrollView } from './FormScrollView';
 import { ModalLayer } from './ModalLayer';
 import { askToDiscard } from './modalStore';
 import { Notice } from './Notice';
-import { Inline } from './Stack';
 import { Text } from './Text';
 import { useIsWide } from './useIsWide';
 
@@ -67,9 +67,7 @@ export function Sheet({
       {footer ? (
         <View style={styles.footer}>
           <Notice tone="red" message={error} />
-          <Inline gap="gap" style={styles.buttons}>
-            {footer}
-          </Inline>
+          <ButtonBar>{footer}</ButtonBar>
         </View>
       ) : null}
     </ModalLayer>
@@ -95,5 +93,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.inset,
     paddingVertical: space.md,
   },
-  buttons: { justifyContent: 'flex-end' },
 });

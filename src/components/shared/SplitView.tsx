@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useContext, useLayoutEffect } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { palette, space } from '../../theme/theme';
 
-import { Button } from './Button';
 import { Card } from './Card';
 import { EmptyState, type EmptyStateProps } from './ListStates';
+import { OverrideBackContext } from './Page';
 import { useIsWide } from './useIsWide';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
   detail: ReactNode;
   /** Fills the detail's place on a tablet while nothing is selected. */
   placeholder: EmptyStateProps;
-  /** Names the list on the button that returns to it, as in "All items". */
+  /** The page's back button takes this label, such as "All items", while the detail covers the list. */
   backLabel: string;
   onBack: () => void;
   /** Leaves the most room for the detail. */
@@ -33,6 +33,13 @@ export function SplitView({
 }: Props): ReactElement {
   const wide = useIsWide();
   const covered = !wide && Boolean(detail);
+
+  const overrideBack = useContext(OverrideBackContext);
+  useLayoutEffect(() => {
+    if (!covered) return;
+    overrideBack?.({ label: backLabel, onPress: onBack });
+    return () => overrideBack?.(null);
+  }, [covered, backLabel, onBack, overrideBack]);
 
   useFocusEffect(
     useCallback(() => {
@@ -59,15 +66,6 @@ export function SplitView({
       </View>
       {(wide || covered) && (
         <View style={wide ? styles.pane : styles.over}>
-          {covered && (
-            <Button
-              variant="quiet"
-              icon="chevron-back"
-              label={backLabel}
-              onPress={onBack}
-              style={styles.back}
-            />
-          )}
           {detail || (
             <Card style={styles.pane}>
               <EmptyState {...placeholder} />
@@ -83,7 +81,7 @@ const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row', gap: space.md },
   pane: { flex: 1, gap: space.gap },
   beside: { gap: space.gap, maxWidth: 430, minWidth: 310, width: '38%' },
-  slim: { maxWidth: 310 },
+  slim: { maxWidth: 272, minWidth: 272 },
   covered: { opacity: 0, pointerEvents: 'none' },
   over: {
     backgroundColor: palette.page,
@@ -91,7 +89,6 @@ const styles = StyleSheet.create({
     left: 0,
     position: 'absolute',
     right: 0,
-    top: -space.gap,
+    top: 0,
   },
-  back: { alignSelf: 'flex-start', paddingLeft: 0 },
 });

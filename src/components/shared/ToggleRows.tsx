@@ -20,7 +20,7 @@ const THUMB = { thumbColor: palette.card, activeThumbColor: palette.card };
 
 function Words({ label, hint, error }: Pick<Props, 'label' | 'hint' | 'error'>): ReactElement {
   return (
-    <View style={styles.words}>
+    <View style={[styles.words, styles.padded]}>
       <Text variant="strong">{label}</Text>
       {hint ? <Text variant="caption">{hint}</Text> : null}
       {error ? (
@@ -84,4 +84,5 @@ export function CheckRow({ value, onChange, disabled, ...words }: Props): ReactE
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: space.gap, minHeight: sizes.target },
   words: { flex: 1 },
+  padded: { paddingVertical: space.xs },
 });

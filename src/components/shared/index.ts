@@ -28,3 +28,4 @@ export { TextField } from './TextField';
 export { CheckRow, SwitchRow } from './ToggleRows';
 export { type FormFields, useFormFields } from './useFormFields';
 export { useIsWide } from './useIsWide';
+export { useSelectFirstRow } from './useSelectFirstRow';

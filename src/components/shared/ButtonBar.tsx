@@ -1,0 +1,24 @@
+import { createContext, type ReactElement } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+
+import { Inline } from './Stack';
+import { useIsWide } from './useIsWide';
+
+export const StretchButtonsContext = createContext(false);
+
+/** A footer's buttons: right-aligned on a tablet, and full width on a phone. */
+export function ButtonBar({
+  style,
+  children,
+}: Pick<ViewProps, 'style' | 'children'>): ReactElement {
+  const wide = useIsWide();
+  return (
+    <Inline gap="gap" style={[styles.bar, style]}>
+      <StretchButtonsContext value={!wide}>{children}</StretchButtonsContext>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { justifyContent: 'flex-end' },
+});
