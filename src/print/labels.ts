@@ -15,15 +15,18 @@ const CSS = `
   .label { display: inline-flex; vertical-align: top; align-items: center; width: 2.625in; height: 1in; margin-right: 0.125in; padding-right: 0.06in; overflow: hidden; break-inside: avoid; font-size: 7.5pt; line-height: 1.25; overflow-wrap: anywhere; }
   .label:nth-child(3n) { margin-right: 0; }
   .qr { flex: none; width: 0.92in; height: 0.92in; }
+  .text { min-width: 0; }
+  .drug { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
+  b { display: block; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
   .code { font-size: 10pt; font-weight: 700; }
 `;
 
 async function labelOf(item: Item, drug?: Drug, destination?: Unit): Promise<Html> {
   return html`<div class="label">
     <div class="qr">${await qrSvg(item.bagSeal)}</div>
-    <div>
+    <div class="text">
       <div class="code">${item.bagSeal}</div>
-      <div>${drug && `${drugLabel(drug)} · C-${drug.schedule}`}</div>
+      <div class="drug">${drug && `${drugLabel(drug)} · C-${drug.schedule}`}</div>
       <div>Lot ${item.lotNo}</div>
       <div>Expires ${dateText(item.expiry)}</div>
       <b>${destination && `For ${destination.name}`}</b>

@@ -4,29 +4,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import { palette, space, textStyles, tones } from '../../theme/theme';
+import { palette, space, textStyles } from '../../theme/theme';
 import { Inline, SectionHeading, Stack, Text } from '../shared';
 
-const SERIES_COLOURS = [
-  tones.blue.ink,
-  palette.barActive,
-  palette.accent,
-  palette.badge,
-  palette.outline,
-];
+import { getChartScale, SERIES_COLORS } from './chartScale';
+
 const HEIGHT = 120;
-const SECTIONS = 3;
-const WIDEST_BAR = 96;
+const MAX_BAR_WIDTH = 64;
 const LABEL_WIDTH = 64;
 const LAST_LABEL_WIDTH = 36;
 const DIGIT_WIDTH = 8;
-
-/** The smallest round, whole step with which the axis reaches a value. */
-function axisStep(highest: number): number {
-  const least = Math.ceil(highest / SECTIONS);
-  const magnitude = 10 ** Math.floor(Math.log10(least));
-  return Math.ceil(least / magnitude) * magnitude;
-}
 
 /** Draws nothing when every bar is empty. */
 export function BarsChart({
@@ -37,20 +24,18 @@ export function BarsChart({
   width: number;
 }): ReactElement | null {
   const { title, series, isRanking } = chart;
-  const heights = chart.bars.map(({ values }) => values.reduce((sum, value) => sum + value, 0));
-  const highest = Math.max(0, ...heights);
-  if (highest === 0) return null;
+  const scale = getChartScale(chart);
+  if (!scale) return null;
 
-  const step = axisStep(highest);
-  const ticks = Array.from({ length: SECTIONS + 1 }, (_, index) => numberText(index * step));
-  const axisWidth = numberText(SECTIONS * step).length * DIGIT_WIDTH + space.md;
+  const { ticks, maxValue, tallestBar } = scale;
+  const axisWidth = numberText(maxValue).length * DIGIT_WIDTH + space.md;
   const plotWidth = width - axisWidth;
   const mostLabels = Math.floor(plotWidth / LABEL_WIDTH);
   // Every bar of a ranking needs its name. Over time, a label at intervals is enough.
   const bars = isRanking ? chart.bars.slice(0, mostLabels) : chart.bars;
   const barsPerLabel = Math.ceil(bars.length / mostLabels);
   const slot = plotWidth / bars.length;
-  const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
+  const barWidth = Math.min(MAX_BAR_WIDTH, slot * 0.7);
   const labels = Array.from(
     { length: Math.floor((plotWidth - LAST_LABEL_WIDTH) / (slot * barsPerLabel)) + 1 },
     (_, index) => bars[index * barsPerLabel]?.label,
@@ -59,13 +44,13 @@ export function BarsChart({
     <Inline gap="gap" style={styles.legend}>
       {series.map((name, index) => (
         <Inline key={name} gap="xs">
-          <View style={[styles.swatch, { backgroundColor: SERIES_COLOURS[index] }]} />
+          <View style={[styles.swatch, { backgroundColor: SERIES_COLORS[index] }]} />
           <Text variant="caption">{name}</Text>
         </Inline>
       ))}
     </Inline>
   );
-  const peak = `${chart.bars[heights.indexOf(highest)]?.label}, ${numberText(highest)}`;
+  const peak = `${tallestBar.label}, ${numberText(tallestBar.total)}`;
 
   return (
     <Stack gap="xs">
@@ -74,18 +59,18 @@ export function BarsChart({
         <View style={styles.plot}>
           <BarChart
             stackData={bars.map(({ values }) => ({
-              stacks: values.map((value, index) => ({ value, color: SERIES_COLOURS[index] })),
+              stacks: values.map((value, index) => ({ value, color: SERIES_COLORS[index] })),
             }))}
             width={plotWidth}
             height={HEIGHT}
-            maxValue={SECTIONS * step}
-            noOfSections={SECTIONS}
+            maxValue={maxValue}
+            noOfSections={ticks.length - 1}
             barWidth={barWidth}
             spacing={slot - barWidth}
             initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={axisWidth}
-            yAxisLabelTexts={ticks}
+            yAxisLabelTexts={ticks.map((tick) => numberText(tick))}
             yAxisTextStyle={styles.tick}
             yAxisThickness={0}
             xAxisColor={palette.outline}

@@ -21,9 +21,10 @@ export function StackedCells({ layout, row, isLine }: CellsProps): ReactElement 
     <View style={isLine && styles.indent}>
       {time && <Text variant="caption">{dotted(time.text, time.detail)}</Text>}
       <View style={[styles.wrap, styles.spread]}>
-        <Text variant={isLine ? 'body' : 'strong'} style={styles.shrink}>
-          {subject?.text}
-        </Text>
+        <View style={styles.shrink}>
+          <Text variant={isLine ? 'body' : 'strong'}>{subject?.text}</Text>
+          {subject?.detail ? <Text variant="caption">{subject.detail}</Text> : null}
+        </View>
         <View style={[styles.wrap, styles.shrink]}>
           {figures.map(({ key, label, text }) => (
             <Text key={key} variant="caption">
@@ -33,7 +34,6 @@ export function StackedCells({ layout, row, isLine }: CellsProps): ReactElement 
           {cells.length === 1 && !isLine && <Text variant="caption">Nothing to report</Text>}
         </View>
       </View>
-      {subject?.detail ? <Text variant="caption">{subject.detail}</Text> : null}
       <View style={styles.wrap}>
         {others.map(({ key, label, text, detail }) => (
           <Text key={key} variant="caption" style={styles.other}>

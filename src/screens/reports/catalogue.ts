@@ -1,5 +1,6 @@
 import type { IconName } from '../../components/shared';
 import type { ReportsRoutes } from '../../navigation/routes';
+import type { Tone } from '../../theme/theme';
 
 interface Listing {
   title: string;
@@ -101,7 +102,12 @@ export const FEDERAL_RECORDS: ReportListing[] = [
   },
 ];
 
-export const OVERSIGHT: (Listing & { screen: Exclude<keyof ReportsRoutes, 'ReportsHome'> })[] = [
+export const REPORT_GROUPS: { heading: string; tone: Tone; listings: ReportListing[] }[] = [
+  { heading: 'Activity', tone: 'blue', listings: ACTIVITY_REPORTS },
+  { heading: 'Federal records', tone: 'amber', listings: FEDERAL_RECORDS },
+];
+
+export const OVERSIGHT = [
   {
     screen: 'LossCases',
     title: 'Loss cases',
@@ -120,4 +126,4 @@ export const OVERSIGHT: (Listing & { screen: Exclude<keyof ReportsRoutes, 'Repor
     subtitle: 'Each person beside their peers',
     icon: 'eye',
   },
-];
+] as const satisfies (Listing & { screen: keyof ReportsRoutes })[];

@@ -12,12 +12,13 @@ export type BadgeHolder = Staff & Badge & { temporaryPassword?: string };
 // The badge is the size of an ID card. The password is on a slip of its own, to be cut off.
 const CSS = `
   .person { display: flex; gap: 0.25in; margin-bottom: 0.2in; break-inside: avoid; }
-  .card { width: 3.375in; min-height: 2.125in; padding: 0.14in; border: 1px solid ${palette.outline}; border-radius: 0.125in; overflow-wrap: anywhere; }
-  .badge { display: flex; gap: 0.06in; border-left: 0.1in solid ${palette.accent}; }
-  .words, .slip { display: flex; flex-direction: column; justify-content: space-between; }
-  .words { flex: 1; }
-  .slip { border-style: dashed; }
-  .qr { width: 1.5in; align-self: center; text-align: center; }
+  .card { display: flex; flex-direction: column; justify-content: space-between; width: 3.375in; height: 2.125in; overflow: hidden; border: 1px solid ${palette.outline}; border-radius: 0.125in; overflow-wrap: anywhere; }
+  .badge header { padding: 0.06in 0.14in; background: ${palette.accent}; color: ${palette.card}; font-size: 9pt; font-weight: 600; }
+  .badge header, .slip h2 { flex: none; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
+  .identity { flex: 1; display: flex; align-items: center; justify-content: space-between; padding: 0 0.04in 0.04in 0.14in; }
+  .identity h2 { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 6; overflow: hidden; }
+  .slip { padding: 0.14in; border-style: dashed; }
+  .qr { flex: none; width: 1.5in; text-align: center; }
   .qr svg { display: block; }
   h2, p { margin: 0; }
   h2 { font-size: 12pt; line-height: 1.2; }
@@ -39,15 +40,14 @@ async function cardsOf(person: BadgeHolder, companyName: string): Promise<Html> 
   </div>`;
   return html`<section class="person">
     <div class="card badge">
-      <div class="words">
-        <p class="muted">${companyName}</p>
+      <header>${companyName}</header>
+      <div class="identity">
         <div>
           <h2>${name}</h2>
           <p>${ROLE_LABELS[role]}</p>
         </div>
-        <p class="muted">Vialtrail</p>
+        <div class="qr">${await qrSvg(qr)}<code>${badge}</code></div>
       </div>
-      <div class="qr">${await qrSvg(qr)}<code>${badge}</code></div>
     </div>
     ${temporaryPassword && slip}
   </section>`;

@@ -5,41 +5,36 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card, Row } from '../../../components/shared';
 import type { ReportsRoutes } from '../../../navigation/routes';
-import { radii, space, type Tone } from '../../../theme/theme';
-import { ACTIVITY_REPORTS, FEDERAL_RECORDS, OVERSIGHT, type ReportListing } from '../catalogue';
+import { space } from '../../../theme/theme';
+import { OVERSIGHT, REPORT_GROUPS, type ReportListing } from '../catalogue';
 
 interface Props {
-  selected: ReportListing | undefined;
   onSelect: (listing: ReportListing) => void;
 }
 
-export function ReportMenu({ selected, onSelect }: Props): ReactElement {
+/** The phone's menu of reports and oversight screens. */
+export function ReportMenu({ onSelect }: Props): ReactElement {
   const { navigate } = useNavigation<NativeStackNavigationProp<ReportsRoutes>>();
-  const rowsOf = (listings: ReportListing[], tone: Tone): ReactElement[] =>
-    listings.map((listing) => {
-      const { key, path, ...words } = listing;
-      return (
-        <Row
-          key={key}
-          {...words}
-          tone={tone}
-          selected={listing === selected}
-          onPress={() => onSelect(listing)}
-        />
-      );
-    });
-
   return (
-    <ScrollView style={styles.menu} contentContainerStyle={styles.groups}>
-      <Card flush heading="Activity">
-        {rowsOf(ACTIVITY_REPORTS, 'blue')}
-      </Card>
-      <Card flush heading="Federal records">
-        {rowsOf(FEDERAL_RECORDS, 'amber')}
-      </Card>
+    <ScrollView contentContainerStyle={styles.groups}>
+      {REPORT_GROUPS.map(({ heading, tone, listings }) => (
+        <Card key={heading} flush heading={heading}>
+          {listings.map((listing) => (
+            <Row
+              key={listing.key}
+              chevron
+              icon={listing.icon}
+              tone={tone}
+              title={listing.title}
+              subtitle={listing.subtitle}
+              onPress={() => onSelect(listing)}
+            />
+          ))}
+        </Card>
+      ))}
       <Card flush heading="Oversight">
-        {OVERSIGHT.map(({ screen, ...words }) => (
-          <Row key={screen} {...words} tone="green" chevron onPress={() => navigate(screen)} />
+        {OVERSIGHT.map(({ screen, ...row }) => (
+          <Row key={screen} {...row} tone="green" chevron onPress={() => navigate(screen)} />
         ))}
       </Card>
     </ScrollView>
@@ -47,6 +42,5 @@ export function ReportMenu({ selected, onSelect }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  menu: { borderRadius: radii.card },
   groups: { gap: space.gap },
 });
