@@ -50,6 +50,19 @@ test('acceptance check 2: new staff get a user ID, a temporary password and a ba
   });
 });
 
+test('a staff photo can be removed', async ({ page, agency }) => {
+  const { admin } = agency;
+  await admin.patch(`/staff/${admin.id}`, { photoUrl: await admin.uploadPhoto() });
+  await openSetting(page, admin, 'Staff');
+
+  await button(page, 'Edit').click();
+  await button(page, 'Remove photo').click();
+  await button(page, 'Save').click();
+
+  await expect(page.getByText('Changes saved')).toBeVisible();
+  expect((await admin.read('/staff')).rows).toMatchObject([{ photoUrl: null }]);
+});
+
 test('a replaced badge, a reset password and a deactivation each end the old access', async ({
   page,
   agency,
@@ -133,7 +146,7 @@ test('an import skips people who exist, and carries on after a lost reply', asyn
   });
   await button(page, 'Create 120 accounts').click();
   await expect(page.getByText('Stopped after 100 of 120')).toBeVisible();
-  await button(page, 'Carry on').click();
+  await button(page, 'Resume').click();
   await expect(page.getByText('120 accounts created')).toBeVisible();
   expect((await agency.admin.read('/staff?limit=200')).rows).toHaveLength(121);
 });

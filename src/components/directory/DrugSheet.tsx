@@ -80,7 +80,7 @@ export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElemen
           optional
           decimal
           label={`Amount in one ${values.form}`}
-          hint="Works out the waste after a part dose."
+          hint="Used to calculate waste after a partial dose."
           suffix={values.amountUnit ?? undefined}
           {...form.field('amountPerUnit')}
         />

@@ -22,9 +22,11 @@ export function useStaffSave(): UseMutationResult<Staff | CredentialedStaff, Api
   return useMutation({
     gcTime: 0,
     mutationFn: async ({ person, fields, newPhoto }) => {
-      const photoUrl = newPhoto ? await uploadPicture(await files.uploadPart(newPhoto)) : undefined;
+      const photoUrl = newPhoto
+        ? await uploadPicture(await files.uploadPart(newPhoto))
+        : fields.photoUrl;
       return person
-        ? patchStaff(person.id, { ...changedFields(person, fields), photoUrl })
+        ? patchStaff(person.id, changedFields(person, { ...fields, photoUrl }))
         : postStaff({ ...fields, photoUrl });
     },
     onSuccess: () => refresh(),

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ListedNotification } from '@vialtrail/core/contract/live';
 import type { NotificationKind } from '@vialtrail/core/vocabulary';
 import { whenText } from '@vialtrail/core/words/dates';
 import { capitalised } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
 
-import { ListCard, Page, Row, type RowProps, Text } from '../../components/shared';
+import { ListCard, Page, Row, type RowProps, Text, useIsWide } from '../../components/shared';
 import { useAlerts, useReadAlerts } from '../../hooks/alerts/useAlerts';
 import { useOpenSubject } from '../../hooks/alerts/useOpenSubject';
 import { useLedger } from '../../hooks/ledger/useLedger';
@@ -29,6 +30,24 @@ export function AlertsScreen(): ReactElement {
   const alerts = useAlerts();
   const isNew = useReadAlerts(alerts.rows);
   const openSubject = useOpenSubject();
+  const wide = useIsWide();
+
+  const renderAlert = (alert: ListedNotification): ReactElement => {
+    const time = capitalised(whenText(alert.createdAt, company.timeZone, now));
+    return (
+      <Row
+        {...LOOKS[alert.kind]}
+        chevron
+        title={alert.title}
+        subtitle={alert.body}
+        meta={wide ? time : undefined}
+        pill={isNew(alert) ? { label: 'New', tone: 'accent' } : undefined}
+        onPress={() => openSubject(alert.subject)}
+      >
+        {!wide && <Text variant="caption">{time}</Text>}
+      </Row>
+    );
+  };
 
   return (
     <Page narrow title="Alerts" subtitle="Sent to every administrator" onBack={navigation.goBack}>
@@ -36,20 +55,7 @@ export function AlertsScreen(): ReactElement {
         rows={alerts.rows}
         loading={alerts.isLoading}
         keyOf={(alert) => alert.id}
-        renderRow={(alert) => (
-          <Row
-            {...LOOKS[alert.kind]}
-            chevron
-            title={alert.title}
-            subtitle={alert.body}
-            pill={isNew(alert) ? { label: 'New', tone: 'accent' } : undefined}
-            onPress={() => openSubject(alert.subject)}
-          >
-            <Text variant="caption">
-              {capitalised(whenText(alert.createdAt, company.timeZone, now))}
-            </Text>
-          </Row>
-        )}
+        renderRow={renderAlert}
         empty={{
           icon: 'notifications-outline',
           title: 'No alerts yet',

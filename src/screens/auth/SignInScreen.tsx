@@ -47,7 +47,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Entrance title="Sign in" message="For administrators of controlled substances.">
-      {endedByServer && <Notice message="You were signed out. Sign in again to carry on." />}
+      {endedByServer && <Notice message="You were signed out. Sign in again to continue." />}
       {scanning && (
         <Scanner
           compact

@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { LIMITS } from '@vialtrail/core/limits';
-import { CAPABILITIES, PANELS, PAPERWORK_FIELDS, UNIT_TYPES } from '@vialtrail/core/vocabulary';
+import {
+  CAPABILITIES,
+  type Capability,
+  PANELS,
+  PAPERWORK_FIELDS,
+  UNIT_TYPES,
+} from '@vialtrail/core/vocabulary';
 import {
   CAPABILITY_LABELS,
   panelLabels,
@@ -35,6 +41,18 @@ import { TickList } from './components/TickList';
 import { useCompanyForm } from './hooks/useCompanyForm';
 
 const WORD = { autoCapitalize: 'none', maxLength: LIMITS.code } as const;
+
+const CAPABILITY_HINTS: Record<Capability, string> = {
+  kits: 'Several drugs travel under one seal',
+  checkOut: 'Crews sign stock out, and back in',
+  numberedVials: 'Each vial is tracked by its own number',
+  unsealedStock: 'For shelves and cabinets',
+  hospitalRestock: 'A hospital replaces what a crew used',
+  doses: 'Record each dose, and witness its waste',
+  dispensing: 'Record each fill, with a back-count',
+  fillImport: 'From your dispensing system’s file',
+  parLevels: 'See what is low, with a pick list',
+};
 
 export function CompanyScreen(): ReactElement {
   const navigation = useNavigation();
@@ -83,19 +101,28 @@ export function CompanyScreen(): ReactElement {
               />
             </Field>
           </Card>
-          <Card heading="Your words">
+          <Card heading="Your terms">
             <FieldRow>
-              <TextField {...WORD} label="One kit" {...field('kit')} />
-              <TextField {...WORD} label="Several kits" {...field('kits')} />
+              <TextField {...WORD} label="Your word for a kit" {...field('kit')} />
+              <TextField {...WORD} label="Plural" {...field('kits')} />
             </FieldRow>
-            <TextField {...WORD} label="A dose’s reference" {...field('reference')} />
+            <TextField
+              {...WORD}
+              label="Your name for a dose’s reference number"
+              {...field('reference')}
+            />
           </Card>
         </Stack>
         <Stack>
-          <Card heading="What the app offers" aside="Records are always kept">
-            <TickList all={CAPABILITIES} labels={CAPABILITY_LABELS} {...field('capabilities')} />
+          <Card heading="Features" aside="Turning one off keeps its records">
+            <TickList
+              all={CAPABILITIES}
+              labels={CAPABILITY_LABELS}
+              hints={CAPABILITY_HINTS}
+              {...field('capabilities')}
+            />
           </Card>
-          <Card heading="Dashboard panels" aside="The first one leads">
+          <Card heading="Dashboard panels" aside="Shown in this order">
             <TickList ordered all={PANELS} labels={panelLabels(words)} {...field('panels')} />
           </Card>
           <Card heading="Unit types" aside="Offered first">

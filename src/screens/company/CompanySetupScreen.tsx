@@ -3,7 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Columns } from '../../components/directory/Columns';
-import { askToDiscard, Button, Card, Page, useFormFields } from '../../components/shared';
+import {
+  askToDiscard,
+  Button,
+  Card,
+  EmptyState,
+  Page,
+  useFormFields,
+} from '../../components/shared';
 import { useCompanySetup } from '../../hooks/company/useCompany';
 import { useSignOut } from '../../hooks/session/useSignOut';
 
@@ -69,6 +76,15 @@ export function CompanySetupScreen(): ReactElement {
           <ProfileFields field={form.field} />
         </Card>
       </Columns>
+      {!setup && (
+        <Card style={styles.level}>
+          <EmptyState
+            icon="list-outline"
+            title="Start with a typical setup"
+            message="Choose your kind of organization to see suggested units and drugs."
+          />
+        </Card>
+      )}
       {setup && hasStarters(allStarters(setup)) && (
         <StarterLists setup={setup} {...form.field('starters')} />
       )}

@@ -49,7 +49,7 @@ export function DiversionReviewScreen(): ReactElement {
       <SplitView
         list={<PeopleList {...view} />}
         detail={selected && <PersonPane key={selected.id} person={selected} range={range} />}
-        placeholder={{ icon: 'people-outline', title: 'Choose a person', message: REVIEW_CAUTION }}
+        placeholder={{ icon: 'people-outline', title: 'Nobody selected', message: REVIEW_CAUTION }}
         backLabel="Everyone"
         onBack={() => select()}
       />

@@ -4,7 +4,7 @@ import { whenText } from '@vialtrail/core/words/dates';
 import { capitalised } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
 
-import { ListCard, Page, Row, type RowProps } from '../../components/shared';
+import { ListCard, Page, Row, type RowProps, Text } from '../../components/shared';
 import { useActivity } from '../../hooks/company/useCompany';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { useNow } from '../../hooks/useNow';
@@ -26,6 +26,17 @@ export function ActivityScreen(): ReactElement {
   const now = useNow();
   const activity = useActivity();
 
+  const renderActivity = ({ topic, summary, at }: Activity): ReactElement => {
+    // `summary` has the format "<who did what>: <detail>"; the detail is optional.
+    const [title = summary, ...detailParts] = summary.split(': ');
+    return (
+      <Row {...NODES[topic]} title={title}>
+        {detailParts.length > 0 && <Text>{capitalised(detailParts.join(': '))}</Text>}
+        <Text variant="caption">{capitalised(whenText(at, timeZone, now))}</Text>
+      </Row>
+    );
+  };
+
   return (
     <Page
       narrow
@@ -41,13 +52,7 @@ export function ActivityScreen(): ReactElement {
         onRetry={activity.refetch}
         onEndReached={activity.loadMore}
         keyOf={({ id }) => String(id)}
-        renderRow={({ topic, summary, at }) => (
-          <Row
-            {...NODES[topic]}
-            title={summary}
-            subtitle={capitalised(whenText(at, timeZone, now))}
-          />
-        )}
+        renderRow={renderActivity}
         empty={{
           icon: 'time-outline',
           title: 'No changes yet',

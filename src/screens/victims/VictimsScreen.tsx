@@ -32,8 +32,8 @@ export function VictimsScreen({
         detail={selectedId ? <VictimDetail key={selectedId} victimId={selectedId} /> : null}
         placeholder={{
           icon: 'pulse',
-          title: 'Choose a victim',
-          message: 'See where they are and the drugs that they were given.',
+          title: 'No victim selected',
+          message: 'Their location and drugs given appear here.',
         }}
         backLabel="All victims"
         onBack={() => select()}

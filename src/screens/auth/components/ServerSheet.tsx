@@ -43,7 +43,7 @@ export function ServerSheet({ onClose }: { onClose: () => void }): ReactElement 
       {address?.startsWith('http:') && (
         <Notice
           tone="amber"
-          message="With http://, passwords and records cross the network unencrypted. It works only in a build made for an intranet."
+          message="With http://, passwords and records are not encrypted. It works only if your IT team set this app up for a private network."
         />
       )}
     </Sheet>

@@ -47,7 +47,7 @@ export function StarterLists({ setup, value: ticked, onChange }: Props): ReactEl
     >
       <Notice
         tone="amber"
-        message="These are common presentations, and no pharmacist has checked them. Check each drug against your own packs."
+        message="These are common strengths, not reviewed by a pharmacist. Check each drug against your own packaging."
       />
       <Columns>
         <Stack>

@@ -7,6 +7,7 @@ import { CheckRow, IconButton } from '../../../components/shared';
 interface Props<Value extends string> {
   all: readonly Value[];
   labels: Record<NoInfer<Value>, string>;
+  hints?: Record<NoInfer<Value>, string>;
   value: Value[];
   onChange: (ticked: Value[]) => void;
   /** Lists the ticked ones first, in an order that can be changed. */
@@ -16,6 +17,7 @@ interface Props<Value extends string> {
 export function TickList<Value extends string>({
   all,
   labels,
+  hints,
   value: ticked,
   onChange,
   ordered,
@@ -28,6 +30,7 @@ export function TickList<Value extends string>({
           <View style={styles.tick}>
             <CheckRow
               label={labels[value]}
+              hint={hints?.[value]}
               value={ticked.includes(value)}
               onChange={(on) => onChange(toggled(ticked, value, on))}
             />

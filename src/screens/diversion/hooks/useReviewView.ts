@@ -3,6 +3,7 @@ import type { DateRange } from '@vialtrail/core/records/ranges';
 import { monthStart } from '@vialtrail/core/review/months';
 import { useEffect, useState } from 'react';
 
+import { useIsWide } from '../../../components/shared';
 import { useReviewedPeople } from '../../../hooks/review/useReviewedPeople';
 import { useToday } from '../../../hooks/useNow';
 import type { Paged } from '../../../hooks/usePagedQuery';
@@ -25,6 +26,7 @@ export interface ReviewView {
 
 export function useReviewView(): ReviewView {
   const today = useToday();
+  const wide = useIsWide();
   const [months, setMonths] = useState(12);
   const [typed, setTyped] = useState('');
   const [search, setSearch] = useState('');
@@ -36,6 +38,7 @@ export function useReviewView(): ReviewView {
 
   const range = { from: monthStart(today, -months), to: today };
   const people = useReviewedPeople(range, search);
-  const selected = people.rows.find(({ id }) => id === selectedId);
+  const selected =
+    people.rows.find(({ id }) => id === selectedId) ?? (wide ? people.rows[0] : undefined);
   return { months, setMonths, range, typed, setTyped, search, people, selected, select };
 }

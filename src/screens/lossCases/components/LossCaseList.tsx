@@ -12,6 +12,7 @@ import {
   ListCard,
   Notice,
   Stack,
+  useSelectFirstRow,
 } from '../../../components/shared';
 import { useOpenDiscrepancies } from '../../../hooks/discrepancies/useDiscrepancies';
 import { useLossCases } from '../../../hooks/lossCases/useLossCases';
@@ -27,6 +28,7 @@ interface Props {
 export function LossCaseList({ selectedId, onSelect }: Props): ReactElement {
   const [status, setStatus] = useState<LossCase['status']>('open');
   const cases = useLossCases(status);
+  useSelectFirstRow(cases.rows[0]?.id, selectedId, onSelect);
   const unresolved = useOpenDiscrepancies().filter(suggestsLoss).length;
   const openPlace = useOpenPlace();
   const empty: Record<LossCase['status'], EmptyStateProps> = {
@@ -51,7 +53,7 @@ export function LossCaseList({ selectedId, onSelect }: Props): ReactElement {
         <Notice
           tone="amber"
           title={`${countText(unresolved, 'possible loss', 'possible losses')} to resolve`}
-          message="The clocks run from the count."
+          message="Deadlines start on the day of the count."
           onPress={() => openPlace(inCustody({ screen: 'Discrepancies' }))}
         />
       )}

@@ -29,7 +29,7 @@ export function OutboxNotices(): ReactElement | null {
         <Notice
           tone="neutral"
           icon="cloud-offline"
-          message="The server cannot be reached. Keep working: what you sign is kept here, and sent by itself once the connection is back."
+          message="The server cannot be reached. Keep working: what you sign is kept here, and sent automatically once the connection is back."
         />
       )}
       {left.length > 0 && (

@@ -28,7 +28,8 @@ export function BadgeSheet({
   const replace = async (): Promise<void> => {
     const confirmed = await askToConfirm({
       title: 'Replace this badge?',
-      message: 'The old badge stops working at once. Do this when it is lost or has been copied.',
+      message:
+        'The old badge stops working immediately. Do this when it is lost or has been copied.',
       confirmLabel: 'Replace',
       danger: true,
     });
@@ -37,8 +38,8 @@ export function BadgeSheet({
 
   return (
     <Sheet
-      title={person.name}
-      subtitle="Badge"
+      title="Badge"
+      subtitle={person.name}
       onClose={onClose}
       error={replacement.error?.message}
       footer={

@@ -81,7 +81,7 @@ export function ImportOutcome({ fileName, run, total, skipped }: Props): ReactEl
         title={`Stopped after ${numberText(sent)} of ${numberText(total)}`}
         message={failure?.message}
       >
-        <Button variant="secondary" label="Carry on" onPress={run.run} />
+        <Button variant="secondary" label="Resume" onPress={run.run} />
       </Notice>
       {status === 'success' && (
         <Notice

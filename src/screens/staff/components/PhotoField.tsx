@@ -7,16 +7,16 @@ import { Button, Field, Inline } from '../../../components/shared';
 import type { Picture } from '../../../device/device';
 
 interface Props {
-  savedUrl: string | null;
-  value: Picture | null;
-  onChange: (photo: Picture) => void;
+  photoUrl: string | null;
+  onCapture: (photo: Picture) => void;
+  onRemove: () => void;
 }
 
-export function PhotoField({ savedUrl, value, onChange }: Props): ReactElement {
-  const { openCamera, openLibrary, busy, failure } = usePhotoCapture(onChange);
+export function PhotoField({ photoUrl, onCapture, onRemove }: Props): ReactElement {
+  const { openCamera, openLibrary, busy, failure } = usePhotoCapture(onCapture);
   return (
     <Inline gap="md">
-      <StaffPhoto size={96} person={{ name: 'this person', photoUrl: value?.uri ?? savedUrl }} />
+      <StaffPhoto size={96} person={{ name: 'this person', photoUrl }} />
       <Field
         optional
         label="Photo"
@@ -39,6 +39,9 @@ export function PhotoField({ savedUrl, value, onChange }: Props): ReactElement {
             disabled={busy}
             onPress={openLibrary}
           />
+          {photoUrl !== null && (
+            <Button variant="quiet" label="Remove photo" disabled={busy} onPress={onRemove} />
+          )}
         </Inline>
       </Field>
     </Inline>

@@ -78,5 +78,5 @@ export function StaffDetail({ person, onEdit, onCredentials }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  action: { minWidth: 160 },
+  action: { flexGrow: 1 },
 });

@@ -42,6 +42,7 @@ export function StaffSheet({ person, onClose, onSaved }: Props): ReactElement {
     role: person?.role ?? 'field',
     unitId: person?.unitId ?? null,
     active: person?.active ?? true,
+    photoUrl: person?.photoUrl ?? null,
     userId: '',
     newPhoto: null as Picture | null,
   });
@@ -104,11 +105,15 @@ export function StaffSheet({ person, onClose, onSaved }: Props): ReactElement {
           />
         )}
       </FieldRow>
-      <PhotoField savedUrl={person?.photoUrl ?? null} {...form.field('newPhoto')} />
+      <PhotoField
+        photoUrl={newPhoto?.uri ?? fields.photoUrl}
+        onCapture={(photo) => form.change({ newPhoto: photo })}
+        onRemove={() => form.change({ newPhoto: null, photoUrl: null })}
+      />
       {!isSelf && (
         <SwitchRow
           label="Active"
-          hint="Turning this off signs them out at once, and their badge stops working."
+          hint="Turning this off signs them out immediately, and their badge stops working."
           {...form.field('active')}
         />
       )}

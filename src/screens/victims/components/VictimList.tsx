@@ -13,6 +13,7 @@ import {
   Row,
   SearchField,
   Text,
+  useSelectFirstRow,
 } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useNow } from '../../../hooks/useNow';
@@ -28,7 +29,7 @@ const WHEN_EMPTY = {
   open: {
     icon: 'medkit-outline',
     title: 'No open victims',
-    message: 'When field staff report a victim from their app, the record appears here at once.',
+    message: 'When field staff report a victim from their app, the record appears here right away.',
   },
   closed: {
     icon: 'archive-outline',
@@ -53,6 +54,7 @@ export function VictimList({ selectedId, onSelect }: Props): ReactElement {
   const [view, setView] = useState<'open' | 'closed'>('open');
   const [search, setSearch] = useState('');
   const list = useVictimList(view, search);
+  useSelectFirstRow(list.rows[0]?.id, selectedId, onSelect);
 
   const renderVictim = ({ doses = [], heldDoses = [], ...victim }: ListedVictim): ReactElement => {
     const given = dotted(
