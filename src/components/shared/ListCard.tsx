@@ -23,7 +23,7 @@ interface Props<Entry> extends Pick<CardProps, 'heading' | 'aside' | 'style'> {
   keyOf: (row: Entry) => string;
   renderRow: (row: Entry, index: number) => ReactElement;
   empty: EmptyStateProps;
-  error?: { message: string } | null;
+  error?: { message: string; unreachable?: boolean } | null;
   onRetry?: () => void;
   onEndReached?: () => void;
   loadingMore?: boolean;
@@ -84,9 +84,19 @@ export function ListCard<Entry>({
       {error && rows?.length ? (
         <View style={styles.stale}>
           <View style={styles.card}>
-            <Notice tone="amber" message="Part of this list didn’t load." />
+            {error.unreachable ? (
+              <Notice
+                tone="neutral"
+                icon="cloud-offline"
+                message="The rest loads when you are back online."
+              />
+            ) : (
+              <Notice tone="amber" message="Part of this list didn’t load." />
+            )}
           </View>
-          {onRetry && <Button variant="secondary" label="Retry" onPress={onRetry} />}
+          {onRetry && !error.unreachable && (
+            <Button variant="secondary" label="Retry" onPress={onRetry} />
+          )}
         </View>
       ) : null}
     </Card>

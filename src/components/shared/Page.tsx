@@ -82,10 +82,15 @@ export function Page({
                   aria-level={1}
                   variant={wide || !(backAction ?? onClose) ? 'title' : 'heading'}
                   maxFontSizeMultiplier={1.5}
+                  numberOfLines={2}
                 >
                   {title}
                 </Text>
-                {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+                {subtitle ? (
+                  <Text variant="caption" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                ) : null}
               </View>
             </View>
             {actions ? (
@@ -125,7 +130,9 @@ const styles = StyleSheet.create({
   },
   lead: {
     alignItems: 'center',
+    flexBasis: 160,
     flexDirection: 'row',
+    flexGrow: 1,
     flexShrink: 1,
     gap: space.gap,
     minHeight: 52,

@@ -1,5 +1,6 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { Button, type ButtonProps, IconButton } from './Button';
+export { ButtonBar } from './ButtonBar';
 export { Card, SectionHeading } from './Card';
 export { Chip, type Choice, ChoiceChips, FilterChips } from './Chips';
 export { CountBadge } from './CountBadge';

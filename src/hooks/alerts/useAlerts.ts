@@ -15,13 +15,17 @@ function useReadUntil(): string {
   return useAlertsRead((read) => read[account.id] ?? '');
 }
 
-function isUnread(alert: ListedNotification, readUntil: string): boolean {
-  return !alert.muted && alert.createdAt > readUntil;
+/** `alerts` is newest first. The latest daily report supersedes the earlier ones. */
+function filterUnread(alerts: ListedNotification[], readUntil: string): ListedNotification[] {
+  const latestReport = alerts.find(({ kind }) => kind === 'daily_report');
+  return alerts
+    .filter((alert) => !alert.muted && alert.createdAt > readUntil)
+    .filter((alert) => alert.kind !== 'daily_report' || alert === latestReport);
 }
 
 export function useUnreadAlertCount(): number {
   const readUntil = useReadUntil();
-  return useAlerts().rows.filter((alert) => isUnread(alert, readUntil)).length;
+  return filterUnread(useAlerts().rows, readUntil).length;
 }
 
 /** Marks the alerts as read, and tells which of them were new when the screen opened. */
@@ -34,5 +38,6 @@ export function useReadAlerts(
   useEffect(() => {
     if (newest) useAlertsRead.setState({ [account.id]: newest });
   }, [account.id, newest]);
-  return (alert) => isUnread(alert, readBefore);
+  const unreadAlerts = filterUnread(alerts, readBefore);
+  return (alert) => unreadAlerts.includes(alert);
 }
