@@ -44,6 +44,14 @@ test('a picture comes back byte for byte, and its hash is kept', async () => {
   expect((await rowOf(url)).sha256).toBe(createHash('sha256').update(photo).digest('hex'));
 });
 
+test('a stroke across a very small picture is a signature', async () => {
+  const picture = await sharp(await drawSignature())
+    .resize(24)
+    .png()
+    .toBuffer();
+  expect(isSignature(await rowOf(await admin.upload(picture)))).toBe(true);
+});
+
 test.each([
   ['a stroke', drawSignature, true],
   ['a blank pad', drawBlankPad, false],

@@ -4,6 +4,8 @@ import { invalidField } from '../http/errors';
 
 const MAX_MEGAPIXELS = 25;
 const MEASURED_SIDE_PX = 640;
+/** A smaller picture is measured as if enlarged to this, or a stroke across it would count as a dot. */
+const MIN_SIDE_PX = 64;
 /** How far, of 255, a pixel must differ from the background to be ink and not JPEG noise. */
 const INK_CONTRAST = 32;
 
@@ -40,7 +42,7 @@ async function measureInk(content: Buffer): Promise<number> {
     .greyscale()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const scale = Math.max(width, height) / Math.max(info.width, info.height);
+  const scale = Math.max(width, height, MIN_SIDE_PX) / Math.max(info.width, info.height);
   return Math.round(inkSpanOf(data, info.width) * scale);
 }
 
