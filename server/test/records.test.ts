@@ -288,6 +288,11 @@ describe('a dose that syncs after its bag was handed over and counted one short'
     expect(cells(rows, 'unit')).toEqual([['Ambulance 7']]);
   });
 
+  test('leaves the bag with its earlier holder in a range that ends before the hand-over', async () => {
+    const { rows } = await a.admin.read('/reports/by-item?from=2027-06-01&to=2027-06-29');
+    expect(cells(rows, 'custodian', 'unit')).toEqual([['Morgan Medic', 'Ambulance 7']]);
+  });
+
   test('explains the short count in the reconciliation', async () => {
     const { rows } = await a.admin.read('/records/reconciliation?from=2027-06-30&to=2027-06-30');
     expect(cells(rows, ...RECONCILED)).toEqual([[0, 9, 0, 9, 9, 'Matches']]);
@@ -308,4 +313,26 @@ test('a short count is not reconciled once a fill has been imported after it', a
   await a.record([dose(bottle, { type: 'dispensed', qty: 3, fillDate: '2027-06-30' })]);
   const { rows } = await a.admin.read(`/records/reconciliation?${JUNE}`);
   expect(cells(rows, 'closing', 'counted', 'result')).toEqual([[7, null, 'Count again']]);
+});
+
+test('the register gives an imported fill’s own date', async () => {
+  const a = await arrangeCustody(server);
+  await a.record([dose(await a.receive(), { type: 'dispensed', fillDate: '2027-06-28' })]);
+  const { rows } = await a.admin.read(`/records/register?${JUNE}`);
+  expect(rows[2].details).toBe('Filled Jun 28, 2027');
+});
+
+test('a custody record’s statements name a deleted user only in an export', async () => {
+  const a = await arrangeCustody(server);
+  const receipt = a.receipt({ toStaffId: a.medic.id });
+  const action = await a.sign([receipt]);
+  action.actor.statement = 'Received for Morgan Medic';
+  await a.admin.create('/custody-events', action);
+  await a.medic.delete('/account', { password: a.medic.password });
+
+  const path = `/records/item?itemId=${receipt.itemId}`;
+  const screen = await a.admin.read(path);
+  const exported = await a.admin.read(`${path}&format=print`);
+  expect(screen.rows[0].actorStatement).toBe('Received for deleted user');
+  expect(exported.rows[0].actorStatement).toBe('Received for Morgan Medic');
 });

@@ -11,6 +11,7 @@ import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { amountText, numberText, quantityText } from '@vialtrail/core/words/quantities';
 import { and, eq } from 'drizzle-orm';
 
+import { hideLeaversInEvents } from '../custody/leavers';
 import { events } from '../custody/tables';
 import { found } from '../http/errors';
 import { entryRow, pageOfEntries } from '../reports/eventRows';
@@ -108,16 +109,14 @@ export const itemRecord = defineReport({
 
   async rows(scope, query) {
     const page = await pageOfEntries(scope, query, eq(events.itemId, query.itemId), 'chain');
-    const rows = page.rows.map((entry) => {
-      const {
-        seq,
-        hash,
-        photoUrl,
-        actorPhotoUrl,
-        actorStatement,
-        witnessPhotoUrl,
-        witnessStatement,
-      } = entry.event;
+    // An export has restored deleted users' names, so its statements stay as they were signed.
+    const shownEvents = await hideLeaversInEvents(
+      scope.db,
+      page.rows.map((entry) => entry.event),
+    );
+    const rows = page.rows.map((entry, index) => {
+      const { seq, hash, photoUrl, actorPhotoUrl, witnessPhotoUrl } = entry.event;
+      const { actorStatement, witnessStatement } = shownEvents[index] ?? {};
       return entryRow(entry, {
         paperwork: paperworkText(entry.event),
         ...signaturesOf(entry.event),

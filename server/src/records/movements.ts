@@ -2,6 +2,7 @@ import type { Page } from '@vialtrail/core/contract/common';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { RecordQuery, ReportRow } from '@vialtrail/core/contract/reports';
 import { groupBy } from '@vialtrail/core/stock/balances';
+import { dateText } from '@vialtrail/core/words/dates';
 import {
   CAUSE_LABELS,
   DISPOSAL_METHOD_LABELS,
@@ -46,6 +47,7 @@ function detailsText(scope: Scope, { event, item }: Entry): string {
     (type === 'received' || type === 'disposed' || type === 'transfer_in') &&
       containerText(scope.drug(event.drugId), item.gtin),
     details.shortBy !== undefined && `${numberText(details.shortBy)} short of the order`,
+    details.fillDate && `Filled ${dateText(details.fillDate)}`,
     amount !== null && amountText(amount, event),
     event.note,
   );

@@ -13,6 +13,7 @@ import { column } from '../machinery/columns';
 import { defineReport } from '../machinery/definition';
 import { namesOf, type Scope } from '../machinery/scope';
 import { totalsOfRange, UNIT_FIGURES } from '../totals/dayLines';
+import { getCustodianIdAt, getUnitIdAt } from '../totals/lateEvents';
 import { IS_LOSS, ofType, total } from '../totals/measures';
 
 const LATEST_FIRST = keyset({ at: events.effectiveAt, position: events.position }, 'desc');
@@ -91,6 +92,7 @@ export const custodyByItem = defineReport({
   async rows(scope, query) {
     const { db, company } = scope;
     const period = periodOf(company.timeZone, query);
+    const lastInstant = sql`${period.endsAt}::timestamptz - interval '1 millisecond'`;
     const later = alias(events, 'later');
     const laterEntries = db
       .select({ id: later.id })
@@ -108,8 +110,8 @@ export const custodyByItem = defineReport({
         position: events.position,
         drugName: events.drugName,
         concentration: events.concentration,
-        unitId: events.unitId,
-        custodianId: events.custodianId,
+        unitId: getUnitIdAt(lastInstant),
+        custodianId: getCustodianIdAt(lastInstant),
         item: { id: items.id, bagSeal: items.bagSeal, lotNo: items.lotNo },
       })
       .from(events)

@@ -19,7 +19,7 @@ export function getNetDelta(event: EventColumns): SQL<number> {
 /** A column of the first transfer that was signed after `time` and recorded before `event`, or null. */
 function selectFromFirstLaterTransfer(
   event: EventColumns,
-  column: 'seq' | 'from_unit_id',
+  column: 'seq' | 'from_unit_id' | 'from_staff_id',
   time: SQLWrapper = event.effectiveAt,
 ): SQL {
   return sql`(case when ${isLate(event)} then (
@@ -34,6 +34,13 @@ export function getUnitIdAt(time: SQLWrapper): SQL<string> {
   const earlierUnitId = selectFromFirstLaterTransfer(events, 'from_unit_id', time);
   return sql`(case ${events.type} when 'transfer_in' then ${events.unitId}
     else coalesce(${earlierUnitId}, ${events.unitId}) end)`;
+}
+
+/** The custodian of the event's item at `time`, which must not precede the event. */
+export function getCustodianIdAt(time: SQLWrapper): SQL<string> {
+  const earlierCustodianId = selectFromFirstLaterTransfer(events, 'from_staff_id', time);
+  return sql`(case ${events.type} when 'transfer_in' then ${events.custodianId}
+    else coalesce(${earlierCustodianId}, ${events.custodianId}) end)`;
 }
 
 export const SIGNING_UNIT_ID = getUnitIdAt(events.effectiveAt);
