@@ -529,6 +529,8 @@ CREATE INDEX "events_of_dose" ON "events" USING btree ("dose_id") WHERE "events"
 CREATE INDEX "events_of_victim" ON "events" USING btree ("victim_id") WHERE "events"."victim_id" is not null;--> statement-breakpoint
 CREATE INDEX "events_of_kit" ON "events" USING btree ("kit_id","effective_at","position") WHERE "events"."kit_id" is not null;--> statement-breakpoint
 CREATE INDEX "events_of_flag" ON "events" USING gin ("flags") WHERE "events"."flags" <> '{}';--> statement-breakpoint
+CREATE INDEX "events_flagged_by_time" ON "events" USING btree ("company_id","effective_at","position","flags","type") WHERE "events"."flags" <> '{}';--> statement-breakpoint
+CREATE INDEX "events_zero_balance" ON "events" USING btree ("company_id","effective_at","item_id") WHERE "events"."balance" = 0;--> statement-breakpoint
 CREATE INDEX "events_moving_drug" ON "events" USING btree ("drug_id","effective_at","position") WHERE "events"."delta" <> 0 or "events"."from_unit_id" <> "events"."unit_id";--> statement-breakpoint
 CREATE INDEX "drug_barcodes_drug" ON "drug_barcodes" USING btree ("drug_id");--> statement-breakpoint
 CREATE INDEX "drugs_by_name" ON "drugs" USING btree ("company_id","name","id");--> statement-breakpoint
@@ -567,6 +569,7 @@ CREATE INDEX "items_of_drug" ON "items" USING btree ("drug_id","received_at","id
 CREATE INDEX "items_of_custodian" ON "items" USING btree ("custodian_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "items_of_lot" ON "items" USING btree ("company_id",upper("lot_no"));--> statement-breakpoint
 CREATE INDEX "items_on_hand" ON "items" USING btree ("company_id","expiry","id") WHERE "items"."qty_units" > 0;--> statement-breakpoint
+CREATE INDEX "items_on_hand_by_receipt" ON "items" USING btree ("company_id","received_at","id") WHERE "items"."qty_units" > 0;--> statement-breakpoint
 CREATE INDEX "items_in_transit" ON "items" USING btree ("company_id","released_at") WHERE "items"."released_at" is not null;--> statement-breakpoint
 CREATE INDEX "items_changed" ON "items" USING btree ("company_id","changed");--> statement-breakpoint
 CREATE INDEX "items_search" ON "items" USING gin (("bag_seal" || ' ' || "lot_no") gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint

@@ -24,7 +24,16 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Caller } from '../auth/access';
 import { companies } from '../company/tables';
 import type { Transaction } from '../db/connection';
-import { type Columns, columnsOf, fields, jsonRows, list, prepare, unseen } from '../db/statements';
+import {
+  type Columns,
+  columnsOf,
+  fields,
+  jsonRows,
+  list,
+  prepare,
+  selectByIds,
+  unseen,
+} from '../db/statements';
 import { drugs, units, vendors } from '../directory/tables';
 import { discrepancies } from '../discrepancies/tables';
 import { media } from '../media/tables';
@@ -82,15 +91,8 @@ interface Context extends Pick<Loaded, 'earlier'> {
 
 const companyId = sql.placeholder('companyId');
 
-function byIds(table: PgTable, columns: Columns, ids: SQL): SQL {
-  // Unlike `=`, this test of the company cannot lure the planner away from the primary key.
-  return sql`
-    select ${fields(columns)} from ${table}
-    where id = any(${ids}) and company_id is not distinct from ${companyId}`;
-}
-
 function lock(table: PgTable, columns: Columns, ids: SQL): SQL {
-  return sql`${byIds(table, columns, ids)} order by id for no key update`;
+  return sql`${selectByIds(table, columns, ids)} order by id for no key update`;
 }
 
 const uploadColumns = {
@@ -159,10 +161,10 @@ const readContext = prepare<Context>(
     select
       (${earlierRequest}) as earlier,
       (${companyRules}) as company,
-      ${jsonRows(byIds(staff, { id: staff.id, role, unitId, active, badge }, list('staff')))} as staff,
-      ${jsonRows(byIds(units, { id: units.id, active: units.active }, list('units')))} as units,
-      ${jsonRows(byIds(vendors, columnsOf(vendors, vendorSchema), list('vendors')))} as vendors,
-      ${jsonRows(byIds(drugs, columnsOf(drugs, drugSchema), list('drugs')))} as drugs,
+      ${jsonRows(selectByIds(staff, { id: staff.id, role, unitId, active, badge }, list('staff')))} as staff,
+      ${jsonRows(selectByIds(units, { id: units.id, active: units.active }, list('units')))} as units,
+      ${jsonRows(selectByIds(vendors, columnsOf(vendors, vendorSchema), list('vendors')))} as vendors,
+      ${jsonRows(selectByIds(drugs, columnsOf(drugs, drugSchema), list('drugs')))} as drugs,
       ${jsonRows(openDiscrepancies)} as discrepancies,
       ${jsonRows(recordedFills)} as fills,
       array(${sealsInUse}) as seals,

@@ -30,25 +30,14 @@ async function within(db: Queryable, companyId: string, { from, to }: EventQuery
   return bounds;
 }
 
-/** Takes a page from each role's index. One condition with `or` would sort all of a person's events. */
-function involving(
-  staffId: string,
-  conditions: SQL | undefined,
-  orderBy: SQL[],
-  rows: number,
-): SQL {
-  const roles = [
+/** One condition for each role, since each has its own index. An `or` would sort all their events. */
+function listRoleConditions(staffId: string): (SQL | undefined)[] {
+  return [
     eq(events.actorId, staffId),
     eq(events.witnessId, staffId),
     and(eq(events.fromStaffId, staffId), ne(events.fromStaffId, events.actorId)),
     and(eq(events.toStaffId, staffId), ne(events.toStaffId, events.actorId)),
   ];
-  const pages = roles.map(
-    (role) => sql`(
-      select id from ${events} where ${and(role, conditions)}
-      order by ${sql.join(orderBy, sql`, `)} limit ${rows})`,
-  );
-  return sql`${events.id} = any(array(${sql.join(pages, sql` union `)}))`;
 }
 
 export async function listEvents(
@@ -74,10 +63,17 @@ export async function listEvents(
     ...(await within(db, companyId, query)),
     order.after(cursor),
   );
+  // Selecting only positions first lets PostgreSQL filter by flag in an index-only scan.
+  const pages = (staffId ? listRoleConditions(staffId) : [undefined]).map(
+    (role) => sql`(
+      select ${events.position} from ${events} where ${and(role, conditions)}
+      order by ${sql.join(order.orderBy, sql`, `)} limit ${limit + 1})`,
+  );
+  const isOnPage = sql`${events.position} = any(array(${sql.join(pages, sql` union all `)}))`;
   const rows = await db
     .select()
     .from(events)
-    .where(staffId ? involving(staffId, conditions, order.orderBy, limit + 1) : conditions)
+    .where(and(eq(events.companyId, companyId), isOnPage))
     .orderBy(...order.orderBy)
     .limit(limit + 1);
   const page = order.page(rows, limit);

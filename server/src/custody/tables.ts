@@ -130,6 +130,12 @@ export const events = pgTable(
       index('events_of_flag')
         .using('gin', table.flags)
         .where(sql`${table.flags} <> '{}'`),
+      index('events_flagged_by_time')
+        .on(table.companyId, ...byTime, table.flags, table.type)
+        .where(sql`${table.flags} <> '{}'`),
+      index('events_zero_balance')
+        .on(table.companyId, table.effectiveAt, table.itemId)
+        .where(sql`${table.balance} = 0`),
       index('events_moving_drug')
         .on(table.drugId, ...byTime)
         .where(sql`${table.delta} <> 0 or ${table.fromUnitId} <> ${table.unitId}`),

@@ -13,6 +13,8 @@ const CONNECTION_WAIT_MS = 10_000;
 const NOTICE_DEAD_PEER = `
   set tcp_keepalives_idle = 15; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 3;
   set tcp_user_timeout = 30000;`;
+// On a large ledger, cost estimates trigger a JIT compilation that takes longer than the query.
+const DISABLE_JIT = 'set jit = off;';
 export const casing = 'snake_case';
 
 export function openDatabase(url: string, poolSize = 10): Database {
@@ -22,7 +24,7 @@ export function openDatabase(url: string, poolSize = 10): Database {
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
     keepAlive: true,
     application_name: 'vialtrail',
-    onConnect: (client) => client.query(NOTICE_DEAD_PEER),
+    onConnect: (client) => client.query(NOTICE_DEAD_PEER + DISABLE_JIT),
   });
   // A cut connection fails its query, which is reported there. Unheard, its event ends the process.
   pool.on('error', () => undefined);

@@ -23,6 +23,10 @@ function valueSchemaOf(column: PgColumn): z.ZodType {
   return column.dataType === 'number' ? z.int32() : text(LIMITS.scan);
 }
 
+export function encodeCursor(keyValues: unknown[]): string {
+  return Buffer.from(JSON.stringify(keyValues)).toString('base64url');
+}
+
 /** A list's order, by row field and column. No column is null, and together they are unique. */
 export function keyset<Field extends string>(
   key: Record<Field, PgColumn>,
@@ -48,8 +52,7 @@ export function keyset<Field extends string>(
     page(rows, limit) {
       const last = rows.length > limit ? rows[limit - 1] : undefined;
       if (!last) return { rows, next: null };
-      const values = JSON.stringify(fields.map((field) => last[field]));
-      return { rows: rows.slice(0, limit), next: Buffer.from(values).toString('base64url') };
+      return { rows: rows.slice(0, limit), next: encodeCursor(fields.map((field) => last[field])) };
     },
   };
 }

@@ -49,12 +49,20 @@ function valueOf(column: PgColumn): SQLWrapper {
   if (type.startsWith('timestamp')) {
     return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
   }
-  return type.startsWith('numeric') ? sql`${column}::float8` : column;
+  return type.startsWith('numeric') || type === 'bigint' ? sql`${column}::float8` : column;
 }
 
 /** A select list that gives names, instants and amounts in the contract's form. */
 export function fields(columns: Columns): SQL {
   return each(columns, (field, column) => sql`${valueOf(column)} as ${field}`);
+}
+
+/** The rows with these ids, of the company in the parameter `companyId`. */
+export function selectByIds(table: PgTable, columns: Columns, ids: SQL): SQL {
+  // Unlike `=`, this operator is not indexable, so the planner always uses the primary key.
+  return sql`
+    select ${fields(columns)} from ${table}
+    where id = any(${ids}) and company_id is not distinct from ${sql.placeholder('companyId')}`;
 }
 
 export function jsonRows(query: SQL): SQL {

@@ -2,7 +2,7 @@ import type { Action } from '@vialtrail/core/contract/actions';
 import type { Page } from '@vialtrail/core/contract/common';
 import type { Discrepancy } from '@vialtrail/core/contract/discrepancies';
 import type { DiscrepancyQuery, ListedDiscrepancy } from '@vialtrail/core/contract/history';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { actions } from '../custody/tables';
 import type { Queryable } from '../db/connection';
@@ -31,7 +31,7 @@ export async function listDiscrepancies(
   query: DiscrepancyQuery,
 ): Promise<Page<ListedDiscrepancy>> {
   const { victimId, cursor, limit } = query;
-  const holdsDose = sql`exists (
+  const holdsDose = sql`${isNotNull(discrepancies.heldActionId)} and exists (
     select from ${actions}
     where ${itsHeldAction} and ${actions.held} @> ${JSON.stringify({ entries: [{ victimId }] })})`;
   const rows = await db

@@ -2,9 +2,9 @@ import { type RecordQuery, recordQuery, type ReportRow } from '@vialtrail/core/c
 import { dateIn } from '@vialtrail/core/time';
 import { differenceText } from '@vialtrail/core/words/quantities';
 import { and, desc, eq, gt, gte, inArray, lt, min, ne, or, sql } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
 
 import { events } from '../custody/tables';
+import { equalIfGiven } from '../db/filters';
 import { periodOf } from '../reports/days';
 import { column } from '../reports/machinery/columns';
 import { defineReport } from '../reports/machinery/definition';
@@ -49,24 +49,24 @@ interface Counts {
 /** By drug, what the last counts say of the stock that the location held at the range's end. */
 function countsAtEnd(scope: Scope, query: RecordQuery): Promise<Counts[]> {
   const { db, company } = scope;
-  const ours = eq(items.companyId, company.id);
-  const mayHaveBeenHeld = union(
-    db.select({ id: items.id }).from(items).where(and(ours, isOnHand)),
-    db
-      .select({ id: items.id })
-      .from(items)
-      .where(and(ours, eq(items.state, 'quarantined'))),
-    db
-      .select({ id: events.itemId })
-      .from(events)
-      .where(
-        and(
-          eq(events.companyId, company.id),
-          gte(events.effectiveAt, BEFORE),
-          eq(events.balance, 0),
-        ),
-      ),
+  const wasReceived = and(
+    eq(items.companyId, company.id),
+    lt(items.receivedAt, BEFORE),
+    ...equalIfGiven(items, query, ['drugId']),
   );
+  const emptiedSince = db
+    .select({ id: events.itemId })
+    .from(events)
+    .where(
+      and(eq(events.companyId, company.id), gte(events.effectiveAt, BEFORE), eq(events.balance, 0)),
+    );
+  // Separate queries, so that each uses its own index.
+  const candidates = [
+    isOnHand,
+    eq(items.state, 'quarantined'),
+    inArray(items.id, emptiedSince),
+  ].map((condition) => db.select({ id: items.id }).from(items).where(and(wasReceived, condition)));
+  const mayHaveBeenHeld = sql`${items.id} = any(array(${sql.join(candidates, sql` union all `)}))`;
   const lastEntry = db
     .select({ unitId: getUnitIdAt(LAST_INSTANT).as('last_unit_id'), balance: events.balance })
     .from(events)
@@ -86,8 +86,7 @@ function countsAtEnd(scope: Scope, query: RecordQuery): Promise<Counts[]> {
     .crossJoinLateral(lastCount)
     .where(
       and(
-        inArray(items.id, mayHaveBeenHeld),
-        lt(items.receivedAt, BEFORE),
+        mayHaveBeenHeld,
         inArray(lastEntry.unitId, locationNumbered(scope, query.location).unitIds),
         or(gt(lastEntry.balance, 0), ne(DIFFERENCE, 0)),
       ),

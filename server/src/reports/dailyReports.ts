@@ -1,7 +1,7 @@
 import type { DailyReport } from '@vialtrail/core/contract/reports';
 import { addDays } from '@vialtrail/core/time';
 import { instantAt } from '@vialtrail/core/wallClock';
-import { and, arrayContains, eq, gt, lt, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, between, eq, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import { events } from '../custody/tables';
 import { found } from '../http/errors';
@@ -24,8 +24,12 @@ type Extent = Pick<
 
 const IS_SELF_RESOLVED = arrayContains(events.flags, ['self_resolved']);
 
+// `is true` is not indexable, which keeps PostgreSQL from scanning all earlier events by time.
 const isLate = (extent: Extent): SQL | undefined =>
-  and(gt(events.position, extent.afterPosition), lt(events.effectiveAt, extent.startsAt));
+  and(
+    between(events.position, extent.afterPosition + 1, extent.throughPosition),
+    sql`(${lt(events.effectiveAt, extent.startsAt)}) is true`,
+  );
 
 const knownTo = (extent: Extent): SQL | undefined =>
   and(eq(events.companyId, extent.companyId), lte(events.position, extent.throughPosition));

@@ -103,6 +103,9 @@ export const items = pgTable(
     index('items_on_hand')
       .on(table.companyId, table.expiry, table.id)
       .where(sql`${table.qtyUnits} > 0`),
+    index('items_on_hand_by_receipt')
+      .on(table.companyId, table.receivedAt, table.id)
+      .where(sql`${table.qtyUnits} > 0`),
     index('items_in_transit')
       .on(table.companyId, table.releasedAt)
       .where(isNotNull(table.releasedAt)),

@@ -1,11 +1,12 @@
-import type { Item } from '@vialtrail/core/contract/stock';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { type Item, itemSchema } from '@vialtrail/core/contract/stock';
+import { and, getTableColumns, gte, lt, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { CHAIN_START, type ChainedEvent, hashEvent } from '../custody/hashing';
 import { events } from '../custody/tables';
 import type { Transaction } from '../db/connection';
 import { equalIfGiven } from '../db/filters';
-import { fields } from '../db/statements';
+import { columnsOf, fields, jsonRows, list, prepare, selectByIds } from '../db/statements';
 import { items } from '../stock/tables';
 
 import { eventFault, type Findings, itemFault, type Scope } from './findings';
@@ -31,6 +32,16 @@ interface Batch {
   events: ChainedEvent[];
   rows: Map<string, Standing>;
 }
+
+/** A condition on an item id. */
+type Partition = (itemId: PgColumn) => SQL;
+
+const UUID_MIDPOINT = '80000000-0000-0000-0000-000000000000';
+/** One for each connection, because a single cursor yields events more slowly than they are hashed. */
+export const ITEM_PARTITIONS: Partition[] = [
+  (itemId: PgColumn): SQL => lt(itemId, UUID_MIDPOINT),
+  (itemId: PgColumn): SQL => gte(itemId, UUID_MIDPOINT),
+];
 
 function missing(first: number, last: number): string {
   return first === last
@@ -76,44 +87,36 @@ function differences(chain: Standing, row: Standing | undefined): string[] {
     );
 }
 
+const standingSchema = itemSchema.pick({
+  id: true,
+  eventCount: true,
+  qtyUnits: true,
+  drugId: true,
+  unitId: true,
+  custodianId: true,
+  lotNo: true,
+  expiry: true,
+  bagSeal: true,
+});
+const standingColumns = { ...columnsOf(items, standingSchema), lastHash: items.lastHash };
+const readStandings = prepare<{ rows: Standing[] }>(
+  'verification_items',
+  sql`select ${jsonRows(selectByIds(items, standingColumns, list('itemIds')))} as rows`,
+);
+
 async function readBatch(tx: Transaction, companyId: string): Promise<Batch> {
   const { rows: batch } = await tx.$client.query<ChainedEvent>(`fetch ${BATCH_ROWS} from chains`);
   const itemIds = [...new Set(batch.map((event) => event.itemId))];
-  const {
-    id,
-    eventCount,
-    lastHash,
-    qtyUnits,
-    drugId,
-    unitId,
-    custodianId,
-    lotNo,
-    expiry,
-    bagSeal,
-  } = items;
-  const rows = await tx
-    .select({
-      id,
-      eventCount,
-      lastHash,
-      qtyUnits,
-      drugId,
-      unitId,
-      custodianId,
-      lotNo,
-      expiry,
-      bagSeal,
-    })
-    .from(items)
-    .where(and(sql`${id} = any(${sql.param(itemIds)})`, eq(items.companyId, companyId)));
+  const { rows } = await readStandings(tx, { companyId, itemIds });
   return { events: batch, rows: new Map(rows.map((row) => [row.id, row])) };
 }
 
-/** Recomputes each chain, and replays it against its item's row, a batch at a time. */
+/** Recomputes each chain of the partition, and replays it against its item's row, a batch at a time. */
 export async function checkChains(
   tx: Transaction,
   scope: Scope,
   findings: Findings,
+  inPartition: Partition,
 ): Promise<void> {
   const { companyId, itemId } = scope;
   // A year BC prints as the same year AD, so an event hidden there must count as missing.
@@ -122,6 +125,7 @@ export async function checkChains(
     declare chains no scroll cursor for
     select ${fields(getTableColumns(events))} from ${events}
     where ${and(...equalIfGiven(events, scope, ['companyId', 'itemId']), inOurEra)}
+      and ${inPartition(events.itemId)}
     order by item_id, seq`);
 
   let current: { chain: Standing; row?: Standing } | undefined;
@@ -156,6 +160,7 @@ export async function checkChains(
     sql`
       select id from ${items}
       where ${and(...equalIfGiven(items, { companyId, id: itemId }, ['companyId', 'id']))}
+        and ${inPartition(items.id)}
         and not exists (select from ${events} where item_id = items.id and company_id = ${companyId})`,
     ({ id }) => itemFault(id, 'It has no events'),
   );

@@ -4,7 +4,7 @@ import { type Database, inTransaction, type Transaction } from '../db/connection
 import type { Services } from '../services';
 import { loadItemLabels } from '../stock/itemLabels';
 
-import { checkChains } from './checkChains';
+import { checkChains, ITEM_PARTITIONS } from './checkChains';
 import { checkCheckpoints } from './checkCheckpoints';
 import { checkDiscrepancies } from './checkDiscrepancies';
 import { checkDoses } from './checkDoses';
@@ -30,6 +30,19 @@ function inSnapshot(
   return inTransaction(db, work, { isolationLevel: 'repeatable read', accessMode: 'read only' });
 }
 
+export async function checkAllChains(
+  db: Database,
+  scope: Scope,
+  findings: Findings,
+  stop?: AbortSignal,
+): Promise<void> {
+  await Promise.all(
+    ITEM_PARTITIONS.map((partition) =>
+      inSnapshot(db, stop, (tx) => checkChains(tx, scope, findings, partition)),
+    ),
+  );
+}
+
 async function labelFaults(db: Database, companyId: string, faults: Finding[]): Promise<Fault[]> {
   const itemIds = faults.flatMap(({ itemId }) => itemId ?? []);
   const labels = await loadItemLabels(db, companyId, itemIds);
@@ -49,11 +62,13 @@ export async function verifyLedger(
     rows: [lastCheckpoint = null],
   } = await listCheckpoints(db, scope.companyId, { limit: 1 });
   const findings = new Findings();
+  await checkAllChains(db, scope, findings, stop);
   await Promise.all([
-    inSnapshot(db, stop, (tx) => checkChains(tx, scope, findings)),
     inSnapshot(db, stop, async (tx) => {
       await checkCheckpoints(tx, secret, scope, findings);
       await checkPictures(tx, scope, findings);
+    }),
+    inSnapshot(db, stop, async (tx) => {
       await checkDoses(tx, scope, findings);
       await checkDiscrepancies(tx, scope, findings);
     }),

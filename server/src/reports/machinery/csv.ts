@@ -22,17 +22,14 @@ function headerLine(columns: Column[], timeZone: string): string {
 }
 
 function rowLines(columns: Column[], rows: ReportRow[], timeZone: string): string {
-  const withLines = rows.flatMap((row) => [
-    row,
-    ...(row.lines ?? []).map((line) => ({ ...row, ...line })),
-  ]);
+  /** A row's sub-line inherits the cells that it lacks from `parent`. */
+  const toRecord = (line: Record<string, unknown>, parent: ReportRow): unknown[] =>
+    columns.map(({ key, kind, csvBlank }) => {
+      const value = (key in line ? line[key] : parent[key]) ?? csvBlank;
+      return kind === 'time' && typeof value === 'string' ? wallClock(timeZone, value) : value;
+    });
   return csvLines(
-    withLines.map((row: ReportRow) =>
-      columns.map(({ key, kind, csvBlank }) => {
-        const value = row[key] ?? csvBlank;
-        return kind === 'time' && typeof value === 'string' ? wallClock(timeZone, value) : value;
-      }),
-    ),
+    rows.flatMap((row) => [row, ...(row.lines ?? [])].map((line) => toRecord(line, row))),
   );
 }
 

@@ -119,12 +119,13 @@ export async function linesOfDays(
   }
   for (const row of opened) {
     const key = row.date + row.drugId;
-    const line = lines.get(key) ?? {
-      ...figuresOf([]),
-      drug: drugLabel(scope.drug(row.drugId)),
-      remainders: null,
-    };
-    lines.set(key, { ...line, ...row });
+    const line = lines.get(key);
+    if (line) {
+      line.discrepancies = row.discrepancies;
+    } else {
+      const drug = drugLabel(scope.drug(row.drugId));
+      lines.set(key, { drug, remainders: null, ...figuresOf([]), ...row });
+    }
   }
   return [...lines.values()].sort((a, b) => a.drug.localeCompare(b.drug));
 }
