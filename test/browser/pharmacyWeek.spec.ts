@@ -124,6 +124,14 @@ test('a week at a pharmacy', async ({ page, server }) => {
     await button(page, 'Leave').click();
   });
 
+  await test.step('an unknown NDC is linked to its drug while dispensing', async () => {
+    await button(page, 'Dispense').click();
+    await typeCode(field(page, 'Label or barcode'), '0555-0972-02');
+    await page.getByRole('dialog').getByRole('button', { name: 'Amphetamine' }).click();
+    await expect(button(page, /^Step: Scan the bottle · Amphetamine/)).toBeVisible();
+    await button(page, 'Close').click();
+  });
+
   await test.step('the day’s fills are imported twice, and deducted once', async () => {
     await openInCustody(page, 'Import fills');
     await chooseFills(page, 'Choose a CSV file');

@@ -1,5 +1,6 @@
-import { drugMatcher } from '@vialtrail/core/codes/catalogue';
-import { readPackage } from '@vialtrail/core/codes/scan';
+import { useNavigation } from '@react-navigation/native';
+import { drugMatcher, packKey } from '@vialtrail/core/codes/catalogue';
+import { type PackageScan, readPackage } from '@vialtrail/core/codes/scan';
 import type { Item } from '@vialtrail/core/contract/stock';
 import { groupBy } from '@vialtrail/core/stock/balances';
 import { midSentence } from '@vialtrail/core/words/phrases';
@@ -15,6 +16,8 @@ import { useToday } from '../../../hooks/useNow';
 import { asSeal, StepPane } from '../../witnessing';
 import { shelfOf } from '../shelf';
 
+import { LinkNdcSheet } from './LinkNdcSheet';
+
 interface Props {
   bottles: Item[];
   onChoose: (itemId: string, label?: Scan) => void;
@@ -27,8 +30,10 @@ const firstOfEachShelf = (bottles: Item[]): Item[] =>
 export function BottleStep({ bottles, onChoose }: Props): ReactElement {
   const ledger = useLedger();
   const today = useToday();
+  const { navigate } = useNavigation();
   const [problem, setProblem] = useState<string | null>(null);
   const [listed, setListed] = useState<Item[] | null>(null);
+  const [unlinkedPack, setUnlinkedPack] = useState<(PackageScan & { code: string }) | null>(null);
 
   const readLabel = (item: Item, scan: Scan): void => {
     if (bottles.includes(item)) return onChoose(item.id, scan);
@@ -37,10 +42,7 @@ export function BottleStep({ bottles, onChoose }: Props): ReactElement {
     setProblem(`That one is ${state}. Scan another, or choose the drug.`);
   };
 
-  const readPack = (code: string): void => {
-    const pack = readPackage(code, drugMatcher(ledger.drugs.values()));
-    if (!pack?.drugIds.length)
-      return setProblem('That code is not on the record. Scan again, or choose the drug.');
+  const chooseBottle = (pack: PackageScan): void => {
     const ofDrug = bottles.filter(({ drugId }) => pack.drugIds.includes(drugId));
     const ofLot = ofDrug.filter(({ lotNo }) => lotNo.toUpperCase() === pack.lot?.toUpperCase());
     const fitting = firstOfEachShelf(ofLot.length > 0 ? ofLot : ofDrug);
@@ -48,6 +50,13 @@ export function BottleStep({ bottles, onChoose }: Props): ReactElement {
     else if (fitting[0]) onChoose(fitting[0].id);
     else
       setProblem('None of that drug is fit to dispense. Receive it, or resolve its discrepancy.');
+  };
+
+  const readPack = (code: string): void => {
+    const pack = readPackage(code, drugMatcher(ledger.drugs.values()));
+    if (!pack) setProblem('That code is not on the record. Scan again, or choose the drug.');
+    else if (pack.drugIds.length === 0) setUnlinkedPack({ ...pack, code: packKey(code) });
+    else chooseBottle(pack);
   };
 
   const read = (scan: Scan): void => {
@@ -83,8 +92,20 @@ export function BottleStep({ bottles, onChoose }: Props): ReactElement {
           title="Choose the drug"
           options={sortedBy(listed.map(choiceOf), ({ label }) => label)}
           emptyMessage="Nothing on hand is fit to dispense. Receive some stock first."
+          action={
+            listed.length === 0
+              ? { label: 'Receive stock', icon: 'add', onPress: () => navigate('Receive') }
+              : undefined
+          }
           onChange={(id) => onChoose(id)}
           onClose={() => setListed(null)}
+        />
+      )}
+      {unlinkedPack && (
+        <LinkNdcSheet
+          ndc={unlinkedPack.code}
+          onLinked={(drugId) => chooseBottle({ ...unlinkedPack, drugIds: [drugId] })}
+          onClose={() => setUnlinkedPack(null)}
         />
       )}
     </StepPane>

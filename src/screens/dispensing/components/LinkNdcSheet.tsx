@@ -7,7 +7,7 @@ import { useDrugChoices } from '../../receive/hooks/useDrugChoices';
 
 interface Props {
   ndc: string;
-  onLinked: () => void;
+  onLinked: (drugId: string) => void;
   onClose: () => void;
 }
 
@@ -19,9 +19,10 @@ export function LinkNdcSheet({ ndc, onLinked, onClose }: Props): ReactElement {
   const link = (id: string): void => {
     const barcodes = [...(drugs.get(id)?.barcodes ?? []), { code: ndc, packCount: null }];
     // The sheet has closed by now, and only the promise outlives it.
-    save
-      .mutateAsync({ id, fields: { barcodes } })
-      .then(onLinked, (error: Error) => showToast(error.message, 'red'));
+    save.mutateAsync({ id, fields: { barcodes } }).then(
+      () => onLinked(id),
+      (error: Error) => showToast(error.message, 'red'),
+    );
   };
 
   return (
