@@ -7,6 +7,8 @@ import { quantityText } from '@vialtrail/core/words/quantities';
 import type { Ledger } from '../../sync/ledger/ledger';
 import { contentsOf } from '../transfer/shipments';
 
+const MAX_DRUGS_NAMED = 3;
+
 /** "Fentanyl 100 mcg/2 mL" and "4 vials" */
 export function wantWords(
   { drugId, qty }: Want,
@@ -19,6 +21,13 @@ export function wantWords(
 /** "S-0412 · lot 39-118 · expires Mar 31, 2028" */
 export function shelfWords({ bagSeal, lotNo, expiry }: Item): string {
   return dotted(bagSeal, `lot ${lotNo}`, `expires ${dateText(expiry)}`);
+}
+
+/** "Fentanyl · Ketamine · Lorazepam · 2 more". It omits balances, since a unit's count is blind. */
+export function listShortfallDrugs(shortfalls: Want[], drugs: Ledger['drugs']): string {
+  const names = [...new Set(shortfalls.map(({ drugId }) => drugs.get(drugId)?.name))];
+  const omittedCount = names.length - MAX_DRUGS_NAMED;
+  return dotted(...names.slice(0, MAX_DRUGS_NAMED), omittedCount > 0 && `${omittedCount} more`);
 }
 
 /** Names the drugs themselves, even where they are in a kit, and gives no quantity. */

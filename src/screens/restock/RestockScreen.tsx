@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Shortfall } from '@vialtrail/core/stock/par';
-import { dotted } from '@vialtrail/core/words/phrases';
-import { countText, numberText } from '@vialtrail/core/words/quantities';
+import { countText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { Columns } from '../../components/directory/Columns';
@@ -14,13 +12,12 @@ import { inSettings, useOpenPlace } from '../../navigation/places';
 import type { CustodyRoutes } from '../../navigation/routes';
 import { usePrint } from '../../print/usePrint';
 import { TransitCard } from '../custody/components/TransitCard';
+import { listShortfallDrugs } from '../picking/pickWords';
 
 import { DeliveryCards } from './components/DeliveryCards';
 import { OtherShortfalls } from './components/OtherShortfalls';
 import { useRestock } from './hooks/useRestock';
 import { pickListPage } from './pickListPage';
-
-const MOST_DRUGS_NAMED = 3;
 
 export function RestockScreen({
   route,
@@ -35,17 +32,6 @@ export function RestockScreen({
   const from = ledger.units.get(source.unitId ?? '');
   const toUnitIds = deliveries.filter(({ picks }) => picks.length > 0).map(({ unit }) => unit.id);
 
-  const lowText = (lines: Shortfall[]): string =>
-    dotted(
-      ...lines
-        .slice(0, MOST_DRUGS_NAMED)
-        .map(
-          ({ drugId, onHand, par }) =>
-            `${ledger.drugs.get(drugId)?.name} ${numberText(onHand)} of ${numberText(par)}`,
-        ),
-      lines.length > MOST_DRUGS_NAMED && `${lines.length - MOST_DRUGS_NAMED} more`,
-    );
-
   const choices =
     low.length > 0 ? (
       <>
@@ -54,7 +40,7 @@ export function RestockScreen({
             <TickRow
               key={unit.id}
               label={unit.name}
-              hint={lowText(shortfalls)}
+              hint={listShortfallDrugs(shortfalls, ledger.drugs)}
               value={deliveries.some((delivery) => delivery.unit === unit)}
               onChange={(ticked) => tick(unit.id, ticked)}
             />
@@ -98,8 +84,7 @@ export function RestockScreen({
       subtitle={`${belowParCount || 'None'} below par`}
       onBack={navigation.goBack}
       actions={
-        from &&
-        toUnitIds.length > 0 && (
+        from && toUnitIds.length > 0 ? (
           <>
             <Button
               compactOnPhone
@@ -114,6 +99,14 @@ export function RestockScreen({
               onPress={() => navigation.navigate('SendRestock', { fromUnitId: from.id, toUnitIds })}
             />
           </>
+        ) : (
+          <Button
+            compactOnPhone
+            variant="secondary"
+            icon="add"
+            label="Receive a delivery"
+            onPress={() => navigation.navigate('Receive')}
+          />
         )
       }
     >

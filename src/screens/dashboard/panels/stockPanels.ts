@@ -1,6 +1,6 @@
 import { groupBy, isAwaitingDisposal, unitsByDrug } from '@vialtrail/core/stock/balances';
 import { countables } from '@vialtrail/core/stock/deadlines';
-import { type Shortfall, unitsBelowPar } from '@vialtrail/core/stock/par';
+import { unitsBelowPar } from '@vialtrail/core/stock/par';
 import { earlier } from '@vialtrail/core/time';
 import { agoText, whenText } from '@vialtrail/core/words/dates';
 import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
@@ -8,10 +8,9 @@ import { countText, quantityText } from '@vialtrail/core/words/quantities';
 import { naturalOrder } from '@vialtrail/core/words/search';
 
 import { inCustody } from '../../../navigation/places';
+import { listShortfallDrugs } from '../../picking/pickWords';
 
 import { earliest, firstRows, type Outlook, type PanelContent, rowOfItem } from './panel';
-
-const MOST_DRUGS_NAMED = 2;
 
 export function countsDue({ ledger, onHand, now }: Outlook): PanelContent {
   const { policy, timeZone } = ledger.company;
@@ -42,18 +41,13 @@ export function countsDue({ ledger, onHand, now }: Outlook): PanelContent {
 }
 
 export function belowPar({ ledger, onHand, today }: Outlook): PanelContent {
-  // No quantities: this panel is shown beside the one that starts a unit's blind count.
-  const getDrugName = ({ drugId }: Shortfall): string | undefined => ledger.drugs.get(drugId)?.name;
   return {
     ...firstRows(unitsBelowPar(ledger.units.values(), onHand, today), ({ unit, shortfalls }) => ({
       id: unit.id,
       icon: 'trending-down',
       tone: 'amber',
       title: unit.name,
-      subtitle: dotted(
-        ...shortfalls.slice(0, MOST_DRUGS_NAMED).map(getDrugName),
-        shortfalls.length > MOST_DRUGS_NAMED && `${shortfalls.length - MOST_DRUGS_NAMED} more`,
-      ),
+      subtitle: listShortfallDrugs(shortfalls, ledger.drugs),
       pill: { label: `${countText(shortfalls.length, 'drug')} low`, tone: 'amber' },
       place: inCustody({ screen: 'Restock', params: { unitId: unit.id } }),
     })),
