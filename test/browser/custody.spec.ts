@@ -20,7 +20,7 @@ import {
   showBadge,
   signAs,
 } from './steps/witnessing';
-import { choosePhoto, signIn, SIZES, typeCode } from './support/tablet';
+import { choosePhoto, drawSignature, signIn, SIZES, typeCode } from './support/tablet';
 import { expect } from './support/test';
 
 const eventsOf = async ({ admin }: Custody, item: { id: string }) =>
@@ -366,6 +366,8 @@ test('a signature and a photo outlast a rotation', async ({ page, custody }) => 
   await showBadge(page, custody.medic);
   await fillSignerStep(page, custody.admin);
   await page.setViewportSize(SIZES.portrait);
+  await expect(page.getByLabel('Signatures: 1 of 2')).toBeVisible();
+  await drawSignature(page);
   await clickContinue(page);
   await button(page, '1').click();
   await page.setViewportSize(SIZES.phone);

@@ -62,8 +62,11 @@ test('a fire department’s week', async ({ page, server }) => {
     await page.getByLabel('License number').fill('TX-300412');
     await page.getByRole('radio', { name: 'Fire department' }).click();
     await button(page, 'Create company').click();
-    await button(page, /^Add your staff/).click();
+    await button(page, 'Transfer').click();
+    await button(page, /Add a second staff member first/).click();
     const first = await addMedic(page, 'Ana Alvarez');
+    await openDashboard(page);
+    await button(page, /^Add your staff/).click();
     await button(page, 'Add staff').click();
     return [first, await addMedic(page, 'Ben Brooks')];
   });

@@ -80,7 +80,7 @@ export function CountScreen({
         })),
         count: { first: true, prompt: unit && 'Count all there is of each drug' },
         actor: {
-          role: 'Counter',
+          role: 'Checker',
           statement: ({ counted }) => attest`I counted ${counted} ${where}.`,
         },
         witness: {

@@ -23,7 +23,7 @@ export function DiscrepanciesScreen({
         detail={selectedId ? <DiscrepancyPane key={selectedId} discrepancyId={selectedId} /> : null}
         placeholder={{
           icon: 'alert-circle-outline',
-          title: 'Choose a discrepancy',
+          title: 'Discrepancy details',
           message: 'See what was counted, the evidence, and who handled the stock.',
         }}
         backLabel="All discrepancies"

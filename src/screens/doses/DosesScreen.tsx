@@ -56,7 +56,11 @@ export function DosesScreen({
         list={
           <DoseList
             view={view}
-            onView={hasViews ? (chosen) => navigation.setParams({ view: chosen }) : undefined}
+            onView={
+              hasViews
+                ? (chosen) => navigation.setParams({ view: chosen, doseId: undefined })
+                : undefined
+            }
             unsettled={unsettled}
             selectedId={selectedId}
             onSelect={select}
@@ -68,13 +72,13 @@ export function DosesScreen({
           onlyFills
             ? {
                 icon: 'receipt-outline',
-                title: 'Choose a fill',
-                message: 'See its record, or return it to stock if it was not collected.',
+                title: 'Fill details',
+                message: 'See a fill’s record, or return it to stock if it was not picked up.',
               }
             : {
                 icon: 'medkit-outline',
-                title: 'Choose a dose',
-                message: 'See what was given and wasted, and complete its paperwork.',
+                title: 'Dose details',
+                message: 'See what was given and wasted, and complete the paperwork.',
               }
         }
         backLabel={onlyFills ? 'All fills' : 'All doses'}

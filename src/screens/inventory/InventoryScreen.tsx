@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { Button, Page, SplitView } from '../../components/shared';
+import { Button, Page, SplitView, useSelectFirstRow } from '../../components/shared';
 
 import { FindByScanSheet } from './components/FindByScanSheet';
 import { ItemDetail } from './components/ItemDetail';
@@ -14,6 +14,7 @@ export function InventoryScreen(): ReactElement {
   const [view, change] = useInventoryView();
   const list = useStockList(view.search, view.filters);
   const [scanning, setScanning] = useState(false);
+  useSelectFirstRow(list.rows[0]?.id, view.itemId, (itemId) => change({ itemId }));
 
   return (
     <Page
@@ -42,8 +43,8 @@ export function InventoryScreen(): ReactElement {
         detail={view.itemId ? <ItemDetail key={view.itemId} itemId={view.itemId} /> : null}
         placeholder={{
           icon: 'git-commit-outline',
-          title: 'Choose an item',
-          message: 'See who has held it, with every signature, photo and count.',
+          title: 'Chain of custody',
+          message: 'Each item shows who has held it, with every signature, photo and count.',
         }}
         backLabel="All items"
         onBack={() => change({ itemId: undefined })}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FilterChips, ListCard, Stack } from '../../../components/shared';
+import { FilterChips, ListCard, Stack, useSelectFirstRow } from '../../../components/shared';
 import {
   type DiscrepancyOnItem,
   useOpenDiscrepancies,
@@ -17,13 +17,18 @@ const VIEWS = [
 
 interface Props {
   selectedId: string | undefined;
-  onSelect: (id: string) => void;
+  onSelect: (id: string | undefined) => void;
 }
 
 export function DiscrepancyList({ selectedId, onSelect }: Props): ReactElement {
   const [showsResolved, setShowsResolved] = useState(false);
   const open = useOpenDiscrepancies();
   const resolved = useResolvedDiscrepancies(showsResolved);
+  useSelectFirstRow((showsResolved ? resolved.rows : open)[0]?.id, selectedId, onSelect);
+  const changeView = (isResolved: boolean): void => {
+    setShowsResolved(isResolved);
+    onSelect(undefined);
+  };
   const rows = {
     keyOf: ({ id }: DiscrepancyOnItem) => id,
     renderRow: (row: DiscrepancyOnItem) => (
@@ -37,7 +42,7 @@ export function DiscrepancyList({ selectedId, onSelect }: Props): ReactElement {
 
   return (
     <Stack gap="gap" style={styles.pane}>
-      <FilterChips label="Show" options={VIEWS} value={showsResolved} onChange={setShowsResolved} />
+      <FilterChips label="Show" options={VIEWS} value={showsResolved} onChange={changeView} />
       {showsResolved ? (
         <ListCard
           key="resolved"
@@ -51,7 +56,7 @@ export function DiscrepancyList({ selectedId, onSelect }: Props): ReactElement {
           empty={{
             title: 'None resolved yet',
             message: 'Each one stays here with its note and signature.',
-            action: { label: 'See open ones', onPress: () => setShowsResolved(false) },
+            action: { label: 'See open ones', onPress: () => changeView(false) },
           }}
         />
       ) : (
@@ -63,7 +68,7 @@ export function DiscrepancyList({ selectedId, onSelect }: Props): ReactElement {
             tone: 'green',
             title: 'No open discrepancies',
             message: 'One opens when a count differs from the record.',
-            action: { label: 'See resolved ones', onPress: () => setShowsResolved(true) },
+            action: { label: 'See resolved ones', onPress: () => changeView(true) },
           }}
         />
       )}

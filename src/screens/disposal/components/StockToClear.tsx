@@ -6,7 +6,7 @@ import { countText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, type EmptyStateProps, Inline, ListCard } from '../../../components/shared';
+import { Button, ButtonBar, type EmptyStateProps, ListCard } from '../../../components/shared';
 import { itemWords } from '../../../components/stock/itemWords';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useTicks } from '../hooks/useTicks';
@@ -40,7 +40,7 @@ export function StockToClear({ items, move, verb, empty, onGo }: Props): ReactEl
         }}
       />
       {items.length > 0 && (
-        <Inline style={styles.buttons}>
+        <ButtonBar style={styles.buttons}>
           <Button
             variant="secondary"
             label={none ? 'Select all' : 'Select none'}
@@ -51,7 +51,7 @@ export function StockToClear({ items, move, verb, empty, onGo }: Props): ReactEl
             label={`${verb} ${countText(ticks.ids.length, 'item')}`}
             onPress={() => onGo(ticks.ids)}
           />
-        </Inline>
+        </ButtonBar>
       )}
     </>
   );

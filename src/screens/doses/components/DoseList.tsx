@@ -9,6 +9,7 @@ import {
   ListCard,
   SearchField,
   Stack,
+  useSelectFirstRow,
 } from '../../../components/shared';
 import { useDoses } from '../../../hooks/doses/useDoses';
 import { useLedger } from '../../../hooks/ledger/useLedger';
@@ -54,7 +55,10 @@ export function DoseList({
   const [typed, setTyped] = useState('');
   const reference = useDeferredValue(typed.trim());
   const history = useDoses(reference, view === 'all');
+  const doses = view === 'all' ? joinParts(history.rows) : unsettled[view];
+  useSelectFirstRow(doses[0]?.id, selectedId, onSelect);
   const rows = {
+    rows: doses,
     keyOf: ({ id }: Dose) => id,
     renderRow: (dose: Dose) => (
       <DoseRow
@@ -74,7 +78,6 @@ export function DoseList({
           <SearchField placeholder={words.reference} value={typed} onChange={setTyped} />
           <ListCard
             {...rows}
-            rows={joinParts(history.rows)}
             scrollKey={reference}
             loading={history.isLoading}
             loadingMore={history.isLoadingMore}
@@ -91,7 +94,6 @@ export function DoseList({
       ) : (
         <ListCard
           {...rows}
-          rows={unsettled[view]}
           scrollKey={view}
           empty={{
             icon: 'checkmark-done',

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 
 import {
   Button,
+  ButtonBar,
   type IconName,
   IconNode,
-  Inline,
   Notice,
   Pill,
   Stack,
@@ -47,9 +47,9 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
   const { label, icon, tone } = STANDINGS[status];
   const stands = status === 'recorded' || status === 'waiting';
   const opened = changes.discrepancies.filter((discrepancy) => discrepancy.status === 'open');
-  const items = changes.items
-    .filter((item) => item.openDiscrepancies > 0 || (plan.lists?.(item) ?? true))
-    .sort((a, b) => b.openDiscrepancies - a.openDiscrepancies);
+  const items = changes.items.filter(
+    (item) => item.openDiscrepancies > 0 || (plan.lists?.(item) ?? true),
+  );
   const itemList = stands && items.length > 0 && <ReceiptItems items={items} />;
 
   const review = (discrepancyId?: string): void =>
@@ -104,10 +104,10 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
         )}
         {wide && itemList}
         {/* Away from the corner that the last button had, where a double tap would land. */}
-        <Inline gap="gap" style={styles.buttons}>
+        <ButtonBar style={styles.buttons}>
           {stands && plan.followUp?.(changes)}
           <Button label="Done" onPress={() => navigation.goBack()} style={styles.done} />
-        </Inline>
+        </ButtonBar>
         {/* On a phone the list would push the buttons out of view. */}
         {!wide && itemList}
       </Stack>

@@ -4,6 +4,7 @@ import { dotted } from '@vialtrail/core/words/phrases';
 import { countText, quantityText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
+import { sortedBy } from '../../../components/directory/sortedBy';
 import { Card, Row } from '../../../components/shared';
 import { getLocationText, itemWords } from '../../../components/stock/itemWords';
 import { itemPill } from '../../../components/stock/pills';
@@ -33,12 +34,15 @@ function ItemGroupRow({ items }: { items: Item[] }): ReactElement | null {
   );
 }
 
-/** The stock as an action left it, totaled by drug. */
+/** The stock as an action left it, totaled by drug. Items with a discrepancy come first. */
 export function ReceiptItems({ items }: { items: Item[] }): ReactElement {
   const ledger = useLedger();
   const today = useToday();
+  const sortedItems = sortedBy(items, ({ drugId }) => ledger.drugs.get(drugId)?.name ?? '').sort(
+    (a, b) => b.openDiscrepancies - a.openDiscrepancies,
+  );
   const groups = [
-    ...groupBy(items, (item) =>
+    ...groupBy(sortedItems, (item) =>
       [item.drugId, getLocationText(item, ledger), itemPill(item, today).label].join(),
     ),
   ];

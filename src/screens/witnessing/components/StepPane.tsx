@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  ButtonBar,
   type ButtonProps,
   FormScrollView,
-  Inline,
   Notice,
   Stack,
   Text,
@@ -70,10 +70,10 @@ export function StepPane({
           ]}
         >
           <Notice tone="red" message={problem} />
-          <Inline gap="gap">
+          <ButtonBar style={styles.buttons}>
             {secondary}
             {primary && <Button large {...primary} style={wide ? styles.atEnd : styles.filling} />}
-          </Inline>
+          </ButtonBar>
         </View>
       ) : null}
     </>
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: space.md, paddingBottom: space.sm },
   footer: { gap: space.gap, paddingTop: space.sm },
   ruled: { borderTopColor: palette.line, borderTopWidth: 1, paddingTop: space.gap },
+  buttons: { justifyContent: 'flex-start' },
   atEnd: { marginLeft: 'auto', minWidth: 180 },
-  filling: { flexGrow: 1 },
+  filling: { flexGrow: 4 },
 });
