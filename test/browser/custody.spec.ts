@@ -41,6 +41,7 @@ test('acceptance check 5: a hand-over counted one short is quarantined', async (
   await camera.show('S-0001');
   await expect(field(page, 'Badge code')).toBeVisible();
   await camera.show((await admin.read(`/staff/${medic.id}/badge`)).qr);
+  await expect(field(page, 'Badge code')).toBeHidden();
   await signAs(page, admin);
   for (const prompt of ['Count what you see', 'Count once more']) {
     await expect(page.getByRole('heading', { name: prompt })).toBeVisible();

@@ -43,6 +43,7 @@ test('a large delivery floods neither the feed nor an inventory that a flow cove
   await page.getByRole('tab', { name: 'Inventory' }).click();
   await page.getByRole('button', { name: 'Receive stock' }).click();
   await receive();
-  await expect(page.getByText('152 items in 1 unit')).toBeAttached();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('152 items in 1 unit')).toBeVisible();
   expect(await page.getByText('In stock').count()).toBeLessThan(50);
 });
