@@ -17,6 +17,7 @@ export async function bundleServer() {
     entryPoints: [inServer('src/main.ts')],
     outfile,
     bundle: true,
+    minify: true,
     platform: 'node',
     format: 'esm',
     external: ['sharp', '@node-rs/argon2'],
