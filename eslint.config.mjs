@@ -119,7 +119,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.config.js'],
+    files: ['**/*.config.js', 'test/native/support/esbuildTransformer.js'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: { __dirname: 'readonly', process: 'readonly' },
