@@ -4,7 +4,7 @@ import { type Agency, arrangeAgency } from '../../../server/test/support/agency'
 import { startServer, type TestServer } from '../../../server/test/support/server';
 
 import { createFakeCamera, type FakeCamera } from './camera';
-import { findChromium } from './chromium';
+import { CHROMIUM_FLAGS, findChromium } from './chromium';
 
 interface TestFixtures {
   /** Gives the test a server and database to itself, so that it may set the clock or run jobs. */
@@ -47,10 +47,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  launchOptions: ({ camera }, provide) =>
+  launchOptions: ({ camera, launchOptions }, provide) =>
     provide({
       executablePath: findChromium(),
-      args: ['--disable-background-networking', '--deny-permission-prompts', ...camera.flags],
+      args: [...CHROMIUM_FLAGS, ...camera.flags, ...(launchOptions.args ?? [])],
     }),
 
   ownServer: [false, { option: true }],
