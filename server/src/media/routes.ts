@@ -4,7 +4,6 @@ import { idParams } from '@vialtrail/core/contract/common';
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { inTransaction } from '../db/connection';
 import { found } from '../http/errors';
 import type { Feature } from '../http/feature';
 import { TAKES_FILE, uploadedFile } from '../http/upload';
@@ -36,12 +35,15 @@ export const mediaRoutes: Feature = async (app, { db, clock }) => {
       const { contentType, inkSpan } = await inspectPicture(content);
       const id = randomUUID();
       const sha256 = createHash('sha256').update(content).digest('hex');
-      await inTransaction(db, async (tx) => {
-        await tx
-          .insert(media)
-          .values({ id, companyId, uploadedBy, uploadedAt: clock.now(), sha256, inkSpan });
-        await tx.insert(mediaFiles).values({ mediaId: id, contentType, content });
-      });
+      // One statement inserts both rows atomically, in one round trip.
+      const insertMedia = db
+        .insert(media)
+        .values({ id, companyId, uploadedBy, uploadedAt: clock.now(), sha256, inkSpan })
+        .returning({ id: media.id });
+      await db
+        .with(db.$with('inserted_media').as(insertMedia))
+        .insert(mediaFiles)
+        .values({ mediaId: id, contentType, content });
       return reply.status(201).send({ url: mediaUrl(id) });
     },
   );

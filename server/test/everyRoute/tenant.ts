@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Item } from '@vialtrail/core/contract/stock';
+
 import { foldReview } from '../../src/review/fold';
 import { arrangeCustody, count, dose, newSeal } from '../support/custody';
 import type { TestServer } from '../support/server';
 
 import { call, type Operation } from './operations';
+
+const RECEIPT_BATCH_SIZE = 50;
 
 /** A company with a record of each kind. Every text in it holds `mark`. */
 export async function arrangeTenant(server: TestServer, mark: string) {
@@ -18,8 +22,9 @@ export async function arrangeTenant(server: TestServer, mark: string) {
   ]) {
     await admin.patch(path, { name: mark });
   }
-  const receive = (qty: number) =>
-    custody.receive({ qty, lotNo: mark, bagSeal: `${mark}-${newSeal()}` });
+  const buildReceipt = (qty: number) =>
+    custody.receipt({ qty, lotNo: mark, bagSeal: `${mark}-${newSeal()}` });
+  const receive = (qty: number) => custody.receive(buildReceipt(qty));
   const item = await receive(100_000);
   const { kit } = await custody.packKit([await receive(1)], mark);
   const victim = await medic.create('/victims', { tag: mark, triage: 'red', locationText: mark });
@@ -59,6 +64,15 @@ export async function arrangeTenant(server: TestServer, mark: string) {
     return results.flatMap(({ rows }) => rows.map(({ value }): string => value));
   }
 
+  const unusedItems: Item[] = [];
+  async function takeUnusedItem() {
+    if (unusedItems.length === 0) {
+      const receipts = Array.from({ length: RECEIPT_BATCH_SIZE }, () => buildReceipt(2));
+      unusedItems.push(...(await custody.record(receipts)).items);
+    }
+    return unusedItems.pop();
+  }
+
   return {
     ...custody,
     referenceFor,
@@ -80,7 +94,7 @@ export async function arrangeTenant(server: TestServer, mark: string) {
       if (answer.status === 400 || !where.startsWith('.body.entries[0].')) return answer;
       const [entry] = request.body.entries;
       const fresh =
-        entry.type === 'received' ? { id: randomUUID(), bagSeal: '' } : await receive(2);
+        entry.type === 'received' ? { id: randomUUID(), bagSeal: '' } : await takeUnusedItem();
       const renamed = JSON.stringify(entry)
         .replaceAll(item.id, fresh.id)
         .replaceAll(item.bagSeal, fresh.bagSeal);

@@ -76,7 +76,8 @@ export function custodyOf({ admin }: Pick<Agency, 'admin'>, clock: Clock) {
       staffId: person.id,
       badge: person.badge,
       signatureUrl: await sender.uploadSignature(),
-      photoUrl: await sender.uploadPhoto(),
+      // Only witnessed actions require photos.
+      photoUrl: witness && (await sender.uploadPhoto()),
     });
     const signers = await Promise.all([signerOf(actor), witness && signerOf(witness)]);
     return {
