@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addDays } from '@vialtrail/core/time';
 
-import { equip, handOver, waste } from '../../server/test/support/custody';
+import { arrangeCustody, equip, handOver, waste } from '../../server/test/support/custody';
 
 import { signIn, SIZES, typeCode } from './support/tablet';
 import { expect, test } from './support/test';
@@ -84,14 +84,14 @@ test("a scanned item's timeline shows each step with its evidence, and outlasts 
 
 for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
   test.describe(`on a device in ${timezoneId}`, () => {
-    test.use({ timezoneId });
+    test.use({ timezoneId, ownServer: true });
 
     test("an expiry keeps its date, and passes at the company's midnight", async ({
       page,
-      agency,
       server,
     }) => {
-      const { admin, receipt, record } = await equip(agency, server.clock);
+      server.clock.set('2027-01-08T05:58:00Z');
+      const { admin, receipt, record } = await arrangeCustody(server);
       await record([
         receipt({ bagSeal: 'S-1', expiry: '2027-01-07' }),
         receipt({ bagSeal: 'S-2', expiry: '2027-11-30' }),

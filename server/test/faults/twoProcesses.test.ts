@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { DAY_MS } from '@vialtrail/core/time';
+import { addHours, DAY_MS } from '@vialtrail/core/time';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { openDatabase } from '../../src/db/connection';
@@ -101,7 +101,9 @@ test('races between them have one winner, and the tablets of both hear of it', a
 test('a daily report that is due is made by one of them', async () => {
   const observer = await startScopedServer();
   observer.clock.advance(-DAY_MS);
-  const { admin } = await arrangeCustody(observer);
+  // The spawned servers use the system clock. One report fell due an hour ago, at any time of day.
+  const reportTime = addHours(observer.clock.now(), -1).slice(11, 16);
+  const { admin } = await arrangeCustody(observer, { timeZone: 'UTC', reportTime });
 
   const servers = await holdLock(
     observer.db,

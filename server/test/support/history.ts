@@ -13,7 +13,8 @@ export async function arrangeHistory(server: TestServer) {
   }
 
   server.clock.advance(-2 * DAY_MS);
-  const agency = await arrangeCustody(server);
+  // In UTC every day has 24 hours, so each DAY_MS crosses the report time exactly once.
+  const agency = await arrangeCustody(server, { timeZone: 'UTC' });
   const { admin, medic, receive, record, current } = agency;
   const [bag, wasted] = [await receive(), await receive()];
   await agency.packKit([await receive(), await receive()]);
