@@ -136,9 +136,11 @@ test('amendments state a missing amount, and correct a settled dose and an empty
   await button(page, 'More actions').click();
   await button(page, /^Correct lot or expiry/).click();
   await field(page, 'Lot number').fill('A1950');
+  await page.getByRole('radio', { name: 'All 2 items of lot A1905' }).click();
   await clickContinue(page);
   await signAs(page, admin);
   await signAs(page, medic, 'Save correction');
   await closeReceipt(page);
   await expect(page.getByText('Lot A1905 corrected to A1950')).toBeVisible();
+  expect(await custody.current(bag)).toMatchObject({ lotNo: 'A1950' });
 });
