@@ -1,5 +1,4 @@
 import type { Item } from '../contract/stock';
-import { dateIn } from '../time';
 
 import { addYears } from './ranges';
 
@@ -15,11 +14,10 @@ export function nextInventoryDue(date: string): string {
   return addYears(date, 2);
 }
 
-/** An inventory rests on a count of the same day for all stock on hand. */
+/** An inventory needs a count of all stock on hand since `dayStart`, its day's first instant. */
 export function awaitsInventoryCount(
   item: Pick<Item, 'qtyUnits' | 'lastCountedAt'>,
-  timeZone: string,
-  today: string,
+  dayStart: string,
 ): boolean {
-  return item.qtyUnits > 0 && dateIn(timeZone, item.lastCountedAt) < today;
+  return item.qtyUnits > 0 && item.lastCountedAt < dayStart;
 }

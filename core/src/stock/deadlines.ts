@@ -1,7 +1,7 @@
 import type { Policy } from '../contract/company';
 import type { Unit } from '../contract/directory';
 import type { Dose, Item, Kit } from '../contract/stock';
-import { addHours, earlier } from '../time';
+import { addHours, earlier, HOUR_MS } from '../time';
 
 import { groupBy } from './balances';
 
@@ -39,12 +39,10 @@ export function countSchedule(
   if (everyHours === null || items.length === 0)
     return { countedAt, dueAt: null, status: 'counted' };
   const dueAt = addHours(countedAt, everyHours);
-  if (now > addHours(dueAt, everyHours * LEEWAY)) return { countedAt, dueAt, status: 'overdue' };
-  return {
-    countedAt,
-    dueAt,
-    status: now >= addHours(dueAt, -everyHours * LEEWAY) ? 'due' : 'counted',
-  };
+  const overdueMs = Date.parse(now) - Date.parse(dueAt);
+  const leewayMs = Math.round(everyHours * HOUR_MS * LEEWAY);
+  if (overdueMs > leewayMs) return { countedAt, dueAt, status: 'overdue' };
+  return { countedAt, dueAt, status: overdueMs >= -leewayMs ? 'due' : 'counted' };
 }
 
 /** A kit, or the loose stock at a unit: what is counted as one action. */

@@ -22,11 +22,9 @@ export interface PickList<Line extends Want = Want> {
 }
 
 export function byEarliestExpiry(a: Item, b: Item): number {
-  const [first, second] = [a, b].map((item) => item.expiry + item.receivedAt + item.bagSeal) as [
-    string,
-    string,
-  ];
-  return first < second ? -1 : 1;
+  if (a.expiry !== b.expiry) return a.expiry < b.expiry ? -1 : 1;
+  if (a.receivedAt !== b.receivedAt) return a.receivedAt < b.receivedAt ? -1 : 1;
+  return a.bagSeal < b.bagSeal ? -1 : 1;
 }
 
 /** Meets each want in turn from the loose, usable stock among `stock`, earliest expiry first. */

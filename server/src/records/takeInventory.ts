@@ -2,6 +2,7 @@ import type { Inventory } from '@vialtrail/core/contract/reports';
 import { awaitsInventoryCount, nextInventoryDue } from '@vialtrail/core/records/inventory';
 import { isAwaitingDisposal } from '@vialtrail/core/stock/balances';
 import { dateIn } from '@vialtrail/core/time';
+import { instantAt } from '@vialtrail/core/wallClock';
 import { listText } from '@vialtrail/core/words/phrases';
 import { countText } from '@vialtrail/core/words/quantities';
 import { and, eq, inArray, or } from 'drizzle-orm';
@@ -67,7 +68,8 @@ export async function takeInventory(
     )
     .orderBy(drugs.name, drugs.concentration, units.name, items.bagSeal)
     .execute({ before: 'infinity' });
-  const uncounted = stock.filter(({ item }) => awaitsInventoryCount(item, timeZone, date));
+  const dayStart = instantAt(timeZone, date);
+  const uncounted = stock.filter(({ item }) => awaitsInventoryCount(item, dayStart));
   if (uncounted.length > 0)
     throw createCountRequiredError('An inventory needs a count from today', uncounted);
   const outdated = stock.filter(

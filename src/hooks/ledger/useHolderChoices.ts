@@ -1,7 +1,7 @@
 import { UNIT_TYPE_LABELS } from '@vialtrail/core/words/labels';
 import { useMemo } from 'react';
 
-import { sortedBy } from '../../components/directory/sortedBy';
+import { sortTableByName } from '../../components/directory/sortedBy';
 import type { Choice } from '../../components/shared';
 
 import { useLedger } from './useLedger';
@@ -10,7 +10,7 @@ function activeChoices<Row extends { id: string; name: string; active: boolean }
   rows: ReadonlyMap<string, Row>,
   detailOf: (row: Row) => string | undefined,
 ): Choice<string>[] {
-  return sortedBy(rows.values(), ({ name }) => name)
+  return sortTableByName(rows)
     .filter(({ active }) => active)
     .map((row) => ({ value: row.id, label: row.name, detail: detailOf(row) }));
 }

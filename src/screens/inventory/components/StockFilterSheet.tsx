@@ -1,7 +1,7 @@
 import { drugLabel } from '@vialtrail/core/words/phrases';
 import { type ReactElement, useMemo } from 'react';
 
-import { sortedBy } from '../../../components/directory/sortedBy';
+import { sortedBy, sortTableByName } from '../../../components/directory/sortedBy';
 import {
   Button,
   type Choice,
@@ -17,11 +17,8 @@ function orAny<Value>(label: string, choices: Choice<Value>[]): Choice<Value | u
   return [{ value: undefined, label }, ...choices];
 }
 
-function byLabel<Entry extends { id: string }>(
-  rows: ReadonlyMap<string, Entry>,
-  labelOf: (row: Entry) => string,
-): Choice<string>[] {
-  return sortedBy(rows.values(), labelOf).map((row) => ({ value: row.id, label: labelOf(row) }));
+function listNames(table: ReadonlyMap<string, { id: string; name: string }>): Choice<string>[] {
+  return sortTableByName(table).map(({ id, name }) => ({ value: id, label: name }));
 }
 
 interface Props {
@@ -34,15 +31,15 @@ export function StockFilterSheet({ filters, onChange, onClose }: Props): ReactEl
   const { units, drugs, staff } = useLedger();
   const options = useMemo(
     () => ({
-      units: orAny(
-        'All units',
-        byLabel(units, (unit) => unit.name),
+      units: orAny('All units', listNames(units)),
+      drugs: orAny(
+        'All drugs',
+        sortedBy(drugs.values(), drugLabel).map((drug) => ({
+          value: drug.id,
+          label: drugLabel(drug),
+        })),
       ),
-      drugs: orAny('All drugs', byLabel(drugs, drugLabel)),
-      staff: orAny(
-        'Anyone',
-        byLabel(staff, (person) => person.name),
-      ),
+      staff: orAny('Anyone', listNames(staff)),
     }),
     [units, drugs, staff],
   );

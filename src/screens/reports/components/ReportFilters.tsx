@@ -7,6 +7,7 @@ import { drugLabel, listText } from '@vialtrail/core/words/phrases';
 import { naturalOrder } from '@vialtrail/core/words/search';
 import { type ReactElement, useState } from 'react';
 
+import { sortTableByName } from '../../../components/directory/sortedBy';
 import { Chip, type Choice, ChoiceSheet, Inline, Notice } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { inSettings, useOpenPlace } from '../../../navigation/places';
@@ -78,11 +79,11 @@ export function DrugFilter({ drugId, schedule, change }: ReportChoices): ReactEl
 }
 
 export function PersonFilter({ staffId, change }: ReportChoices): ReactElement {
-  const people = [...useLedger().staff.values()].map(({ id, name }) => ({
+  const people = sortTableByName(useLedger().staff).map(({ id, name }) => ({
     value: id,
     label: name,
   }));
-  const options = [{ value: '', label: 'Everyone' }, ...people.sort(byLabel)];
+  const options = [{ value: '', label: 'Everyone' }, ...people];
   return (
     <PickerChip
       title="Person"

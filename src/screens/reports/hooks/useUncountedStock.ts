@@ -1,6 +1,7 @@
 import { awaitsInventoryCount } from '@vialtrail/core/records/inventory';
 import type { RegisteredLocation } from '@vialtrail/core/records/locations';
 import { groupBy } from '@vialtrail/core/stock/balances';
+import { instantAt } from '@vialtrail/core/wallClock';
 import { countText } from '@vialtrail/core/words/quantities';
 
 import { useLedger } from '../../../hooks/ledger/useLedger';
@@ -18,9 +19,10 @@ interface Uncounted {
 export function useUncountedStock({ unitIds }: RegisteredLocation): Uncounted[] {
   const { company, items, kits, units } = useLedger();
   const today = useToday();
+  const dayStart = instantAt(company.timeZone, today);
   const here = new Set(unitIds);
   const uncounted = [...items.values()].filter(
-    (item) => here.has(item.unitId) && awaitsInventoryCount(item, company.timeZone, today),
+    (item) => here.has(item.unitId) && awaitsInventoryCount(item, dayStart),
   );
   // A count of a unit or a kit leaves out what is in transit, so that is counted by itself.
   const counts = groupBy(uncounted, (item) =>
