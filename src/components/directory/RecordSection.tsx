@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 
 import { Card, Text } from '../shared';
 
@@ -7,11 +7,11 @@ interface Props {
   aside?: string;
   /** Stands in for the rows when there are none. */
   empty: string;
-  children: ReactElement[];
+  children: ReactNode;
 }
 
 export function RecordSection({ heading, aside, empty, children: rows }: Props): ReactElement {
-  return rows.length > 0 ? (
+  return Children.toArray(rows).length > 0 ? (
     <Card flush heading={heading} aside={aside}>
       {rows}
     </Card>

@@ -27,6 +27,7 @@ export { Inline, Stack } from './Stack';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { CheckRow, SwitchRow } from './ToggleRows';
+export { TruncatedRows } from './TruncatedRows';
 export { type FormFields, useFormFields } from './useFormFields';
 export { useIsWide } from './useIsWide';
 export { useSelectFirstRow } from './useSelectFirstRow';

@@ -4,17 +4,15 @@ import { isTransitOverdue } from '@vialtrail/core/stock/deadlines';
 import { agoText } from '@vialtrail/core/words/dates';
 import { dotted } from '@vialtrail/core/words/phrases';
 import { countText } from '@vialtrail/core/words/quantities';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Inline, Pill, Row, Text } from '../../../components/shared';
+import { Button, Card, Inline, Pill, Row, Text, TruncatedRows } from '../../../components/shared';
 import { PENDING_PILL } from '../../../components/stock/pills';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useNow } from '../../../hooks/useNow';
 import { space } from '../../../theme/theme';
 import { contentsOf, holderWords, shipmentsOf } from '../../transfer/shipments';
-
-const AT_A_TIME = 10;
 
 function ShipmentRow({ items }: { items: Item[] }): ReactElement | null {
   const ledger = useLedger();
@@ -64,7 +62,6 @@ function ShipmentRow({ items }: { items: Item[] }): ReactElement | null {
 export function TransitCard(): ReactElement {
   const { items } = useLedger();
   const shipments = useMemo(() => shipmentsOf(items.values()), [items]);
-  const [shown, setShown] = useState(AT_A_TIME);
 
   return (
     <Card
@@ -72,12 +69,10 @@ export function TransitCard(): ReactElement {
       heading="In transit"
       aside={shipments.length > 0 && countText(shipments.length, 'transfer')}
     >
-      {shipments.slice(0, shown).map((shipment) => (
-        <ShipmentRow key={shipment[0]?.id} items={shipment} />
-      ))}
-      {shipments.length > shown && (
-        <Row title="Show more" chevron onPress={() => setShown(shown + AT_A_TIME)} />
-      )}
+      <TruncatedRows
+        rows={shipments}
+        renderRow={(shipment) => <ShipmentRow key={shipment[0]?.id} items={shipment} />}
+      />
       {shipments.length === 0 && (
         <Row
           icon="navigate"

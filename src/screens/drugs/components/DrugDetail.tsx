@@ -9,8 +9,8 @@ import type { ReactElement } from 'react';
 
 import { RecordCard } from '../../../components/directory/RecordCard';
 import { RecordSection } from '../../../components/directory/RecordSection';
-import { sortedBy } from '../../../components/directory/sortedBy';
-import { Row } from '../../../components/shared';
+import { sortTableByName } from '../../../components/directory/sortedBy';
+import { Row, TruncatedRows } from '../../../components/shared';
 import { useStockOf } from '../../../hooks/directory/useStockOf';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 
@@ -18,7 +18,7 @@ export function DrugDetail({ drug, onEdit }: { drug: Drug; onEdit: () => void })
   const { units } = useLedger();
   const stock = useStockOf('drugId', drug.id);
   const byUnit = groupBy(stock, (item) => item.unitId);
-  const holders = [...units.values()].filter((unit) => byUnit.has(unit.id));
+  const holders = sortTableByName(units).filter((unit) => byUnit.has(unit.id));
   const packs = packsOf(drug);
   const totalOf = (items: Item[] = []): string =>
     quantityText(unitsByDrug(items).get(drug.id) ?? 0, drug.form);
@@ -50,9 +50,15 @@ export function DrugDetail({ drug, onEdit }: { drug: Drug; onEdit: () => void })
         ))}
       </RecordSection>
       <RecordSection heading="On hand" empty="None at the moment." aside={totalOf(stock)}>
-        {sortedBy(holders, (unit) => unit.name).map((unit) => (
-          <Row key={unit.id} title={unit.name} value={totalOf(byUnit.get(unit.id))} />
-        ))}
+        {holders.length > 0 && (
+          <TruncatedRows
+            pageSize={20}
+            rows={holders}
+            renderRow={(unit) => (
+              <Row key={unit.id} title={unit.name} value={totalOf(byUnit.get(unit.id))} />
+            )}
+          />
+        )}
       </RecordSection>
     </RecordCard>
   );

@@ -13,6 +13,7 @@ import {
   Sheet,
   showToast,
   useFormFields,
+  TruncatedRows,
 } from '../../../components/shared';
 import { useTakeInventory } from '../../../hooks/reports/useInventories';
 import { useUncountedStock } from '../hooks/useUncountedStock';
@@ -67,19 +68,23 @@ export function TakeInventorySheet({ location, onTaken, onClose }: Props): React
             message="An inventory is made from today’s signed counts. Count these first."
           />
           <Card flush>
-            {uncounted.map(({ key, name, detail, target }) => (
-              <Row
-                key={key}
-                title={name}
-                subtitle={detail}
-                value="Count"
-                chevron
-                onPress={() => {
-                  onClose();
-                  navigate('Count', target);
-                }}
-              />
-            ))}
+            <TruncatedRows
+              pageSize={20}
+              rows={uncounted}
+              renderRow={({ key, name, detail, target }) => (
+                <Row
+                  key={key}
+                  title={name}
+                  subtitle={detail}
+                  value="Count"
+                  chevron
+                  onPress={() => {
+                    onClose();
+                    navigate('Count', target);
+                  }}
+                />
+              )}
+            />
           </Card>
         </>
       ) : (

@@ -4,7 +4,7 @@ import type { LowUnit } from '@vialtrail/core/stock/par';
 import { countText, numberText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
-import { Button, Card, Row } from '../../../components/shared';
+import { Button, Card, Row, TruncatedRows } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { wantWords } from '../../picking/pickWords';
 
@@ -22,21 +22,24 @@ export function OtherShortfalls({ store, kits }: Props): ReactElement {
     <>
       {kits.length > 0 && (
         <Card flush heading={`${company.policy.words.kits} below par`}>
-          {kits.map(({ kit, shortfalls }) => (
-            <Row
-              key={kit.id}
-              title={kit.name}
-              subtitle={`${countText(shortfalls.length, 'drug')} low`}
-              trailing={
-                <Button
-                  variant="secondary"
-                  label="Fill"
-                  spokenLabel={`Fill ${kit.name} to par`}
-                  onPress={() => navigate('PackKit', { kitId: kit.id, mode: 'fillToPar' })}
-                />
-              }
-            />
-          ))}
+          <TruncatedRows
+            rows={kits}
+            renderRow={({ kit, shortfalls }) => (
+              <Row
+                key={kit.id}
+                title={kit.name}
+                subtitle={`${countText(shortfalls.length, 'drug')} low`}
+                trailing={
+                  <Button
+                    variant="secondary"
+                    label="Fill"
+                    spokenLabel={`Fill ${kit.name} to par`}
+                    onPress={() => navigate('PackKit', { kitId: kit.id, mode: 'fillToPar' })}
+                  />
+                }
+              />
+            )}
+          />
         </Card>
       )}
       {store && (
