@@ -2,7 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Icon, type IconName } from '../components/shared';
 import { useLedger } from '../hooks/ledger/useLedger';
@@ -34,9 +34,13 @@ function badge(tab: string, count: number, counted: string): BottomTabNavigation
     : {};
 }
 
-export function TabNavigator(): ReactElement {
-  const discrepancies = useLedger().discrepancies.size;
-  const victims = useActiveVictims().total;
+interface BadgeCounts {
+  discrepancies: number;
+  victims: number;
+}
+
+// Memoized, so that a ledger change renders the navigator only if it changes a badge.
+const BadgedTabs = memo(function BadgedTabs({ discrepancies, victims }: BadgeCounts): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -80,4 +84,10 @@ export function TabNavigator(): ReactElement {
       />
     </Tabs.Navigator>
   );
+});
+
+export function TabNavigator(): ReactElement {
+  const discrepancies = useLedger().discrepancies.size;
+  const victims = useActiveVictims().total;
+  return <BadgedTabs discrepancies={discrepancies} victims={victims} />;
 }

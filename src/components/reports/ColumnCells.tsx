@@ -52,12 +52,14 @@ export function ColumnCells({ layout, row, isLine }: CellsProps): ReactElement {
         const indent = isLine && index === 0 && styles.indent;
         return (
           <View key={lead.key} style={boxOf(layout, lead, index)}>
-            <Text
-              variant={row.strong && !isQuiet ? 'strong' : 'body'}
-              style={[indent, lead.kind === 'number' && styles.figure, isQuiet && styles.quiet]}
-            >
-              {isLine && isQuiet ? '' : text}
-            </Text>
+            {!(isLine && isQuiet) && (
+              <Text
+                variant={row.strong && !isQuiet ? 'strong' : 'body'}
+                style={[indent, lead.kind === 'number' && styles.figure, isQuiet && styles.quiet]}
+              >
+                {text}
+              </Text>
+            )}
             {detail ? (
               <Text variant="caption" style={indent}>
                 {detail}

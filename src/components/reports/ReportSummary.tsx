@@ -1,5 +1,5 @@
 import type { ReportOverview, ReportTable } from '@vialtrail/core/contract/reports';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, space, surfaces } from '../../theme/theme';
@@ -31,7 +31,11 @@ interface Props {
 }
 
 /** All that stands above a report's rows: its figures, its chart and its summary tables. */
-export function ReportSummary({ overview, width, room }: Props): ReactElement {
+export const ReportSummary = memo(function ReportSummary({
+  overview,
+  width,
+  room,
+}: Props): ReactElement {
   const { facts, chart, summaries, table, timeZone } = overview;
   const factsPerRow =
     room >= facts.length * FACT_WIDTH
@@ -75,7 +79,7 @@ export function ReportSummary({ overview, width, room }: Props): ReactElement {
       <TableTitle {...table} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figures: { paddingHorizontal: space.inset, paddingTop: space.md },

@@ -1,6 +1,6 @@
 import type { ReportRow } from '@vialtrail/core/contract/reports';
 import { cellOf, linesOf } from '@vialtrail/core/records/cells';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { palette, sizes, space } from '../../theme/theme';
@@ -25,12 +25,17 @@ function spoken({ groups, timeZone }: TableLayout, row: ReportRow): string {
 }
 
 export function ReportTableRow({ layout, row, onPress }: Props): ReactElement {
-  const Cells = layout.fits ? ColumnCells : StackedCells;
-  const parts = [row, ...linesOf(row, layout.groups)];
-  const label = parts.map((part) => spoken(layout, part)).join('. ');
-  const cells = parts.map((part, index) => (
-    <Cells key={index} layout={layout} row={part} isLine={index > 0} />
-  ));
+  // A row can have a line for every drug, and its list renders on each change of focus or time.
+  const { label, cells } = useMemo(() => {
+    const Cells = layout.fits ? ColumnCells : StackedCells;
+    const parts = [row, ...linesOf(row, layout.groups)];
+    return {
+      label: parts.map((part) => spoken(layout, part)).join('. '),
+      cells: parts.map((part, index) => (
+        <Cells key={index} layout={layout} row={part} isLine={index > 0} />
+      )),
+    };
+  }, [layout, row]);
 
   return (
     <>

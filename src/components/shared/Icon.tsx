@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, radii, sizes, type Tone, tones } from '../../theme/theme';
@@ -12,9 +12,13 @@ interface IconProps {
   color?: string;
 }
 
-export function Icon({ name, size = 20, color = palette.ink }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = palette.ink,
+}: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={color} />;
-}
+});
 
 interface NodeProps {
   icon: IconName;
@@ -22,13 +26,17 @@ interface NodeProps {
   size?: number;
 }
 
-export function IconNode({ icon, tone = 'accent', size = sizes.node }: NodeProps): ReactElement {
+export const IconNode = memo(function IconNode({
+  icon,
+  tone = 'accent',
+  size = sizes.node,
+}: NodeProps): ReactElement {
   return (
     <View style={[styles.node, { width: size, height: size, backgroundColor: tones[tone].tint }]}>
       <Icon name={icon} size={size / 2} color={tones[tone].ink} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   node: { alignItems: 'center', borderRadius: radii.round, justifyContent: 'center' },

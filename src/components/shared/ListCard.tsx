@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme/theme';
@@ -52,12 +52,17 @@ export function ListCard<Entry>({
   style,
   ...card
 }: Props<Entry>): ReactElement {
-  const { data, onViewableItemsChanged } = useRowsInReach(rows);
+  const { data, viewabilityConfig, onViewableItemsChanged } = useRowsInReach(rows);
   const canLoadMore = data === rows && !loadingMore && !error;
   const list = useRef<FlashListRef<Entry>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
+  // FlashList renders every row again when `renderItem` changes identity.
+  const renderItem = useCallback<ListRenderItem<Entry>>(
+    ({ item, index }) => renderRow(item, index),
+    [renderRow],
+  );
 
   const whenEmpty = loading ? <Skeleton /> : <EmptyState {...empty} />;
   return (
@@ -65,10 +70,12 @@ export function ListCard<Entry>({
       <FlashList
         ref={list}
         tabIndex={0}
+        nestedScrollEnabled
         data={data ?? NO_ROWS}
+        viewabilityConfig={viewabilityConfig}
         onViewableItemsChanged={onViewableItemsChanged}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => renderRow(item, index)}
+        renderItem={renderItem}
         onEndReached={canLoadMore ? () => onEndReached?.() : undefined}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_AT_OFFSET}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, space, type Tone, tones } from '../../theme/theme';
@@ -12,7 +12,7 @@ export interface PillProps {
   icon?: IconName;
 }
 
-export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
+export const Pill = memo(function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
   return (
     <View style={styles.hug}>
       <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
@@ -23,7 +23,7 @@ export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hug: { flexDirection: 'row', maxWidth: '100%' },

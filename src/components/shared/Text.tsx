@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import { textStyles, type TextVariant, type Tone, tones } from '../../theme/theme';
@@ -8,11 +8,16 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone, style, ...rest }: Props): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  style,
+  ...rest
+}: Props): ReactElement {
   return (
     <NativeText
       {...rest}
       style={[textStyles[variant], tone && { color: tones[tone].ink }, style]}
     />
   );
-}
+});

@@ -1,10 +1,15 @@
+import { useStore } from 'zustand';
+
 import { useLedger } from '../../../hooks/ledger/useLedger';
-import { useOutbox } from '../../../hooks/outbox/useOutbox';
+import { useServices } from '../../../hooks/useServices';
 
 /** How many signed actions this account still has to send from this device. */
 export function useUnsentCount(): number {
   const { account } = useLedger();
-  const { parcels } = useOutbox();
-  return parcels.filter(({ status, senderId }) => status === 'waiting' && senderId === account.id)
-    .length;
+  return useStore(
+    useServices().outbox.state,
+    ({ parcels }) =>
+      parcels.filter(({ status, senderId }) => status === 'waiting' && senderId === account.id)
+        .length,
+  );
 }
