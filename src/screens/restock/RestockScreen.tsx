@@ -4,7 +4,16 @@ import { countText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { Columns } from '../../components/directory/Columns';
-import { Button, Card, EmptyState, Page, Select, Stack, useIsWide } from '../../components/shared';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Page,
+  Select,
+  Stack,
+  TruncatedRows,
+  useIsWide,
+} from '../../components/shared';
 import { TickRow } from '../../components/stock/TickRow';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { useNow } from '../../hooks/useNow';
@@ -36,15 +45,19 @@ export function RestockScreen({
     low.length > 0 ? (
       <>
         <Card flush heading="Below par" aside={`${deliveries.length} of ${low.length} selected`}>
-          {low.map(({ unit, shortfalls }) => (
-            <TickRow
-              key={unit.id}
-              label={unit.name}
-              hint={listShortfallDrugs(shortfalls, ledger.drugs)}
-              value={deliveries.some((delivery) => delivery.unit === unit)}
-              onChange={(ticked) => tick(unit.id, ticked)}
-            />
-          ))}
+          <TruncatedRows
+            rows={low}
+            isPinned={({ unit }) => unit.id === route.params?.unitId}
+            renderRow={({ unit, shortfalls }) => (
+              <TickRow
+                key={unit.id}
+                label={unit.name}
+                hint={listShortfallDrugs(shortfalls, ledger.drugs)}
+                value={deliveries.some((delivery) => delivery.unit === unit)}
+                onChange={(ticked) => tick(unit.id, ticked)}
+              />
+            )}
+          />
         </Card>
         <Card>
           <Select
