@@ -30,7 +30,7 @@ import {
   fields,
   jsonRows,
   list,
-  prepare,
+  prepareVariants,
   selectByIds,
   unseen,
 } from '../db/statements';
@@ -71,7 +71,7 @@ export interface Loaded {
 interface Locked {
   items: (Item & { lastHash: string })[];
   kits: Kit[];
-  doses: Dose[];
+  doses?: Dose[];
   uploads: Upload[];
   picturesHash: string | null;
 }
@@ -80,13 +80,13 @@ interface Context extends Pick<Loaded, 'earlier'> {
   company: Facts['company'];
   staff: Person[];
   units: Pick<Unit, 'id' | 'active'>[];
-  vendors: Vendor[];
+  vendors?: Vendor[];
   drugs: Drug[];
   discrepancies: Discrepancy[];
-  fills: Dose[];
-  seals: string[];
-  moved: { itemId: string; delta: number }[];
-  heldPicturesHash: string | null;
+  fills?: Dose[];
+  seals?: string[];
+  moved?: { itemId: string; delta: number }[];
+  heldPicturesHash?: string | null;
 }
 
 const companyId = sql.placeholder('companyId');
@@ -109,21 +109,32 @@ const lockFills = sql`
   select count(pg_advisory_xact_lock(hashtext(${companyId}), bucket))
   from (select distinct hashtext(unnest(${list('fills', 'text')})) & 31 as bucket order by 1) buckets`;
 
-// Every writer locks in the order of this select list, and by id within each part.
-const lockRows = prepare<Locked>(
+function toSelectList(parts: [string, SQL][]): SQL {
+  return sql.join(
+    parts.map(([name, value]) => sql`(${value}) as ${sql.identifier(name)}`),
+    sql`, `,
+  );
+}
+
+// Every writer locks in this order, and by id within each part.
+const LOCKS = {
+  writers: sql`pg_advisory_xact_lock_shared(${writersLock(companyId)})`,
+  items: jsonRows(sql`table locked_items`),
+  kits: sql`case cardinality(${kitIds}) when 0 then '[]'
+    else ${jsonRows(lock(kits, columnsOf(kits, kitSchema), kitIds))} end`,
+  doses: jsonRows(lock(doses, columnsOf(doses, doseSchema), doseIds)),
+  fills: lockFills,
+  uploads: jsonRows(sql`table locked_uploads`),
+  picturesHash: sql`select ${picturesHash} from locked_uploads`,
+};
+const getLockStatement = prepareVariants<string, Locked>(
   'custody_lock',
-  sql`
+  LOCKS,
+  (parts) => sql`
     with
       locked_items as (${lock(items, { ...columnsOf(items, itemSchema), lastHash: items.lastHash }, list('items'))}),
       locked_uploads as (${lock(media, uploadColumns, list('uploads'))})
-    select
-      pg_advisory_xact_lock_shared(${writersLock(companyId)}),
-      ${jsonRows(sql`table locked_items`)} as items,
-      ${jsonRows(lock(kits, columnsOf(kits, kitSchema), kitIds))} as kits,
-      ${jsonRows(lock(doses, columnsOf(doses, doseSchema), doseIds))} as doses,
-      (${lockFills}),
-      ${jsonRows(sql`table locked_uploads`)} as uploads,
-      (select ${picturesHash} from locked_uploads) as "picturesHash"`,
+    select ${toSelectList(parts)}`,
 );
 
 const { role, unitId, active, badge } = staff;
@@ -148,31 +159,33 @@ const sealsInUse = sql`
 // Nothing can come before an item's first event, whatever a slow clock says.
 const movedSince = sql`
   select item_id as "itemId", sum(delta) as delta from ${events}
-  where item_id = any(${list('delayedItems')}) and effective_at > ${unseen('signedAt', 'timestamptz')}
+  where item_id = any(${list('items')}) and effective_at > ${unseen('signedAt', 'timestamptz')}
     and seq > 1
   group by item_id`;
 const heldPicturesHash = sql`
   select ${picturesHash} from ${media} where action_id = ${unseen('heldActionId', 'uuid')}`;
 
+const CONTEXT = {
+  earlier: earlierRequest,
+  company: companyRules,
+  staff: jsonRows(selectByIds(staff, { id: staff.id, role, unitId, active, badge }, list('staff'))),
+  units: jsonRows(selectByIds(units, { id: units.id, active: units.active }, list('units'))),
+  vendors: jsonRows(selectByIds(vendors, columnsOf(vendors, vendorSchema), list('vendors'))),
+  drugs: jsonRows(selectByIds(drugs, columnsOf(drugs, drugSchema), list('drugs'))),
+  discrepancies: jsonRows(openDiscrepancies),
+  fills: jsonRows(recordedFills),
+  seals: sql`array(${sealsInUse})`,
+  moved: jsonRows(movedSince),
+  heldPicturesHash,
+};
 // A statement of its own, so that it sees all that was committed while the locks were awaited.
-const readContext = prepare<Context>(
+const getContextStatement = prepareVariants<string, Context>(
   'custody_context',
-  sql`
-    select
-      (${earlierRequest}) as earlier,
-      (${companyRules}) as company,
-      ${jsonRows(selectByIds(staff, { id: staff.id, role, unitId, active, badge }, list('staff')))} as staff,
-      ${jsonRows(selectByIds(units, { id: units.id, active: units.active }, list('units')))} as units,
-      ${jsonRows(selectByIds(vendors, columnsOf(vendors, vendorSchema), list('vendors')))} as vendors,
-      ${jsonRows(selectByIds(drugs, columnsOf(drugs, drugSchema), list('drugs')))} as drugs,
-      ${jsonRows(openDiscrepancies)} as discrepancies,
-      ${jsonRows(recordedFills)} as fills,
-      array(${sealsInUse}) as seals,
-      ${jsonRows(movedSince)} as moved,
-      (${heldPicturesHash}) as "heldPicturesHash"`,
+  CONTEXT,
+  (parts) => sql`select ${toSelectList(parts)}`,
 );
 
-function byId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
+function byId<Row extends { id: string }>(rows: Row[] = []): Map<string, Row> {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -184,10 +197,19 @@ export async function lockAndLoad(
   needs: Needs,
 ): Promise<Loaded> {
   const { companyId } = sender;
-  const { actionId, signedAt = null, heldActionId } = needs;
+  const { actionId, signedAt, heldActionId } = needs;
   const keys = (kind: keyof FactsNeeded): string[] => [...(needs[kind] ?? [])];
+  const optionalParts: Record<string, boolean> = {
+    doses: keys('doses').length > 0,
+    fills: keys('fills').length > 0,
+    vendors: keys('vendors').length > 0,
+    seals: keys('seals').length > 0,
+    moved: signedAt !== undefined,
+    heldPicturesHash: heldActionId !== undefined,
+  };
+  const isNeeded = (part: string): boolean => optionalParts[part] ?? true;
 
-  const locked = await lockRows(tx, {
+  const locked = await getLockStatement(isNeeded)(tx, {
     companyId,
     items: keys('items'),
     kits: keys('kits'),
@@ -196,13 +218,12 @@ export async function lockAndLoad(
     uploads: needs.uploadIds,
   });
   const itemIds = locked.items.map((item) => item.id);
-  const context = await readContext(tx, {
+  const context = await getContextStatement(isNeeded)(tx, {
     companyId,
     actionId,
     signedAt,
     heldActionId,
     items: itemIds,
-    delayedItems: signedAt ? itemIds : [],
     staff: keys('staff'),
     units: keys('units'),
     vendors: keys('vendors'),
@@ -224,15 +245,15 @@ export async function lockAndLoad(
       kits: byId(locked.kits),
       doses: byId(locked.doses),
       openDiscrepancies: groupBy(context.discrepancies, (open) => open.itemId),
-      fills: groupBy(context.fills, (fill) => fill.fillKey),
+      fills: groupBy(context.fills ?? [], (fill) => fill.fillKey),
       usedSeals: new Set(context.seals),
-      movedSince: new Map(context.moved.map(({ itemId, delta }) => [itemId, delta])),
+      movedSince: new Map(context.moved?.map(({ itemId, delta }) => [itemId, delta])),
       newId: randomUUID,
     },
     earlier: context.earlier,
     uploads: locked.uploads,
     picturesHashes: new Map([
-      [heldActionId, context.heldPicturesHash],
+      [heldActionId, context.heldPicturesHash ?? null],
       [actionId, locked.picturesHash],
     ]),
     lastHashes: new Map(locked.items.map((item) => [item.id, item.lastHash])),

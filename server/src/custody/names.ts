@@ -12,26 +12,23 @@ type StoredEvent = LedgerEvent & { hash: string };
 export type Names = Record<string, string>;
 
 export function namedIds(events: LedgerEvent[]): string[] {
-  const ids = events.flatMap((event) => [
-    event.actorId,
-    event.witnessId,
-    event.fromStaffId,
-    event.toStaffId,
-    event.unitId,
-    event.fromUnitId,
-    event.toUnitId,
-    event.kitId,
-  ]);
-  return [...new Set(ids)].filter((id) => id !== null);
+  const ids = new Set<string | null>();
+  for (const event of events) {
+    ids.add(event.actorId).add(event.witnessId).add(event.fromStaffId).add(event.toStaffId);
+    ids.add(event.unitId).add(event.fromUnitId).add(event.toUnitId).add(event.kitId);
+  }
+  return [...ids].filter((id) => id !== null);
 }
 
+/** Looks each id up by primary key. With `id = any(...)`, PostgreSQL scans all units and kits. */
 export function selectNames(ids: SQL): SQL {
-  const named = [staff, units, kits].map(
-    (table) => sql`select id, name from ${table} where id = any(${ids})`,
+  const lookups = [staff, units, kits].map(
+    (table) => sql`(select name from ${table} where id = named.id)`,
   );
+  const name = sql`coalesce(${sql.join(lookups, sql`, `)})`;
   return sql`
-    select coalesce(json_object_agg(id, name), '{}') as names
-    from (${sql.join(named, sql` union all `)}) named`;
+    select coalesce(json_strip_nulls(json_object_agg(id, ${name})), '{}') as names
+    from unnest(${ids}) named (id)`;
 }
 
 export function nameEvent(event: StoredEvent, names: Names): CustodyEvent {

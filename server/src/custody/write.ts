@@ -6,14 +6,7 @@ import { sealKey } from '@vialtrail/core/custody/seals';
 import { getTableColumns, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../db/connection';
-import {
-  columnsOf,
-  insertGiven,
-  list,
-  prepare,
-  type Statement,
-  updateGiven,
-} from '../db/statements';
+import { columnsOf, insertGiven, list, prepareVariants, updateGiven } from '../db/statements';
 import { discrepancies } from '../discrepancies/tables';
 import { media } from '../media/tables';
 import { doses, items, kits, usedSeals } from '../stock/tables';
@@ -47,27 +40,19 @@ const WRITES = {
 type Part = keyof typeof WRITES;
 const PARTS = Object.keys(WRITES) as Part[];
 
-const statements = new Map<string, Statement<{ names: Names }>>();
-
-/** One statement for each mix of parts, since even a part without rows opens all its indexes. */
-function statementFor(parts: Part[]): Statement<{ names: Names }> {
-  const name = `custody_write_${parts.map((part) => PARTS.indexOf(part)).join('_')}`;
-  let statement = statements.get(name);
-  if (!statement) {
-    const writes = parts.map((part) => sql`${sql.identifier(part)} as (${WRITES[part]})`);
-    statement = prepare(
-      name,
-      sql`
-        with ${sql.join(writes, sql`, `)}, claimed as (
-          update ${media} set action_id = ${sql.placeholder('actionId')}
-          where id = any(${list('uploads')})
-        )
-        ${selectNames(list('named'))}`,
-    );
-    statements.set(name, statement);
-  }
-  return statement;
-}
+const getWriteStatement = prepareVariants<Part, { names: Names }>(
+  'custody_write',
+  WRITES,
+  (parts) => {
+    const writes = parts.map(([part, write]) => sql`${sql.identifier(part)} as (${write})`);
+    return sql`
+    with ${sql.join(writes, sql`, `)}, claimed as (
+      update ${media} set action_id = ${sql.placeholder('actionId')}
+      where id = any(${list('uploads')})
+    )
+    ${selectNames(list('named'))}`;
+  },
+);
 
 /** Hashes each event onto its item's chain, and moves `lastHashes` on. */
 export function chain(
@@ -121,6 +106,6 @@ export async function writeChanges(
     values[`${part}Ids`] = rows[part].map(({ id }) => id);
   }
 
-  const { names } = await statementFor(parts)(tx, values);
+  const { names } = await getWriteStatement((part) => parts.includes(part))(tx, values);
   return chained.map((event) => nameEvent(event, names));
 }

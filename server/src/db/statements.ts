@@ -26,6 +26,27 @@ export function prepare<Row>(name: string, statement: SQL): Statement<Row> {
   };
 }
 
+/**
+ * Returns a function that gives the prepared statement for a subset of `parts`. PostgreSQL
+ * initializes every part of a plan on each call, even a part that has no rows to process.
+ */
+export function prepareVariants<Part extends string, Row>(
+  name: string,
+  parts: Record<Part, SQL>,
+  assemble: (included: [Part, SQL][]) => SQL,
+): (isIncluded: (part: Part) => boolean) => Statement<Row> {
+  const entries = Object.entries(parts) as [Part, SQL][];
+  const variants = new Map<string, Statement<Row>>();
+  return (isIncluded) => {
+    const variantName = `${name}_${entries.map(([part]) => Number(isIncluded(part))).join('')}`;
+    const statement =
+      variants.get(variantName) ??
+      prepare<Row>(variantName, assemble(entries.filter(([part]) => isIncluded(part))));
+    variants.set(variantName, statement);
+    return statement;
+  };
+}
+
 /** The table's columns for the fields of a contract schema. */
 export function columnsOf<Table extends PgTable, Field extends keyof Table['_']['columns']>(
   table: Table,
@@ -44,17 +65,17 @@ function each(columns: Columns, write: (field: SQLWrapper, column: PgColumn) => 
 
 const nameOf = (column: PgColumn): SQLWrapper => sql.identifier(toSnakeCase(column.name));
 
-function valueOf(column: PgColumn): SQLWrapper {
+export function toContractValue(column: PgColumn): SQLWrapper {
   const type = column.getSQLType();
   if (type.startsWith('timestamp')) {
     return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
   }
-  return type.startsWith('numeric') || type === 'bigint' ? sql`${column}::float8` : column;
+  return type.startsWith('numeric') ? sql`${column}::float8` : column;
 }
 
 /** A select list that gives names, instants and amounts in the contract's form. */
 export function fields(columns: Columns): SQL {
-  return each(columns, (field, column) => sql`${valueOf(column)} as ${field}`);
+  return each(columns, (field, column) => sql`${toContractValue(column)} as ${field}`);
 }
 
 /** The rows with these ids, of the company in the parameter `companyId`. */

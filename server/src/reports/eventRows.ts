@@ -6,23 +6,23 @@ import type { Item } from '@vialtrail/core/contract/stock';
 import { countedText, eventHeadline, hasReasonInHeadline } from '@vialtrail/core/words/events';
 import { EVENT_FLAG_LABELS, EVENT_TYPE_LABELS } from '@vialtrail/core/words/labels';
 import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { events } from '../custody/tables';
 import { type Keyset, keyset } from '../db/paging';
-import { fields } from '../db/statements';
+import { createRowCodec } from '../db/rowCodec';
 import { items } from '../stock/tables';
 
 import { column } from './machinery/columns';
 import { type Scope, withNamedEvents } from './machinery/scope';
 
 const ORDERS = {
-  time: keyset({ effectiveAt: events.effectiveAt, position: events.position }),
+  time: keyset({ at: events.effectiveAt, position: events.position }),
   chain: keyset({ seq: events.seq }),
 };
 
-const { bagSeal, lotNo, gtin } = items;
-const ENTRY_FIELDS = fields({ ...getTableColumns(events), bagSeal, lotNo, gtin });
+const eventCodec = createRowCodec(events);
+const PACKED_EVENT = sql`${eventCodec.encoded}`.mapWith(eventCodec.decode);
 
 export interface Entry {
   event: CustodyEvent;
@@ -36,15 +36,22 @@ export async function pageOfEntries(
   where: SQL | undefined,
   orderBy: keyof typeof ORDERS = 'time',
 ): Promise<Page<Entry>> {
-  const order: Keyset<'effectiveAt' | 'position' | 'seq'> = ORDERS[orderBy];
-  // Raw SQL, because Drizzle's row mapping would take a quarter of an export's time.
-  const { rows } = await scope.db.execute<typeof events.$inferSelect & Entry['item']>(sql`
-    select ${ENTRY_FIELDS} from ${events} join ${items} on ${eq(items.id, events.itemId)}
-    where ${and(eq(events.companyId, scope.company.id), order.after(cursor), where)}
-    order by ${sql.join(order.orderBy, sql`, `)} limit ${limit + 1}`);
-  const page = order.page(rows, limit);
-  const entries = page.rows.map((row) => ({ event: row, item: row }));
-  return { rows: await withNamedEvents(scope, entries), next: page.next };
+  const order: Keyset<'at' | 'position' | 'seq'> = ORDERS[orderBy];
+  const entries = await scope.db
+    .select({
+      at: events.effectiveAt,
+      position: events.position,
+      seq: events.seq,
+      event: PACKED_EVENT,
+      item: { bagSeal: items.bagSeal, lotNo: items.lotNo, gtin: items.gtin },
+    })
+    .from(events)
+    .innerJoin(items, eq(items.id, events.itemId))
+    .where(and(eq(events.companyId, scope.company.id), order.after(cursor), where))
+    .orderBy(...order.orderBy)
+    .limit(limit + 1);
+  const { rows, next } = order.page(entries, limit);
+  return { rows: await withNamedEvents(scope, rows), next };
 }
 
 /** An `or` for `pageOfEntries` that lets each condition walk its own index for just one page. */

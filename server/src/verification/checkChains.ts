@@ -1,18 +1,19 @@
 import { type Item, itemSchema } from '@vialtrail/core/contract/stock';
-import { and, getTableColumns, gte, lt, type SQL, sql } from 'drizzle-orm';
+import { and, gte, lt, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { CHAIN_START, type ChainedEvent, hashEvent } from '../custody/hashing';
 import { events } from '../custody/tables';
 import type { Transaction } from '../db/connection';
 import { equalIfGiven } from '../db/filters';
-import { columnsOf, fields, jsonRows, list, prepare, selectByIds } from '../db/statements';
+import { createRowCodec } from '../db/rowCodec';
+import { columnsOf, jsonRows, list, prepare, selectByIds } from '../db/statements';
 import { items } from '../stock/tables';
 
 import { eventFault, type Findings, itemFault, type Scope } from './findings';
 
 // Small, because requests wait while a batch is hashed.
-const BATCH_ROWS = 250;
+const BATCH_ROWS = 400;
 
 const REPLAYED = {
   qtyUnits: 'balance',
@@ -27,11 +28,6 @@ type Field = keyof typeof REPLAYED;
 
 /** An item's row, or what its events so far say that the row should be. */
 type Standing = Partial<Pick<Item, Field>> & { id: string; eventCount: number; lastHash: string };
-
-interface Batch {
-  events: ChainedEvent[];
-  rows: Map<string, Standing>;
-}
 
 /** A condition on an item id. */
 type Partition = (itemId: PgColumn) => SQL;
@@ -104,11 +100,25 @@ const readStandings = prepare<{ rows: Standing[] }>(
   sql`select ${jsonRows(selectByIds(items, standingColumns, list('itemIds')))} as rows`,
 );
 
-async function readBatch(tx: Transaction, companyId: string): Promise<Batch> {
-  const { rows: batch } = await tx.$client.query<ChainedEvent>(`fetch ${BATCH_ROWS} from chains`);
-  const itemIds = [...new Set(batch.map((event) => event.itemId))];
-  const { rows } = await readStandings(tx, { companyId, itemIds });
-  return { events: batch, rows: new Map(rows.map((row) => [row.id, row])) };
+const eventCodec = createRowCodec(events);
+
+async function fetchBatch(tx: Transaction): Promise<{ packed: string }[]> {
+  return (await tx.$client.query(`fetch ${BATCH_ROWS} from chains`)).rows;
+}
+
+async function compareWithItems(
+  tx: Transaction,
+  companyId: string,
+  chains: Standing[],
+  findings: Findings,
+): Promise<void> {
+  const { rows } = await readStandings(tx, { companyId, itemIds: chains.map(({ id }) => id) });
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  findings.items += chains.length;
+  for (const chain of chains) {
+    for (const message of differences(chain, rowsById.get(chain.id)))
+      findings.add(itemFault(chain.id, message));
+  }
 }
 
 /** Recomputes each chain of the partition, and replays it against its item's row, a batch at a time. */
@@ -123,37 +133,32 @@ export async function checkChains(
   const inOurEra = sql`least(at, recorded_at, effective_at) > '1000-01-01'`;
   await tx.execute(sql`
     declare chains no scroll cursor for
-    select ${fields(getTableColumns(events))} from ${events}
+    select ${eventCodec.encoded} as packed from ${events}
     where ${and(...equalIfGiven(events, scope, ['companyId', 'itemId']), inOurEra)}
       and ${inPartition(events.itemId)}
     order by item_id, seq`);
 
-  let current: { chain: Standing; row?: Standing } | undefined;
-  function finishChain(): void {
-    if (!current) return;
-    findings.items += 1;
-    for (const message of differences(current.chain, current.row))
-      findings.add(itemFault(current.chain.id, message));
+  const chains: Standing[] = [];
+  function replayEvent(event: ChainedEvent): void {
+    let chain = chains.at(-1);
+    if (chain?.id !== event.itemId) {
+      chain = { id: event.itemId, eventCount: 0, lastHash: CHAIN_START };
+      chains.push(chain);
+    }
+    replay(chain, event, findings);
+    findings.events += 1;
   }
 
-  let batch = await readBatch(tx, companyId);
-  while (batch.events.length > 0) {
+  let batch = await fetchBatch(tx);
+  while (batch.length > 0) {
     // PostgreSQL reads the next batch while this one is hashed.
-    const next = readBatch(tx, companyId);
-    for (const event of batch.events) {
-      if (current?.chain.id !== event.itemId) {
-        finishChain();
-        current = {
-          chain: { id: event.itemId, eventCount: 0, lastHash: CHAIN_START },
-          row: batch.rows.get(event.itemId),
-        };
-      }
-      replay(current.chain, event, findings);
-    }
-    findings.events += batch.events.length;
-    batch = await next;
+    const nextBatch = fetchBatch(tx);
+    for (const { packed } of batch) replayEvent(eventCodec.decode(packed));
+    batch = await nextBatch;
+    // The last chain may continue in the next batch.
+    await compareWithItems(tx, companyId, chains.splice(0, chains.length - 1), findings);
   }
-  finishChain();
+  await compareWithItems(tx, companyId, chains, findings);
 
   await findings.addEach<{ id: string }>(
     tx,

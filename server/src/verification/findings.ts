@@ -28,9 +28,10 @@ export class Findings {
 
   /** Adds a fault for each row of a query, without reading more rows than can be kept. */
   async addEach<Row>(tx: Transaction, query: SQL, faultOf: (row: Row) => Finding): Promise<void> {
-    const { rows } = await tx.execute<{ total: number }>(
-      sql`select *, count(*) over ()::int as total from (${query}) faulty limit ${FAULTS_KEPT}`,
-    );
+    // Materialized, or the limit makes the planner choose a fast start over a fast full scan.
+    const { rows } = await tx.execute<{ total: number }>(sql`
+      with faulty as materialized (${query})
+      select *, count(*) over ()::int as total from faulty limit ${FAULTS_KEPT}`);
     for (const row of rows) this.add(faultOf(row as Row));
     this.faultCount += (rows[0]?.total ?? 0) - rows.length;
   }

@@ -27,7 +27,7 @@ function inSnapshot(
     stop?.addEventListener('abort', hangUp);
     await check(tx).finally(() => stop?.removeEventListener('abort', hangUp));
   }
-  return inTransaction(db, work, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+  return inTransaction(db, work, 'snapshot');
 }
 
 export async function checkAllChains(

@@ -1,13 +1,15 @@
 import type { Company } from '@vialtrail/core/contract/company';
-import type { Drug } from '@vialtrail/core/contract/directory';
+import { type Drug, drugSchema, type Unit } from '@vialtrail/core/contract/directory';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import { type RegisteredLocation, registeredLocations } from '@vialtrail/core/records/locations';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 
-import { companyById } from '../../company/queries';
+import { companies } from '../../company/tables';
 import { loadNames, namedIds, nameEvent, type Names } from '../../custody/names';
 import type { events } from '../../custody/tables';
-import type { Queryable } from '../../db/connection';
+import type { Database, Queryable, Transaction } from '../../db/connection';
+import { type Columns, columnsOf, fields, jsonRows, prepare } from '../../db/statements';
 import { drugs, units } from '../../directory/tables';
 import { notFound } from '../../http/errors';
 import { staff } from '../../staff/tables';
@@ -22,17 +24,37 @@ export interface Scope {
   namesDeletedUsers: boolean;
 }
 
+const unitColumns = {
+  id: units.id,
+  name: units.name,
+  address: units.address,
+  deaNumber: units.deaNumber,
+};
+const selectOwnRows = (table: PgTable, columns: Columns): SQL =>
+  jsonRows(sql`select ${fields(columns)} from ${table} where company_id = company.id`);
+
+// One prepared statement, because an export opens a scope for each batch.
+const readDirectory = prepare<
+  | { company: Company; places: Pick<Unit, keyof typeof unitColumns>[]; catalogue: Drug[] }
+  | undefined
+>(
+  'report_scope',
+  sql`
+    select to_json(company) as company,
+      ${selectOwnRows(units, unitColumns)} as places,
+      ${selectOwnRows(drugs, columnsOf(drugs, drugSchema))} as catalogue
+    from (select ${fields(getTableColumns(companies))} from ${companies}) company
+    where company.id = ${sql.placeholder('companyId')}`,
+);
+
 export async function openScope(
-  db: Queryable,
+  db: Database | Transaction,
   companyId: string,
   namesDeletedUsers = false,
 ): Promise<Scope> {
-  const company = await companyById(db, companyId);
-  const places = await db
-    .select({ id: units.id, name: units.name, address: units.address, deaNumber: units.deaNumber })
-    .from(units)
-    .where(eq(units.companyId, companyId));
-  const catalogue = await db.select().from(drugs).where(eq(drugs.companyId, companyId));
+  const directory = await readDirectory(db, { companyId });
+  if (!directory) throw notFound('company');
+  const { company, places, catalogue } = directory;
   const drugsById = new Map(catalogue.map((drug) => [drug.id, drug]));
   return {
     db,

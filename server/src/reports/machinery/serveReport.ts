@@ -22,9 +22,8 @@ import { overviewOf } from './overview';
 import { printableOf } from './printable';
 import { openScope, type Scope } from './scope';
 
-// Small enough for a batch's objects to die young, which keeps the heap from growing.
+// Small enough that V8 does not promote a batch to the old generation, which would grow the heap.
 const EXPORT_BATCH_ROWS = 250;
-const SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 
 function pageSchemaOf(columns: Column[]): z.ZodType {
   const cells = columns.map(({ key, label, kind }) => [
@@ -69,7 +68,7 @@ export function serveReport<Query extends ReportQuery>(
       inTransaction(
         db,
         async (tx) => work(await openScope(tx, caller.companyId, isFederalExport)),
-        SNAPSHOT,
+        'snapshot',
       );
     const overviewIn = (scope: Scope): Promise<ReportOverview> =>
       overviewOf(report, scope, query, clock.now());
