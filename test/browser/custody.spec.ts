@@ -417,6 +417,7 @@ test.describe('on a phone', () => {
     await signAs(page, admin, 'Resolve discrepancy');
     await closeReceipt(page);
 
+    await button(page, 'All discrepancies').click();
     await button(page, 'Back').click();
     await button(page, 'Record loss').click();
     await describeLoss(page, { seal: 'S-0001', kind: 'Waste', qty: 1, reason: 'Cloudy' });

@@ -43,7 +43,8 @@ test('a large delivery floods neither the feed nor an inventory that a flow cove
   await page.getByRole('tab', { name: 'Inventory' }).click();
   await page.getByRole('button', { name: 'Receive stock' }).click();
   await receive();
+  await expect(page.getByRole('textbox', { name: 'Pack barcode' })).toBeVisible();
+  expect(await page.getByText('In stock').count()).toBeLessThan(50);
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByText('152 items in 1 unit')).toBeVisible();
-  expect(await page.getByText('In stock').count()).toBeLessThan(50);
 });

@@ -130,6 +130,7 @@ test('a week at a pharmacy', async ({ page, server }) => {
     await page.getByRole('dialog').getByRole('button', { name: 'Amphetamine' }).click();
     await expect(button(page, /^Step: Scan the bottle · Amphetamine/)).toBeVisible();
     await button(page, 'Close').click();
+    await button(page, 'Leave').click();
   });
 
   await test.step('the day’s fills are imported twice, and deducted once', async () => {
