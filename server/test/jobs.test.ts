@@ -78,7 +78,7 @@ test('the daily report is made once, at the report time, with a checkpoint', asy
 test('days missed in an outage are made up, and an empty day reports zeros', async () => {
   await a.record([dose(await a.receive())]);
   expect(await alertsAt(13, '09:00')).toMatchObject([
-    { body: expect.stringContaining('the 2 reports before it') },
+    { body: expect.stringContaining('2 earlier reports are also ready') },
   ]);
   expect(cells(await stored(), 'date', 'usage', 'waste')).toEqual([
     ['2027-01-12', 0, 0],

@@ -32,5 +32,7 @@ export function toApiError(error: unknown): ApiError {
   const response = isAxiosError<Partial<ErrorBody> | null>(error) ? error.response : undefined;
   const { code, message, fields } = response?.data ?? {};
   if (!response || !code || !message) return noConnection();
-  return new ApiError(response.status, { code, message, fields });
+  // A 400's message starts with a field path, such as "entries.0.qty"; `fields` has it without.
+  const [fieldMessage] = response.status === 400 ? Object.values(fields ?? {}) : [];
+  return new ApiError(response.status, { code, message: fieldMessage ?? message, fields });
 }

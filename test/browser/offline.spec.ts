@@ -198,6 +198,30 @@ test('50 waiting actions outlast restarts, and each arrives once, in order', asy
   expect(arrived.map(({ actionId }) => actionId)).toEqual(works.map(([{ body }]) => body.id));
 });
 
+test('a refused action can be removed from the outbox or sent again', async ({ page, custody }) => {
+  const { admin, medic, company } = custody;
+  const bag = await custody.receive();
+  await signIn(page, admin);
+  await seedOutbox(page, { id: admin.id, companyId: company.id }, [
+    signed([breakage(bag, 1)], admin, medic),
+    signed([breakage(bag, 2)], admin, medic),
+  ]);
+  await page.route('**/custody-events', (route) =>
+    route.fulfill({ status: 422, json: { code: 'invalid', message: 'Invalid action' } }),
+  );
+  await openApp(page);
+  await button(page, /2 actions need attention/).click();
+  await page.unrouteAll();
+
+  await button(page, 'Remove').first().click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await expect(button(page, 'Send again')).toHaveCount(1);
+  await button(page, 'Send again').click();
+
+  await expect(page.getByText('Nothing is waiting')).toBeVisible();
+  expect(await custody.current(bag)).toMatchObject({ qtyUnits: 8 });
+});
+
 test('signing out clears the cache, and the next admin sends what was left', async ({
   page,
   context,

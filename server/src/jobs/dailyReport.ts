@@ -29,7 +29,7 @@ function inWords(report: StoredReport, madeUp: number): string {
     dayTotalsText(toDailyReport(report)),
     lateEntries > 0 && `${countText(lateEntries, 'entry', 'entries')} synced late`,
     selfResolved > 0 && `${numberText(selfResolved)} resolved by someone involved`,
-    madeUp > 0 && `Also made now: the ${countText(madeUp, 'report')} before it`,
+    madeUp > 0 && `${countText(madeUp, 'earlier report is', 'earlier reports are')} also ready`,
   ];
   return `${sentences.filter(Boolean).join('. ')}.`;
 }
