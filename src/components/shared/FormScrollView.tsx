@@ -27,6 +27,7 @@ export function FormScrollView(props: ScrollViewProps): ReactElement {
     <ScrollView
       {...props}
       ref={scroller}
+      tabIndex={0}
       innerViewRef={content}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}

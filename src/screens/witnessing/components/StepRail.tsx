@@ -88,7 +88,7 @@ export function StepRail({ steps, current, levels, compact }: Props): ReactEleme
   }
   return (
     <View style={styles.rail}>
-      <ScrollView contentContainerStyle={styles.scrolled}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.scrolled}>
         {stops}
         <View style={styles.levels}>
           <SectionHeading title="Four levels" />
