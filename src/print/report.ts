@@ -38,7 +38,7 @@ const CSS = `
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   tr { break-inside: avoid; }
   th, td { padding: 3pt 4pt; text-align: left; vertical-align: top; }
-  th { border-bottom: 1pt solid ${palette.ink}; vertical-align: bottom; overflow-wrap: normal; }
+  th { border-bottom: 1pt solid ${palette.ink}; overflow-wrap: normal; }
   td { border-bottom: 0.5pt solid ${palette.line}; }
   .foot { padding: 5pt 0 14pt; border: 0; font-size: 7pt; color: ${palette.muted}; }
   small { display: block; font-size: 7.5pt; font-weight: 400; letter-spacing: 0; text-transform: none; color: ${palette.muted}; }

@@ -3,6 +3,7 @@ import { addDays } from '@vialtrail/core/time';
 import { type ReactElement, useState } from 'react';
 
 import { useToday } from '../../hooks/useNow';
+import { space } from '../../theme/theme';
 import { DateField } from '../capture/DateField';
 import { Button, FieldRow, FilterChips, Sheet, useFormFields } from '../shared';
 
@@ -64,6 +65,7 @@ export function RangePicker({ value, onChange }: Props): ReactElement {
     <>
       <FilterChips
         label="Range"
+        parentPadding={space.inset}
         options={OPTIONS}
         value={typeof value === 'string' ? value : OTHER_DATES}
         onChange={(choice) => (choice === OTHER_DATES ? setChoosing(true) : onChange(choice))}

@@ -19,7 +19,7 @@ interface ChipProps {
   label: string;
   selected: boolean;
   onPress: () => void;
-  role?: 'checkbox' | 'radio';
+  role?: 'checkbox' | 'radio' | 'button';
   icon?: IconName;
   disabled?: boolean;
 }
@@ -35,7 +35,7 @@ export function Chip({
   return (
     <Pressable
       role={role}
-      aria-checked={selected}
+      aria-checked={role === 'button' ? undefined : selected}
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
@@ -91,11 +91,18 @@ export function ChoiceChips<Value>({
   );
 }
 
+interface FilterChipsProps<Value> extends OneOfProps<Value> {
+  label: string;
+  /** The parent's horizontal padding, so that chips scroll to its edge before they are clipped. */
+  parentPadding?: number;
+}
+
 /** One of a few views, above a list. The label is only spoken. */
 export function FilterChips<Value>({
   label,
+  parentPadding = 0,
   ...choice
-}: OneOfProps<Value> & { label: string }): ReactElement {
+}: FilterChipsProps<Value>): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -103,8 +110,8 @@ export function FilterChips<Value>({
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
+      style={[styles.strip, { marginHorizontal: -parentPadding }]}
+      contentContainerStyle={[styles.stripContent, { paddingHorizontal: parentPadding }]}
     >
       <OneOf {...choice} />
     </ScrollView>

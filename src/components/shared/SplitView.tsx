@@ -13,8 +13,8 @@ interface Props {
   list: ReactNode;
   /** Null while nothing is selected. */
   detail: ReactNode;
-  /** Fills the detail's place on a tablet while nothing is selected. */
-  placeholder: EmptyStateProps;
+  /** Shown on a tablet while nothing is selected. Without it, the list takes the full width. */
+  placeholder?: EmptyStateProps;
   /** The page's back button takes this label, such as "All items", while the detail covers the list. */
   backLabel: string;
   onBack: () => void;
@@ -33,6 +33,7 @@ export function SplitView({
 }: Props): ReactElement {
   const wide = useIsWide();
   const covered = !wide && Boolean(detail);
+  const isSideBySide = wide && Boolean(detail || placeholder);
 
   const overrideBack = useContext(OverrideBackContext);
   useLayoutEffect(() => {
@@ -57,16 +58,17 @@ export function SplitView({
       <View
         aria-hidden={covered}
         style={[
-          wide ? styles.beside : styles.pane,
-          wide && slimList && styles.slim,
+          isSideBySide ? styles.beside : styles.pane,
+          isSideBySide && slimList && styles.slim,
           covered && styles.covered,
         ]}
       >
         {list}
       </View>
-      {(wide || covered) && (
+      {(isSideBySide || covered) && (
         <View style={wide ? styles.pane : styles.over}>
-          {detail || (
+          {detail}
+          {!detail && placeholder && (
             <Card style={styles.pane}>
               <EmptyState {...placeholder} />
             </Card>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { useIsWide } from './useIsWide';
 
@@ -9,7 +9,7 @@ export function useSelectFirstRow(
   onSelect: (id: string) => void,
 ): void {
   const wide = useIsWide();
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (wide && firstRowId && !selectedId) onSelect(firstRowId);
   }, [wide, firstRowId, selectedId, onSelect]);
 }

@@ -2,7 +2,7 @@ import { useCallback, useEffect } from 'react';
 
 import type { AlertSubject } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
-import { atItem, inCustody, type Place, useOpenPlace } from '../../navigation/places';
+import { atItem, inCustody, inReports, type Place, useOpenPlace } from '../../navigation/places';
 
 function placeOf({ type, id }: AlertSubject): Place {
   switch (type) {
@@ -20,10 +20,7 @@ function placeOf({ type, id }: AlertSubject): Place {
         params: { screen: 'ReportsHome', pop: true, params: { report: 'daily', date: id } },
       };
     case 'loss_case':
-      return {
-        screen: 'Reports',
-        params: { screen: 'LossCases', initial: false, params: { caseId: id } },
-      };
+      return inReports({ screen: 'LossCases', params: { caseId: id } });
   }
 }
 

@@ -5,11 +5,23 @@ import { whenText } from '@vialtrail/core/words/dates';
 import { capitalised } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
 
-import { ListCard, Page, Row, type RowProps, Text, useIsWide } from '../../components/shared';
+import {
+  Inline,
+  ListCard,
+  Page,
+  Pill,
+  type PillProps,
+  Row,
+  type RowProps,
+  Text,
+  useIsWide,
+} from '../../components/shared';
 import { useAlerts, useReadAlerts } from '../../hooks/alerts/useAlerts';
 import { useOpenSubject } from '../../hooks/alerts/useOpenSubject';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { useNow } from '../../hooks/useNow';
+
+const NEW_PILL: PillProps = { label: 'New', tone: 'accent' };
 
 const LOOKS: Record<NotificationKind, Pick<RowProps, 'icon' | 'tone'>> = {
   discrepancy: { icon: 'alert', tone: 'red' },
@@ -34,6 +46,7 @@ export function AlertsScreen(): ReactElement {
 
   const renderAlert = (alert: ListedNotification): ReactElement => {
     const time = capitalised(whenText(alert.createdAt, company.timeZone, now));
+    const pill = isNew(alert) ? NEW_PILL : undefined;
     return (
       <Row
         {...LOOKS[alert.kind]}
@@ -41,10 +54,15 @@ export function AlertsScreen(): ReactElement {
         title={alert.title}
         subtitle={alert.body}
         meta={wide ? time : undefined}
-        pill={isNew(alert) ? { label: 'New', tone: 'accent' } : undefined}
+        pill={wide ? pill : undefined}
         onPress={() => openSubject(alert.subject)}
       >
-        {!wide && <Text variant="caption">{time}</Text>}
+        {!wide && (
+          <Inline>
+            <Text variant="caption">{time}</Text>
+            {pill && <Pill {...pill} />}
+          </Inline>
+        )}
       </Row>
     );
   };

@@ -77,7 +77,7 @@ export function CompanySetupScreen(): ReactElement {
         </Card>
       </Columns>
       {!setup && (
-        <Card style={styles.level}>
+        <Card flush style={styles.level}>
           <EmptyState
             icon="list-outline"
             title="Start with a typical setup"

@@ -30,11 +30,6 @@ export function VictimsScreen({
       <SplitView
         list={<VictimList selectedId={selectedId} onSelect={select} />}
         detail={selectedId ? <VictimDetail key={selectedId} victimId={selectedId} /> : null}
-        placeholder={{
-          icon: 'pulse',
-          title: 'No victim selected',
-          message: 'Their location and drugs given appear here.',
-        }}
         backLabel="All victims"
         onBack={() => select()}
       />

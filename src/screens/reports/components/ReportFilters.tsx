@@ -27,6 +27,7 @@ function PickerChip({ title, options, value = '', onChange }: PickerProps): Reac
   return (
     <>
       <Chip
+        role="button"
         label={label}
         icon="chevron-down"
         selected={value !== ''}

@@ -41,7 +41,7 @@ function verdictOf({ running, last }: VerificationStatus): Verdict {
     return { icon: 'shield', tone: 'accent', title: 'Not verified yet', message: WHAT_IT_DOES };
   if (last.sound) {
     const message =
-      'Every event, signature and photo matched its hash, and every balance added up.';
+      'Every event, signature and photo is as it was signed, and every balance adds up.';
     return { icon: 'shield-checkmark', tone: 'green', title: 'No edits found', message };
   }
   return {
