@@ -6,6 +6,7 @@ import { DEFAULT_SERVER_ADDRESS } from '../src/config/env';
 
 import { serveBarcodeDecoderLocally } from './browser/barcodeDecoder';
 import { browserDevice } from './browser/browserDevice';
+import './browser/coveredScreens.css';
 
 // `?server=` lets one build of the app talk to any test server.
 const defaultServerAddress =

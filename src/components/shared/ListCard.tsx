@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme/theme';
@@ -8,13 +8,15 @@ import { Button } from './Button';
 import { Card, type CardProps } from './Card';
 import { EmptyState, type EmptyStateProps, LoadFailure, Skeleton } from './ListStates';
 import { Notice } from './Notice';
-import { useRowsInReach } from './useRowsInReach';
 
 // New rows arrive at the top and must be seen, not scrolled past.
 const STAY_AT_OFFSET = { disabled: true };
 // FlashList looks a row up as it leaves the view, and throws if the list has become undefined.
 const NO_ROWS: never[] = [];
 const FIRST_ROW = [0];
+// FlashList computes a layout for every row that it is given, so the limit grows with scrolling.
+const INITIAL_ROW_LIMIT = 200;
+const LOOKAHEAD_SCREENS = 5;
 
 interface Props<Entry> extends Pick<CardProps, 'heading' | 'aside' | 'style'> {
   rows: readonly Entry[] | undefined;
@@ -52,8 +54,13 @@ export function ListCard<Entry>({
   style,
   ...card
 }: Props<Entry>): ReactElement {
-  const { data, viewabilityConfig, onViewableItemsChanged } = useRowsInReach(rows);
-  const canLoadMore = data === rows && !loadingMore && !error;
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const data = useMemo(
+    () => (rows && rows.length > rowLimit ? rows.slice(0, rowLimit) : rows),
+    [rows, rowLimit],
+  );
+  const isTruncated = data !== rows;
+  const loadMore = loadingMore || error ? undefined : () => onEndReached?.();
   const list = useRef<FlashListRef<Entry>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -72,11 +79,10 @@ export function ListCard<Entry>({
         tabIndex={0}
         nestedScrollEnabled
         data={data ?? NO_ROWS}
-        viewabilityConfig={viewabilityConfig}
-        onViewableItemsChanged={onViewableItemsChanged}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        onEndReached={canLoadMore ? () => onEndReached?.() : undefined}
+        onEndReached={isTruncated ? () => setRowLimit(rowLimit * 2) : loadMore}
+        onEndReachedThreshold={isTruncated ? LOOKAHEAD_SCREENS : undefined}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         stickyHeaderIndices={stickyFirstRow && rows?.length ? FIRST_ROW : undefined}
