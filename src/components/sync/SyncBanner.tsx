@@ -4,7 +4,7 @@ import { dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
 
 import { useSyncStatus } from '../../hooks/ledger/useSyncStatus';
-import { useOutbox } from '../../hooks/outbox/useOutbox';
+import { useOutboxSelector } from '../../hooks/outbox/useOutbox';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../store/session';
 import { Notice } from '../shared';
@@ -14,12 +14,13 @@ import { outboxSummary } from './bannerWords';
 export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const now = useNow();
-  const outbox = useOutbox();
   const accountId = useSession((session) => session.account?.id);
+  const summary = useOutboxSelector((outbox) =>
+    accountId ? outboxSummary(outbox, accountId) : null,
+  );
   const { ready, online, syncedAt } = useSyncStatus();
   if (!ready || !accountId) return null;
 
-  const summary = outboxSummary(outbox, accountId);
   const age = !online && syncedAt && `Offline, last updated ${agoText(syncedAt, now)}`;
   const cloud = online ? 'cloud-upload' : 'cloud-offline';
   return (
