@@ -4,13 +4,20 @@ import { CAPABILITIES, PANELS } from '@vialtrail/core/vocabulary';
 
 import { count, type Custody, dose, handOver, on } from '../../../server/test/support/custody';
 import { test } from '../steps/equipped';
-import { signIn } from '../support/tablet';
+import { openApp, signIn } from '../support/tablet';
 import { expect } from '../support/test';
 
 import { AUTH_SCREENS } from './authScreens';
-import { CUSTODY_SCREENS } from './custodyScreens';
-import { TAB_SCREENS } from './tabScreens';
+import { CUSTODY_SCREENS, ITEM_SCREENS } from './custodyScreens';
+import { OVERVIEW_SCREENS, REPORT_SCREENS, SETTINGS_SCREENS } from './tabScreens';
 
+const SIGNED_IN_GROUPS = [
+  OVERVIEW_SCREENS,
+  REPORT_SCREENS,
+  SETTINGS_SCREENS,
+  CUSTODY_SCREENS,
+  ITEM_SCREENS,
+];
 const NAVIGATION_DIRECTORY = new URL('../../../src/navigation/', import.meta.url);
 const SCREEN_IMPORT = /(?<=from '\.\.\/screens\/.+\/)\w+(?=')/g;
 
@@ -50,7 +57,7 @@ async function seedCompany(custody: Custody) {
 test.use({ companyFields: { setup: 'fire' } });
 
 test('every screen that src/navigation imports has an accessibility check', async () => {
-  const checkedScreens = Object.keys({ ...AUTH_SCREENS, ...TAB_SCREENS, ...CUSTODY_SCREENS });
+  const checkedScreens = [AUTH_SCREENS, ...SIGNED_IN_GROUPS].flatMap(Object.keys);
   expect(new Set(checkedScreens)).toEqual(new Set(await listRoutedScreens()));
 });
 
@@ -61,17 +68,15 @@ test('axe finds nothing serious on the auth screens', async ({ page, custody, se
   }
 });
 
-for (const [groupName, screens] of Object.entries({ tab: TAB_SCREENS, custody: CUSTODY_SCREENS })) {
-  test(`axe finds nothing serious on the ${groupName} screens`, async ({
-    page,
-    custody,
-    server,
-  }) => {
-    test.slow();
-    await seedCompany(custody);
-    await signIn(page, custody.admin);
+test('axe finds nothing serious on the signed-in screens', async ({ page, custody, server }) => {
+  test.slow();
+  await seedCompany(custody);
+  await signIn(page, custody.admin);
+  for (const screens of SIGNED_IN_GROUPS) {
+    // A restart unmounts the visited tabs, which would triple the duration of each scan.
+    await openApp(page);
     for (const [screenName, checkScreen] of Object.entries(screens)) {
       await test.step(screenName, () => checkScreen(page, { custody, server }));
     }
-  });
-}
+  }
+});

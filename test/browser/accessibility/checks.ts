@@ -17,10 +17,11 @@ export const findButton = (page: Page, prefix: string) =>
 /** Opens a tab's first screen, then clicks the button that starts with each prefix. */
 export async function openTab(page: Page, name: string, ...buttonPrefixes: string[]) {
   const tab = page.getByRole('tab', { name });
+  const title = page.getByRole('heading', { name, level: 1 });
   await tab.click();
   // A press on the focused tab pops its stack.
-  await tab.click();
-  await page.getByRole('heading', { name, level: 1 }).waitFor();
+  if (!(await title.isVisible())) await tab.click();
+  await title.waitFor();
   for (const prefix of buttonPrefixes) await findButton(page, prefix).click();
 }
 

@@ -29,10 +29,6 @@ export const CUSTODY_SCREENS: ScreenChecks = {
     await openTab(page, 'Custody');
     await checkAccessibility(findButton(page, 'Accept'));
   },
-  async DiscrepanciesScreen(page) {
-    await openTab(page, 'Inventory', 'Fentanyl.*S-SHORT', 'Review discrepancy');
-    await checkAccessibility(button(page, 'Resolve'));
-  },
   async KitsScreen(page) {
     await openTab(page, 'Custody', 'Boxes');
     await checkAccessibility(button(page, 'Fill to par'));
@@ -140,6 +136,14 @@ export const CUSTODY_SCREENS: ScreenChecks = {
   async ConfirmExpiryScreen(page) {
     await openTab(page, 'Custody', 'Disposal');
     await checkFlow(findButton(page, 'Confirm expiry'));
+  },
+};
+
+/** The screens that open from an item in Inventory. */
+export const ITEM_SCREENS: ScreenChecks = {
+  async DiscrepanciesScreen(page) {
+    await openTab(page, 'Inventory', 'Fentanyl.*S-SHORT', 'Review discrepancy');
+    await checkAccessibility(button(page, 'Resolve'));
   },
   async ResolveScreen(page) {
     await openTab(page, 'Inventory', 'Fentanyl.*S-SHORT', 'Review discrepancy');

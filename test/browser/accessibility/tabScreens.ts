@@ -4,8 +4,9 @@ import { SIZES } from '../support/tablet';
 
 import { checkSheet, findButton, openTab, type ScreenChecks } from './checks';
 
-/** Each check starts and ends with the tab bar visible. */
-export const TAB_SCREENS: ScreenChecks = {
+// Each check starts and ends with the tab bar visible.
+
+export const OVERVIEW_SCREENS: ScreenChecks = {
   async DashboardScreen(page) {
     await openTab(page, 'Dashboard');
     await checkAccessibility(page.getByText('Latest activity'));
@@ -32,7 +33,9 @@ export const TAB_SCREENS: ScreenChecks = {
     await checkAccessibility(page.getByText('Drugs given'));
     await checkSheet(button(page, 'Close record'));
   },
+};
 
+export const REPORT_SCREENS: ScreenChecks = {
   async ReportsHomeScreen(page) {
     await openTab(page, 'Reports');
     await checkAccessibility(page.getByRole('img', { name: 'Units by day' }));
@@ -55,7 +58,9 @@ export const TAB_SCREENS: ScreenChecks = {
     await openTab(page, 'Reports', 'Diversion review');
     await checkAccessibility(page.getByText('This person'));
   },
+};
 
+export const SETTINGS_SCREENS: ScreenChecks = {
   async SettingsHomeScreen(page) {
     await openTab(page, 'Settings');
     await checkAccessibility(page.getByText('Your account'));
