@@ -38,6 +38,7 @@ test('inventory is searched, and filtered by unit, drug, state and expiry', asyn
 
   await page.getByRole('searchbox').fill('kx-40');
   await expect(itemRows(page)).toHaveText([/S-1/]);
+  await expect(page.getByText('KX-40', { exact: true })).toBeVisible();
   await page.getByRole('searchbox').fill('s-4');
   await tap(page, 'Search past items');
   await expect(itemRows(page)).toHaveText([/S-4.*Wasted/]);

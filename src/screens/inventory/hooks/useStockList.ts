@@ -18,6 +18,8 @@ export interface StockList {
   paging?: Paged<Item>;
   /** "46 items in 8 units" */
   summary: string;
+  /** True while `rows` still reflects the previous search text. */
+  isStale: boolean;
 }
 
 // Sorting 10,000 items by locale takes too long on a tablet.
@@ -73,5 +75,8 @@ export function useStockList(typed: string, filters: StockFilters): StockList {
     },
     isEnded(state),
   );
-  return isEnded(state) ? { rows: paging.rows, paging, summary } : { rows: found, summary };
+  const isStale = search !== typed.trim();
+  return isEnded(state)
+    ? { rows: paging.rows, paging, summary, isStale }
+    : { rows: found, summary, isStale };
 }
