@@ -18,7 +18,9 @@
   box-shadow: 0 8px 24px rgb(0 0 0 / 25%);
   color: white;
   font:
-    14px/1.35 system-ui,
+    14px/1.35 -apple-system,
+    'Segoe UI',
+    Roboto,
     sans-serif;
   text-align: left;
   cursor: pointer;

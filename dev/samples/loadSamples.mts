@@ -14,6 +14,7 @@ import type { Services } from '../../server/src/services';
 import { openAccounts } from '../../server/src/staff/create';
 import { staff } from '../../server/src/staff/tables';
 import { ApiClient } from '../crew/apiClient.mts';
+import { portraitOf } from '../crew/pictures.mts';
 import type { SimulatorOptions } from '../simulator/simulator.mts';
 
 import { ems } from './ems.mts';
@@ -77,6 +78,8 @@ async function found(
       drugs: keysOf(setup?.drugs),
     },
   });
+  const photoUrl = await api.upload(portraitOf(admin.name));
+  await api.call('PATCH', `/staff/${admin.id}`, { photoUrl });
   return new Organisation(api, admin, server.clock, await api.call('GET', '/working-set'));
 }
 
