@@ -65,7 +65,7 @@ describe('an untouched ledger', () => {
     const { admin, medic, partner } = agency;
     const witnessed = { witness: medic };
     const bag = await agency.receive(
-      { qty: 20, note: 'Ünï "q" \\ 💉\n\u2028' },
+      { qty: 20, note: 'Ünï "q" \\ 💉\t\n\u2028' },
       { at: '2026-03-08T01:59:59.1239-06:00' },
     );
     await checkpoint();

@@ -1,3 +1,4 @@
+import { drugMatcher } from '@vialtrail/core/codes/catalogue';
 import type { Drug } from '@vialtrail/core/contract/directory';
 import type { FillRow } from '@vialtrail/core/contract/fills';
 import type { Dose, Item } from '@vialtrail/core/contract/stock';
@@ -5,7 +6,7 @@ import { fillKey } from '@vialtrail/core/custody/fills';
 import { joinParts } from '@vialtrail/core/stock/fillParts';
 import { byEarliestExpiry } from '@vialtrail/core/stock/picking';
 import { addDays, dateIn, earlier, toInstant } from '@vialtrail/core/time';
-import { and, eq, gte, isNull, ne, not, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, ne, not, sql } from 'drizzle-orm';
 
 import { companyById } from '../company/queries';
 import { events } from '../custody/tables';
@@ -28,7 +29,7 @@ export interface Scope {
 /** As much of the record as decides an import. */
 export interface Book extends Scope {
   drugs: Drug[];
-  /** Loose and on hand, earliest expiry first. */
+  /** Of the rows' drugs: loose and on hand, earliest expiry first. */
   bottles: Item[];
   /** The fills on the record that share a key with one of the rows. */
   fills: Dose[];
@@ -57,6 +58,8 @@ export async function bookFor(db: Queryable, scope: Scope, rows: FillRow[]): Pro
   const since = addDays(rows.map((row) => row.fillDate).reduce(earlier, today), -1);
 
   const catalogue = await db.select().from(drugs).where(eq(drugs.companyId, companyId));
+  const findDrugs = drugMatcher(catalogue);
+  const drugIds = new Set(rows.flatMap(({ ndc }) => findDrugs(ndc)).map(({ drugId }) => drugId));
   // Before the fills, so that a fill that lands in between is seen as a repeat, not as an overdraw.
   const bottles = await db
     .select()
@@ -64,6 +67,7 @@ export async function bookFor(db: Queryable, scope: Scope, rows: FillRow[]): Pro
     .where(
       and(
         eq(items.companyId, companyId),
+        inArray(items.drugId, [...drugIds]),
         isOnHand,
         isNull(items.kitId),
         isNull(items.releasedAt),

@@ -94,10 +94,14 @@ export async function linesOfDays(
       ),
     )
     .groupBy(date, drugId);
+  // A subquery, because PostgreSQL plans a join as a scan of all items.
+  const itemDrugId = db
+    .select({ drugId: items.drugId })
+    .from(items)
+    .where(eq(items.id, discrepancies.itemId));
   const opened = await db
-    .select({ date: openedOn, drugId: items.drugId, discrepancies: count() })
+    .select({ date: openedOn, drugId: sql<string>`${itemDrugId}`, discrepancies: count() })
     .from(discrepancies)
-    .innerJoin(items, eq(items.id, discrepancies.itemId))
     .where(discrepanciesOpened(scope, period))
     .groupBy(sql`1, 2`);
 
