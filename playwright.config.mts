@@ -16,7 +16,7 @@ export default defineConfig({
     launchOptions: { args: ['--force-device-scale-factor=0.5'] },
     locale: 'en-US',
     timezoneId: 'America/Chicago',
-    permissions: ['camera'],
+    permissions: [],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { equip } from '../../server/test/support/custody';
 
 import { button, describeLoss, enterSeal, field, signAs } from './steps/witnessing';
-import { drawSignature, signIn, SIZES } from './support/tablet';
+import { drawSignature, openSignedIn, SIZES } from './support/tablet';
 import { expect, test } from './support/test';
 
 test('a refused code stays in its field, and the next scan replaces it', async ({
@@ -12,7 +12,7 @@ test('a refused code stays in its field, and the next scan replaces it', async (
   server,
 }) => {
   const item = await (await equip(agency, server.clock)).receive();
-  await signIn(page, agency.admin);
+  await openSignedIn(page, agency.admin);
   await button(page, 'Record loss').click();
 
   await enterSeal(page, 'S-MISTYPED');
@@ -30,7 +30,7 @@ test('a dot is no signature, and a signature outlasts a turn to a narrow screen'
 }) => {
   const { receive, medic } = await equip(agency, server.clock);
   const { bagSeal } = await receive();
-  await signIn(page, agency.admin);
+  await openSignedIn(page, agency.admin);
   await button(page, 'Record loss').click();
   await describeLoss(page, { seal: bagSeal, kind: 'Breakage', qty: 1, reason: 'Dropped' });
 

@@ -10,7 +10,7 @@ import {
   clickContinue,
   signAs,
 } from './steps/witnessing';
-import { signIn } from './support/tablet';
+import { openSignedIn } from './support/tablet';
 import { expect } from './support/test';
 
 test('a split reseals the bag that it opens, and labels the new part', async ({
@@ -19,7 +19,7 @@ test('a split reseals the bag that it opens, and labels the new part', async ({
 }) => {
   const { admin, medic } = custody;
   await custody.receive({ bagSeal: 'S-1' });
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
 
   await openInCustody(page, 'Split');
   await enterSeal(page, 'S-1');
@@ -51,7 +51,7 @@ test('past-date stock is destroyed together, and a vial that is missing stays on
   const whole = await custody.receive({ bagSeal: 'S-1', expiry: '2020-01-31', qty: 4 });
   const short = await custody.receive({ bagSeal: 'S-2', expiry: '2020-02-29' });
   await custody.receive();
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
 
   await openInCustody(page, 'Disposal');
   await confirmExpiries(page, admin);

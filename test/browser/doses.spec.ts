@@ -11,7 +11,7 @@ import {
   clickContinue,
   signAs,
 } from './steps/witnessing';
-import { signIn } from './support/tablet';
+import { openSignedIn } from './support/tablet';
 import { expect } from './support/test';
 
 test.use({ companyFields: { setup: 'fire' } });
@@ -30,7 +30,7 @@ test('a dose and its waste are signed offline, and reach the server in order', a
     toUnitId: ambulance.id,
     toStaffId: medic.id,
   });
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await page.getByRole('tab', { name: 'Custody' }).click();
   await button(page, /^Doses/).click();
   await expect(page.getByText('Nothing is recorded yet')).toBeVisible();
@@ -61,7 +61,7 @@ test('a dose in mL spans two vials, is repeated from the rest, and the last of i
   await custody.record(
     ['F-1', 'F-2', 'F-3'].map((bagSeal) => receipt({ bagSeal, qty: 1, unsealed: true })),
   );
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await page.getByRole('tab', { name: 'Custody' }).click();
 
   await button(page, /^Record dose/).click();
@@ -106,7 +106,7 @@ test('amendments state a missing amount, and correct a settled dose and an empty
     [dose(vial, { amount: 100, reference: 'A-1' }), dose(bag, { reference: 'B-1' })],
     { actor: medic },
   );
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await page.getByRole('tab', { name: 'Custody' }).click();
   await button(page, /^Doses/).click();
 

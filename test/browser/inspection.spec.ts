@@ -5,7 +5,7 @@ import { count, dose, on, waste } from '../../server/test/support/custody';
 import { runOnPostgres } from '../../server/test/support/database';
 
 import { test } from './steps/equipped';
-import { capturePrintedPage, captureSharedFile, signIn } from './support/tablet';
+import { capturePrintedPage, captureSharedFile, openSignedIn } from './support/tablet';
 import { expect } from './support/test';
 
 const button = (page: Page, name: string | RegExp) =>
@@ -25,7 +25,7 @@ test('loss cases run on the Dashboard until they are filed or judged not signifi
   const [stolen, short] = [await custody.receive(), await custody.receive()];
   for (const counted of [9, 10])
     await custody.resolve((await custody.record([count(short, counted)])).discrepancies[0].id);
-  await signIn(page, custody.admin);
+  await openSignedIn(page, custody.admin);
   await custody.record([{ type: 'lost', ...on(stolen), qty: 4, note: 'Locker forced' }], {
     witness: custody.medic,
   });
@@ -62,7 +62,7 @@ test('verification passes, then names an edited item and opens it', async ({
     custody.company.id,
     server.clock.now(),
   );
-  await signIn(page, custody.admin);
+  await openSignedIn(page, custody.admin);
   await openOversight(page, 'Verification');
   await expect(text(page, code)).toBeVisible();
   await button(page, 'Verify now').click();
@@ -93,7 +93,7 @@ test('the diversion review sets a person beside their peers, opens the events an
       custody.record([dose(bag)], { actor }),
     ),
   );
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await openOversight(page, 'Diversion review');
 
   await button(page, /^Morgan Medic.*Worth a review/).click();

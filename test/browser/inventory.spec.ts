@@ -3,7 +3,7 @@ import { addDays } from '@vialtrail/core/time';
 
 import { arrangeCustody, equip, handOver, waste } from '../../server/test/support/custody';
 
-import { signIn, SIZES, typeCode } from './support/tablet';
+import { openSignedIn, SIZES, typeCode } from './support/tablet';
 import { expect, test } from './support/test';
 
 const itemRows = (page: Page) => page.getByRole('button', { name: /S-\d+ ·/ });
@@ -30,7 +30,7 @@ test('inventory is searched, and filtered by unit, drug, state and expiry', asyn
     await tap(page, 'Show items');
   };
 
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await tap(page, 'Expiring in 30 days: 1');
   await expect(itemRows(page)).toHaveText([/S-3.*Expires/]);
   await page.getByRole('checkbox', { name: 'Expiring in 30 days' }).click();
@@ -58,7 +58,7 @@ test('a list that is longer than its lookahead scrolls to its last row', async (
   const { admin, receipt, record } = await equip(agency, server.clock);
   await record(Array.from({ length: 410 }, (_, index) => receipt({ bagSeal: `S-${index + 1}` })));
 
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await page.getByRole('tab', { name: 'Inventory' }).click();
   await itemRows(page).first().hover();
   await expect(async () => {
@@ -76,7 +76,7 @@ test("a scanned item's timeline shows each step with its evidence, and outlasts 
   const bag = await receive({ bagSeal: 'S-1' });
   await record(handOver(bag, medic), { witness: medic });
 
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await page.getByRole('tab', { name: 'Inventory' }).click();
   await tap(page, 'Scan');
   await typeCode(page.getByRole('textbox', { name: 'Seal, pack or badge code' }), 's-1');
@@ -116,7 +116,7 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
       ]);
       await page.clock.setFixedTime('2027-01-08T05:59:00Z');
 
-      await signIn(page, admin);
+      await openSignedIn(page, admin);
       const tile = page.getByRole('button', { name: 'Expiring in 30 days: 1' });
       await expect(tile).toContainText('First on January 7');
       await page.getByRole('tab', { name: 'Inventory' }).click();

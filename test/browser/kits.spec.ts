@@ -13,7 +13,7 @@ import {
   clickContinue,
   signAs,
 } from './steps/witnessing';
-import { signIn, typeCode } from './support/tablet';
+import { openSignedIn, typeCode } from './support/tablet';
 import { expect } from './support/test';
 
 test.use({ companyFields: { setup: 'ems' } });
@@ -29,7 +29,7 @@ test('a new pouch is filled, packed and unpacked offline, and it all arrives', a
   const late = await vial('F-1', '2099-12-31');
   const early = await vial('F-2', '2098-01-31');
   const middle = await vial('F-3', '2098-06-30');
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
 
   await openInCustody(page, 'Pouches');
   await button(page, 'Add your first pouch').click();
@@ -85,7 +85,7 @@ test('a pouch whose holder is away is topped up, counted under its seal and empt
   const { kit, items } = await custody.packKit([await custody.receive({ qty: 1 })], 'Pouch 9');
   await custody.record(handOver(items[0], medic, { scannedSeal: kit.seal }), { witness: medic });
   await custody.receive({ bagSeal: 'T-1', unsealed: true });
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
 
   await openKit(page, 'Pouches', 'Pouch 9');
   await moreActions(page, 'Pack');

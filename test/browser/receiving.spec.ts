@@ -3,7 +3,7 @@ import { waste } from '../../server/test/support/custody';
 import { test } from './steps/equipped';
 import { chooseLot, enterLot, enterPack, sealBags } from './steps/receiving';
 import { button, choose, closeReceipt, field, clickContinue, signAs } from './steps/witnessing';
-import { capturePrintedPage, signIn } from './support/tablet';
+import { capturePrintedPage, openSignedIn } from './support/tablet';
 import { expect } from './support/test';
 
 const GTIN = '00304099094224';
@@ -13,7 +13,7 @@ test('acceptance check 4: a lot of 10 under seal S-0001 is in stock, signed for'
   custody,
   camera,
 }) => {
-  await signIn(page, custody.admin);
+  await openSignedIn(page, custody.admin);
 
   await button(page, 'Receive').click();
   await camera.show(`(01)${GTIN}(17)680331(10)A1905`, 'gs1datamatrix');
@@ -42,7 +42,7 @@ test('a seal that the server refuses can be changed without starting again', asy
 }) => {
   const spent = await custody.receive({ bagSeal: 'S-0001' });
   await custody.record([waste(spent, 10)], { witness: custody.medic });
-  await signIn(page, custody.admin);
+  await openSignedIn(page, custody.admin);
 
   await button(page, 'Receive').click();
   await chooseLot(page, 'Fentanyl', 'B77', '2098-01-31');
@@ -68,7 +68,7 @@ test('a short tray becomes numbered vials with labels, and a lost separator gues
   const { admin, drug } = custody;
   await admin.patch('/company', { policy: { capabilities: ['numberedVials', 'unsealedStock'] } });
   await admin.patch(`/drugs/${drug.id}`, { barcodes: [{ code: '10857326005540', packCount: 25 }] });
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
 
   await button(page, 'Receive').click();
   await enterPack(page, '01108573260055401721102910A1905221042920115956137');

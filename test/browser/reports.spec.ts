@@ -6,7 +6,7 @@ import { runJobs } from '../../server/src/jobs/runJobs';
 import { arrangeCustody, breakage, dose, equip, waste } from '../../server/test/support/custody';
 
 import { openRecord, readPrintedRecord, takeInventory } from './steps/records';
-import { captureSharedFile, signIn } from './support/tablet';
+import { captureSharedFile, openSignedIn } from './support/tablet';
 import { expect, test } from './support/test';
 
 test.describe(() => {
@@ -27,7 +27,7 @@ test.describe(() => {
     });
 
     server.clock.set(instantAt(zone, today, '06:59'));
-    await signIn(page, agency.admin);
+    await openSignedIn(page, agency.admin);
     await expect(page.getByText('Live', { exact: true })).toBeVisible();
     server.clock.set(instantAt(zone, today, '07:00'));
     await runJobs(server);
@@ -54,7 +54,7 @@ test('two years of Schedule II records export whole, with users’ text as text'
   const doses = Array.from({ length: 60 }, () => dose(bag));
   await a.record([...doses, breakage(bag, 2, { note })], { witness: a.medic });
   await a.receive({ drugId: (await a.addDrug({ name: 'Midazolam', schedule: 'IV' })).id });
-  await signIn(page, a.admin);
+  await openSignedIn(page, a.admin);
 
   await openRecord(page, 'Register', { range: '2 years' });
   const { text, tables, pictures } = await readPrintedRecord(page);

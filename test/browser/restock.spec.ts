@@ -2,7 +2,7 @@ import { test } from './steps/equipped';
 import { countPiles, openInCustody, resealBags } from './steps/kits';
 import { printLabels } from './steps/stock';
 import { button, closeReceipt, enterCount, enterSeal, signAs } from './steps/witnessing';
-import { signIn } from './support/tablet';
+import { openSignedIn } from './support/tablet';
 import { expect } from './support/test';
 
 test.use({ companyFields: { setup: 'fire' } });
@@ -15,7 +15,7 @@ test('a restock from a sealed bag is sent and accepted offline, and a short bag 
   const { admin, medic, partner, ambulance, drug } = custody;
   await admin.patch(`/units/${ambulance.id}`, { par: [{ drugId: drug.id, qty: 4 }] });
   const bag = await custody.receive({ bagSeal: 'S-1' });
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await openInCustody(page, 'Restock');
   await context.setOffline(true);
 

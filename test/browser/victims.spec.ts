@@ -1,6 +1,6 @@
 import { dose, equip } from '../../server/test/support/custody';
 
-import { signIn } from './support/tablet';
+import { openSignedIn } from './support/tablet';
 import { expect, test } from './support/test';
 
 test('acceptance check 10: a reported victim appears within 5 seconds, without a refresh', async ({
@@ -8,7 +8,7 @@ test('acceptance check 10: a reported victim appears within 5 seconds, without a
   agency,
 }) => {
   const medic = await agency.addStaff();
-  await signIn(page, agency.admin);
+  await openSignedIn(page, agency.admin);
   await page.getByRole('tab', { name: 'Victims' }).click();
   await expect(page.getByText('No open victims')).toBeVisible();
 
@@ -36,7 +36,7 @@ test("a victim's doses lead to their events, a held one awaits review, and the r
   await record([dose(bag, { amount: 75, victimId: victim.id })], { actor: medic });
   await attempt([dose(bag, { amount: 50, victimId: victim.id })], { actor: medic, queued: true });
 
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await page.getByRole('button', { name: 'Active victims: 1. 1 yellow' }).click();
   await page.getByRole('button', { name: /T-7.*Fentanyl/ }).click();
   await expect(

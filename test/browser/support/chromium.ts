@@ -32,6 +32,7 @@ export const CHROMIUM_FLAGS = [
   '--deny-permission-prompts',
   // Software compositing takes less CPU time than an emulated GPU.
   '--disable-gpu',
+  '--in-process-gpu',
   // Headless Chromium still animates its own toolbar, for example when the camera starts.
   '--force-prefers-reduced-motion',
   '--animation-duration-scale=0',

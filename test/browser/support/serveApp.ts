@@ -21,7 +21,10 @@ const CONTENT_TYPES: Record<string, string> = {
  */
 export default async function serveApp() {
   if (process.env.APP_URL) return;
-  if (!process.env.REUSE_EXPORT) await runExpo(DEV_ROOT, ['export', '--platform', 'web']);
+  if (!process.env.REUSE_EXPORT) {
+    // Metro's default on two cores is one worker.
+    await runExpo(DEV_ROOT, ['export', '--platform', 'web', '--max-workers', '2']);
+  }
 
   const site = createServer(async (request, response) => {
     const { pathname } = new URL(request.url ?? '/', 'http://app');

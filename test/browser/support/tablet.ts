@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { Person } from '../../../server/test/support/agency';
 import { drawPhoto } from '../../../server/test/support/pictures';
 
 export const SIZES = {
@@ -23,6 +24,19 @@ export async function signIn(page: Page, person: { userId: string; password: str
   await password.fill(person.password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(password).toBeHidden();
+}
+
+/** Starts the app on a new page with a stored session, which is faster than `signIn`. */
+export async function openSignedIn(page: Page, person: Person) {
+  const { userId, password } = person;
+  const { staff, accessToken, refreshToken } = await person.create('/auth/signin', { userId, password });
+  const session = JSON.stringify({ account: staff, tokens: { accessToken, refreshToken } });
+  const initScript = await page.addInitScript((session) => {
+    localStorage.setItem('opened-before', 'yes');
+    localStorage.setItem('secret:sign-in', session);
+  }, session);
+  await page.goto('');
+  await initScript.dispose();
 }
 
 /** Types a code into the scanner's field, as a person does when it cannot be scanned. */

@@ -13,13 +13,15 @@ interface TestFixtures {
   server: TestServer;
   /** A fresh company with one admin. */
   agency: Agency;
+  /** Grants the camera permission, which other tests lack, and controls what the camera sees. */
+  camera: FakeCamera;
   /** Opens the app's page on another device, which has its own storage and network. */
   anotherTablet: () => Promise<Page>;
 }
 
 interface WorkerFixtures {
   sharedServer: TestServer;
-  camera: FakeCamera;
+  sharedCamera: FakeCamera;
 }
 
 async function withServer(provide: (server: TestServer) => Promise<void>) {
@@ -38,7 +40,7 @@ function failOnPageErrors(context: BrowserContext) {
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   sharedServer: [({}, provide) => withServer(provide), { scope: 'worker' }],
 
-  camera: [
+  sharedCamera: [
     async ({}, provide) => {
       const camera = await createFakeCamera();
       await provide(camera);
@@ -47,10 +49,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  launchOptions: ({ camera, launchOptions }, provide) =>
+  launchOptions: ({ sharedCamera, launchOptions }, provide) =>
     provide({
       executablePath: findChromium(),
-      args: [...CHROMIUM_FLAGS, ...camera.flags, ...(launchOptions.args ?? [])],
+      args: [...CHROMIUM_FLAGS, ...sharedCamera.flags, ...(launchOptions.args ?? [])],
     }),
 
   ownServer: [false, { option: true }],
@@ -64,9 +66,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   baseURL: ({ server }, provide) => provide(`${process.env.APP_URL}/?server=${server.url}`),
 
-  context: async ({ context, camera }, provide) => {
-    await camera.hide();
-    await provide(failOnPageErrors(context));
+  context: ({ context }, provide) => provide(failOnPageErrors(context)),
+
+  camera: async ({ context, sharedCamera }, provide) => {
+    await context.grantPermissions(['camera']);
+    await provide(sharedCamera);
+    await sharedCamera.hide();
   },
 
   anotherTablet: async ({ browser }, provide) => {
