@@ -1,9 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { idParams } from '@vialtrail/core/contract/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { insertGiven, prepare } from '../db/statements';
 import { found } from '../http/errors';
 import type { Feature } from '../http/feature';
 import { TAKES_FILE, uploadedFile } from '../http/upload';
@@ -14,6 +15,14 @@ import { media, mediaFiles } from './tables';
 import { checkUploadQuota } from './unused';
 
 const CACHE_SECONDS = 24 * 60 * 60;
+
+const insertPicture = prepare(
+  'insert_picture',
+  sql`
+    with inserted_media as (${insertGiven('rows', media, getTableColumns(media))})
+    insert into ${mediaFiles} (media_id, content_type, content)
+    values (${sql.placeholder('id')}, ${sql.placeholder('contentType')}, ${sql.placeholder('content')})`,
+);
 
 export const mediaRoutes: Feature = async (app, { db, clock }) => {
   app.post(
@@ -35,15 +44,8 @@ export const mediaRoutes: Feature = async (app, { db, clock }) => {
       const { contentType, inkSpan } = await inspectPicture(content);
       const id = randomUUID();
       const sha256 = createHash('sha256').update(content).digest('hex');
-      // One statement inserts both rows atomically, in one round trip.
-      const insertMedia = db
-        .insert(media)
-        .values({ id, companyId, uploadedBy, uploadedAt: clock.now(), sha256, inkSpan })
-        .returning({ id: media.id });
-      await db
-        .with(db.$with('inserted_media').as(insertMedia))
-        .insert(mediaFiles)
-        .values({ mediaId: id, contentType, content });
+      const row = { id, companyId, uploadedBy, uploadedAt: clock.now(), sha256, inkSpan };
+      await insertPicture(db, { rows: JSON.stringify([row]), id, contentType, content });
       return reply.status(201).send({ url: mediaUrl(id) });
     },
   );

@@ -29,7 +29,10 @@ export async function signIn(page: Page, person: { userId: string; password: str
 /** Starts the app on a new page with a stored session, which is faster than `signIn`. */
 export async function openSignedIn(page: Page, person: Person) {
   const { userId, password } = person;
-  const { staff, accessToken, refreshToken } = await person.create('/auth/signin', { userId, password });
+  const { staff, accessToken, refreshToken } = await person.create('/auth/signin', {
+    userId,
+    password,
+  });
   const session = JSON.stringify({ account: staff, tokens: { accessToken, refreshToken } });
   const initScript = await page.addInitScript((session) => {
     localStorage.setItem('opened-before', 'yes');
