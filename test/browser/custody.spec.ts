@@ -20,7 +20,7 @@ import {
   showBadge,
   signAs,
 } from './steps/witnessing';
-import { choosePhoto, drawSignature, signIn, SIZES, typeCode } from './support/tablet';
+import { choosePhoto, drawSignature, openSignedIn, SIZES, typeCode } from './support/tablet';
 import { expect } from './support/test';
 
 const eventsOf = async ({ admin }: Custody, item: { id: string }) =>
@@ -35,7 +35,7 @@ test('acceptance check 5: a hand-over counted one short is quarantined', async (
 }) => {
   const { admin, medic, ambulance } = custody;
   const bag = await custody.receive({ bagSeal: 'S-0001' });
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
 
   await button(page, 'Transfer').click();
   await camera.show('S-0001');
@@ -69,7 +69,7 @@ test('acceptance check 6: a resolved discrepancy returns the item to stock', asy
 }) => {
   const bag = await custody.receive();
   await custody.record([count(bag, 9)], { witness: custody.medic });
-  await signIn(page, custody.admin);
+  await openSignedIn(page, custody.admin);
 
   await openCustodyTab(page);
   await button(page, /1 vial short/).click();
@@ -96,7 +96,7 @@ test.describe('with the camera denied', () => {
     custody,
   }) => {
     const bag = await custody.receive();
-    await signIn(page, custody.admin);
+    await openSignedIn(page, custody.admin);
 
     await button(page, 'Record loss').click();
     await expect(page.getByText('The camera is off')).toBeVisible();
@@ -127,7 +127,7 @@ test.describe('with the camera denied', () => {
 
 test('acceptance check 8: wasting 12 of 10 is rejected', async ({ page, custody }) => {
   const bag = await custody.receive();
-  await signIn(page, custody.admin);
+  await openSignedIn(page, custody.admin);
 
   await button(page, 'Record loss').click();
   await describeLoss(page, { seal: bag.bagSeal, kind: 'Waste', qty: 12, reason: 'Recalled' });
@@ -153,7 +153,7 @@ test('a bag is handed over in at most 8 taps, and a four-drug box in 12', async 
   );
   const { kit } = await custody.packKit(contents);
   const bag = await custody.receive();
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
 
   const tapsToHandOver = (handing: Parameters<typeof handOverOnScreen>[1]) =>
     countTaps(page, async () => {
@@ -181,7 +181,7 @@ test('stock is sent for an absent custodian and accepted, or taken back', async 
   const sent = await custody.receive({ toStaffId: away.id });
   const recalled = await custody.receive();
   await custody.record([handOver(recalled, partner)[0]], { witness: medic });
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
 
   await openCustodyTab(page);
   await button(page, 'Transfer').click();
@@ -224,7 +224,7 @@ test('a wrong seal blocks a hand-over until it is replaced, and then it carries 
 }) => {
   const { admin, medic } = custody;
   const bag = await custody.receive({ bagSeal: 'S-0001' });
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
 
   await button(page, 'Transfer').click();
   await enterSeal(page, 'S-0007');
@@ -261,7 +261,7 @@ test('a change to what was signed takes a new signature, and leaving on a mismat
   custody,
 }) => {
   const bag = await custody.receive();
-  await signIn(page, custody.admin);
+  await openSignedIn(page, custody.admin);
 
   await button(page, 'Record loss').click();
   await describeLoss(page, { seal: bag.bagSeal, kind: 'Waste', qty: 1, reason: 'Cloudy' });
@@ -285,7 +285,7 @@ test('a change to what was signed takes a new signature, and leaving on a mismat
 test('a resolution takes a fresh count once the record has moved', async ({ page, custody }) => {
   const bag = await custody.receive();
   await custody.record([count(bag, 9)], { witness: custody.medic });
-  await signIn(page, custody.admin);
+  await openSignedIn(page, custody.admin);
 
   await openCustodyTab(page);
   await button(page, /1 vial short/).click();
@@ -312,7 +312,7 @@ test('a pouch is checked out, resealed on suspicion of tampering, and checked in
   const vials = [await custody.receive({ qty: 1 }), await custody.receive({ qty: 1 })];
   const { kit } = await custody.packKit(vials, 'Pouch 4');
   const vialsNow = () => Promise.all(vials.map(custody.current));
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await openCustodyTab(page);
 
   await button(page, 'Check out').click();
@@ -347,7 +347,7 @@ test('an admin confirms an expiry alone, and the stock stays on hand', async ({
   custody,
 }) => {
   const bag = await custody.receive({ expiry: '2020-01-31' });
-  await signIn(page, custody.admin);
+  await openSignedIn(page, custody.admin);
 
   await button(page, 'Record loss').click();
   await enterSeal(page, bag.bagSeal);
@@ -360,7 +360,7 @@ test('an admin confirms an expiry alone, and the stock stays on hand', async ({
 
 test('a signature and a photo outlast a rotation', async ({ page, custody }) => {
   const bag = await custody.receive();
-  await signIn(page, custody.admin);
+  await openSignedIn(page, custody.admin);
 
   await button(page, 'Transfer').click();
   await enterSeal(page, bag.bagSeal);
@@ -390,7 +390,7 @@ test.describe('on a phone', () => {
 
   test('stock is received, handed over short, resolved and wasted', async ({ page, custody }) => {
     const { admin, medic } = custody;
-    await signIn(page, admin);
+    await openSignedIn(page, admin);
     await openCustodyTab(page);
 
     await button(page, 'Receive').click();

@@ -1,6 +1,6 @@
 import { dose, equip } from '../../server/test/support/custody';
 
-import { signIn } from './support/tablet';
+import { openSignedIn } from './support/tablet';
 import { expect, test } from './support/test';
 
 test.use({ companyFields: { setup: 'ems' } });
@@ -13,7 +13,7 @@ test("the dashboard follows the field, lists a leaver's stock and opens an actio
   const { admin, medic, ambulance, receive, record } = await equip(agency, server.clock);
   const bag = await receive({ toUnitId: ambulance.id, toStaffId: medic.id });
   const row = (name: RegExp) => page.getByRole('button', { name });
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await expect(row(/10 vials of fentanyl received/)).toBeVisible();
 
   await record([dose(bag, { amount: 75 })], { actor: medic });
@@ -35,7 +35,7 @@ test('a large delivery floods neither the feed nor an inventory that a flow cove
   await receive({ qty: 7 });
   await record(Array.from({ length: 150 }, () => receipt()));
 
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await expect(page.getByRole('button', { name: / received/ })).toHaveText([
     /Many items/,
     /7 vials/,

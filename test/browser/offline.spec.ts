@@ -18,7 +18,7 @@ import {
   signAs,
 } from './steps/witnessing';
 import { seedOutbox, readStoredFile } from './support/outbox';
-import { openApp, signIn } from './support/tablet';
+import { openApp, openSignedIn, signIn } from './support/tablet';
 import { expect } from './support/test';
 
 const waitingBanner = (page: Page) => button(page, /waiting to be sent/);
@@ -29,7 +29,7 @@ async function eventsOnServer({ admin }: Custody) {
 }
 
 async function signInAndGoOffline(page: Page, person: Custody['admin']) {
-  await signIn(page, person);
+  await openSignedIn(page, person);
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
   await page.context().setOffline(true);
   await expect(button(page, /Offline, last updated/)).toBeVisible();
@@ -78,7 +78,7 @@ test('the app starts offline, with the stock and the history that was looked at'
   custody,
 }) => {
   await custody.receive({ bagSeal: 'S-0001' });
-  await signIn(page, custody.admin);
+  await openSignedIn(page, custody.admin);
   const received = page.getByRole('article', { name: '10 vials received' });
   await openItem(page, /S-0001/);
   await expect(received).toBeVisible();
@@ -201,7 +201,7 @@ test('50 waiting actions outlast restarts, and each arrives once, in order', asy
 test('a refused action can be removed from the outbox or sent again', async ({ page, custody }) => {
   const { admin, medic, company } = custody;
   const bag = await custody.receive();
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await seedOutbox(page, { id: admin.id, companyId: company.id }, [
     signed([breakage(bag, 1)], admin, medic),
     signed([breakage(bag, 2)], admin, medic),

@@ -4,14 +4,14 @@ import type { Person } from '../../server/test/support/agency';
 import { clientOf } from '../../server/test/support/client';
 import { equip } from '../../server/test/support/custody';
 
-import { choosePhoto, capturePrintedPage, signIn, typeCode } from './support/tablet';
+import { choosePhoto, capturePrintedPage, openSignedIn, signIn, typeCode } from './support/tablet';
 import { expect, test } from './support/test';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
 async function openSetting(page: Page, admin: Person, title: string) {
-  await signIn(page, admin);
+  await openSignedIn(page, admin);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await button(page, new RegExp(`^${title}`)).click();
 }
