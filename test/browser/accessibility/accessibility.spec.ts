@@ -54,7 +54,7 @@ async function seedCompany(custody: Custody) {
   ]);
 }
 
-test.use({ companyFields: { setup: 'fire' } });
+test.use({ companyFields: { setup: 'fire' }, permissions: [] });
 
 test('every screen that src/navigation imports has an accessibility check', async () => {
   const checkedScreens = [AUTH_SCREENS, ...SIGNED_IN_GROUPS].flatMap(Object.keys);

@@ -15,7 +15,7 @@ export async function checkAccessibility(content: Locator) {
   const { violations } = await new AxeBuilder({ page, axeSource })
     // Legacy mode avoids a helper tab per scan. It skips cross-origin frames; the app has none.
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ reporter: 'no-passes' })
     .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
