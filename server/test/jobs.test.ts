@@ -61,7 +61,7 @@ test('the daily report is made once, at the report time, with a checkpoint', asy
   expect(await alertsAt(11, '07:00')).toMatchObject([
     {
       title: 'Daily report for January 10',
-      body: '3 used, 2 wasted, 1 broken.',
+      body: '3 units used, 2 wasted, 1 broken.',
       subject: { type: 'daily_report', id: '2027-01-10' },
     },
   ]);

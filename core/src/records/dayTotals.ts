@@ -1,10 +1,10 @@
 import type { DayFigures } from '../contract/reports';
 import { countText } from '../words/quantities';
 
-/** "4 used, 2 wasted, 1 discrepancy" */
+/** "4 units used, 2 wasted, 1 discrepancy" */
 export function dayTotalsText(day: DayFigures): string {
   const totals: [count: number, one: string, many?: string][] = [
-    [day.usage, 'used'],
+    [day.usage, 'unit used', 'units used'],
     [day.waste, 'wasted'],
     [day.breakage, 'broken'],
     [day.expired, 'expired'],

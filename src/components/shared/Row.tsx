@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   line: { alignItems: 'center', columnGap: space.gap, flex: 1, flexDirection: 'row' },
   wrapping: { flexWrap: 'wrap', rowGap: space.xs },
   words: { flexBasis: 0, flexGrow: 1, flexShrink: 1, gap: 1 },
-  unsqueezed: { flexBasis: 180 },
+  unsqueezed: { flexBasis: 164 },
   pill: { maxWidth: '100%' },
   figures: { alignItems: 'flex-end', gap: 1, maxWidth: '48%' },
   right: { textAlign: 'right' },

@@ -19,6 +19,6 @@ export async function checkAccessibility(content: Locator) {
     .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+    .flatMap(({ id, help, nodes }) => nodes.map((node) => `${id}: ${help}: ${node.html}`));
   expect.soft(findings, `axe violations at ${content}`).toEqual([]);
 }
