@@ -23,7 +23,7 @@ import { printableOf } from './printable';
 import { openScope, type Scope } from './scope';
 
 // Small enough that V8 does not promote a batch to the old generation, which would grow the heap.
-const EXPORT_BATCH_ROWS = 250;
+const EXPORT_BATCH_ROWS = 100;
 
 function pageSchemaOf(columns: Column[]): z.ZodType {
   const cells = columns.map(({ key, label, kind }) => [
