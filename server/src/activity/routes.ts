@@ -30,7 +30,7 @@ export const activityRoutes: Feature = async (app, { db }) => {
     '/activity',
     {
       schema: {
-        summary: 'Changes to staff, access and the catalogue, newest first',
+        summary: 'Changes to staff, access and the catalog, newest first',
         querystring: pageQuery,
         response: { 200: pageOf(activitySchema) },
       },

@@ -147,7 +147,7 @@ export async function enrol(
   const gone = new HttpError(
     410,
     'enrolment_gone',
-    'This enrolment code has been used or has expired. Sign in with your user ID, or ask your admin.',
+    'This enrollment code has been used or has expired. Sign in with your user ID, or ask your admin.',
   );
   const holder = await findHolder(
     services.db,

@@ -65,7 +65,7 @@ export const authRoutes: Feature = async (app, services) => {
     {
       config: { access: 'public' },
       schema: {
-        summary: "Set a first password with a badge's enrolment token",
+        summary: "Set a first password with a badge's enrollment token",
         body: enrolmentSchema,
         response,
       },

@@ -24,7 +24,7 @@ export const companyRoutes: Feature = async (app, services) => {
     {
       config,
       schema: {
-        summary: 'The kinds of organisation, with their starter lists',
+        summary: 'The kinds of organization, with their starter lists',
         response: { 200: pageOf(setupSchema) },
       },
     },

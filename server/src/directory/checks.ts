@@ -21,6 +21,6 @@ export async function checkPar(db: Queryable, companyId: string, par: Par = []):
     and(eq(drugs.companyId, companyId), inArray(drugs.id, drugIds)),
   );
   if (known < par.length) {
-    throw invalidField('par', 'Each par level must name a different drug from your catalogue');
+    throw invalidField('par', 'Each par level must name a different drug from your catalog');
   }
 }

@@ -96,7 +96,7 @@ export const staffRoutes: Feature = async (app, services) => {
     '/staff/:id/reset-password',
     {
       schema: {
-        summary: 'Issue a new temporary password and enrolment token',
+        summary: 'Issue a new temporary password and enrollment token',
         params: idParams,
         response: { 200: credentialedStaffSchema },
       },
