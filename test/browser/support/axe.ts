@@ -16,6 +16,8 @@ export async function checkAccessibility(content: Locator) {
     // Legacy mode avoids a helper tab per scan. It skips cross-origin frames; the app has none.
     .setLegacyMode()
     .options({ reporter: 'no-passes' })
+    // This slow rule has moderate impact, so it cannot fail the check.
+    .disableRules('region')
     .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
