@@ -4,6 +4,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { extname, join } from 'node:path';
 
+import type { FullConfig } from '@playwright/test';
+
 import { DEV_ROOT, runExpo } from '../../../dev/expo.mts';
 
 const EXPORT = join(DEV_ROOT, 'dist');
@@ -19,11 +21,13 @@ const CONTENT_TYPES: Record<string, string> = {
  * Exports the app once and serves it to every test. APP_URL names a running Metro to use instead,
  * and REUSE_EXPORT=1 serves the last export.
  */
-export default async function serveApp() {
+export default async function serveApp({ metadata }: FullConfig) {
   if (process.env.APP_URL) return;
   if (!process.env.REUSE_EXPORT) {
     // Metro's default on two cores is one worker.
-    await runExpo(DEV_ROOT, ['export', '--platform', 'web', '--max-workers', '2']);
+    const exportArgs = ['export', '--platform', 'web', '--max-workers', '2'];
+    // Minifying is slow, and only the benchmark needs it.
+    await runExpo(DEV_ROOT, metadata.minify ? exportArgs : [...exportArgs, '--no-minify']);
   }
 
   const site = createServer(async (request, response) => {
