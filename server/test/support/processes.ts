@@ -6,6 +6,9 @@ import { TEST_SECRET } from './server';
 
 type Environment = Record<string, string | undefined>;
 
+// The same limit as `npm run server`.
+const HEAP_LIMIT_FLAG = '--max-old-space-size=1024';
+
 function fromSource(entry: string) {
   return ['--import', 'tsx', fileURLToPath(new URL(`../../src/${entry}.ts`, import.meta.url))];
 }
@@ -19,7 +22,7 @@ function launch(nodeArguments: string[], environment: Environment) {
     DATABASE_POOL_SIZE: '4',
     ...environment,
   };
-  const child = spawn(process.execPath, nodeArguments, { env });
+  const child = spawn(process.execPath, [HEAP_LIMIT_FLAG, ...nodeArguments], { env });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', (text) => (output.stdout += text));
   child.stderr.on('data', (text) => (output.stderr += text));
