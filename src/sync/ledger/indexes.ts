@@ -4,22 +4,19 @@ import type { Dose, Kit } from '@vialtrail/core/contract/stock';
 import { badgeKey } from '@vialtrail/core/custody/badges';
 import { sealKey } from '@vialtrail/core/custody/seals';
 
+import { memoizeByTable } from './memoizeByTable';
+
 type Index<Row> = (table: ReadonlyMap<string, Row>) => ReadonlyMap<string, Row[]>;
 
-/** Built on first use, once for each version of a table. */
-function indexBy<Row>(keyOf: (row: Row) => string | null): Index<Row> {
-  const built = new WeakMap<object, Map<string, Row[]>>();
-  return (table) => {
-    const known = built.get(table);
-    if (known) return known;
+function indexBy<Row>(getKey: (row: Row) => string | null): Index<Row> {
+  return memoizeByTable((table) => {
     const index = new Map<string, Row[]>();
     for (const row of table.values()) {
-      const key = keyOf(row);
+      const key = getKey(row);
       if (key) index.set(key, index.get(key)?.concat([row]) ?? [row]);
     }
-    built.set(table, index);
     return index;
-  };
+  });
 }
 
 export const kitsBySeal = indexBy<Kit>((kit) => kit.seal && sealKey(kit.seal));
