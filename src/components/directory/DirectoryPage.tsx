@@ -17,6 +17,7 @@ import {
   SearchField,
   SplitView,
   useIsWide,
+  useSelectFirstRow,
   Card,
   EmptyState,
 } from '../shared';
@@ -81,8 +82,8 @@ export function DirectoryPage<Entry extends { id: string }>({
     return listed.filter((row) => matches(row.title, row.subtitle, row.keywords));
   }, [listed, search]);
 
-  const shownId = selectedId ?? (wide ? found[0]?.id : undefined);
-  const shown = shownId ? records.get(shownId) : undefined;
+  useSelectFirstRow({ rows: found, selectedId, onSelect, isFiltered: search !== '' });
+  const shown = selectedId ? records.get(selectedId) : undefined;
   const add = (): void => navigation.setParams({ add: true });
 
   return (
@@ -125,7 +126,7 @@ export function DirectoryPage<Entry extends { id: string }>({
                   <Row
                     {...row}
                     pill={inactive ? { label: 'Inactive' } : row.pill}
-                    selected={id === shownId}
+                    selected={id === selectedId}
                     onPress={() => onSelect(id)}
                   />
                 )}

@@ -15,12 +15,12 @@ export function InventoryScreen(): ReactElement {
   const list = useStockList(view.search, view.filters);
   const [scanning, setScanning] = useState(false);
 
-  // The detail pane has Transfer and Record loss, so it must not show an item that a search excludes.
-  const isFiltered = view.search !== '' || Object.values(view.filters).some(Boolean);
-  const isSelectionExcluded = isFiltered && !list.rows.some(({ id }) => id === view.itemId);
-  const selectedId = isSelectionExcluded ? undefined : view.itemId;
-  const firstRowId = list.isStale ? undefined : list.rows[0]?.id;
-  useSelectFirstRow(firstRowId, selectedId, (itemId) => change({ itemId }));
+  useSelectFirstRow({
+    rows: list.isStale ? [] : list.rows,
+    selectedId: view.itemId,
+    onSelect: (itemId) => change({ itemId }),
+    isFiltered: view.search !== '' || Object.values(view.filters).some(Boolean),
+  });
 
   return (
     <Page

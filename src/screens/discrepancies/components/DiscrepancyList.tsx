@@ -24,7 +24,7 @@ export function DiscrepancyList({ selectedId, onSelect }: Props): ReactElement {
   const [showsResolved, setShowsResolved] = useState(false);
   const open = useOpenDiscrepancies();
   const resolved = useResolvedDiscrepancies(showsResolved);
-  useSelectFirstRow((showsResolved ? resolved.rows : open)[0]?.id, selectedId, onSelect);
+  useSelectFirstRow({ rows: showsResolved ? resolved.rows : open, selectedId, onSelect });
   const changeView = (isResolved: boolean): void => {
     setShowsResolved(isResolved);
     onSelect(undefined);

@@ -3,7 +3,7 @@ import type { DateRange } from '@vialtrail/core/records/ranges';
 import { monthStart } from '@vialtrail/core/review/months';
 import { useEffect, useState } from 'react';
 
-import { useIsWide } from '../../../components/shared';
+import { useSelectFirstRow } from '../../../components/shared';
 import { useReviewedPeople } from '../../../hooks/review/useReviewedPeople';
 import { useToday } from '../../../hooks/useNow';
 import type { Paged } from '../../../hooks/usePagedQuery';
@@ -26,7 +26,6 @@ export interface ReviewView {
 
 export function useReviewView(): ReviewView {
   const today = useToday();
-  const wide = useIsWide();
   const [months, setMonths] = useState(12);
   const [typed, setTyped] = useState('');
   const [search, setSearch] = useState('');
@@ -38,7 +37,7 @@ export function useReviewView(): ReviewView {
 
   const range = { from: monthStart(today, -months), to: today };
   const people = useReviewedPeople(range, search);
-  const selected =
-    people.rows.find(({ id }) => id === selectedId) ?? (wide ? people.rows[0] : undefined);
+  useSelectFirstRow({ rows: people.rows, selectedId, onSelect: select, isFiltered: true });
+  const selected = people.rows.find(({ id }) => id === selectedId);
   return { months, setMonths, range, typed, setTyped, search, people, selected, select };
 }

@@ -56,7 +56,8 @@ export function DoseList({
   const reference = useDeferredValue(typed.trim());
   const history = useDoses(reference, view === 'all');
   const doses = view === 'all' ? joinParts(history.rows) : unsettled[view];
-  useSelectFirstRow(doses[0]?.id, selectedId, onSelect);
+  const isFiltered = view === 'all' && reference !== '';
+  useSelectFirstRow({ rows: doses, selectedId, onSelect, isFiltered });
   const rows = {
     rows: doses,
     keyOf: ({ id }: Dose) => id,

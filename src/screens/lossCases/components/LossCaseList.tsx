@@ -28,7 +28,7 @@ interface Props {
 export function LossCaseList({ selectedId, onSelect }: Props): ReactElement {
   const [status, setStatus] = useState<LossCase['status']>('open');
   const cases = useLossCases(status);
-  useSelectFirstRow(cases.rows[0]?.id, selectedId, onSelect);
+  useSelectFirstRow({ rows: cases.rows, selectedId, onSelect });
   const unresolved = useOpenDiscrepancies().filter(suggestsLoss).length;
   const openPlace = useOpenPlace();
   const empty: Record<LossCase['status'], EmptyStateProps> = {

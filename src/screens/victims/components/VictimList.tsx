@@ -54,7 +54,7 @@ export function VictimList({ selectedId, onSelect }: Props): ReactElement {
   const [view, setView] = useState<'open' | 'closed'>('open');
   const [search, setSearch] = useState('');
   const list = useVictimList(view, search);
-  useSelectFirstRow(list.rows[0]?.id, selectedId, onSelect);
+  useSelectFirstRow({ rows: list.rows, selectedId, onSelect, isFiltered: search !== '' });
 
   const renderVictim = ({ doses = [], heldDoses = [], ...victim }: ListedVictim): ReactElement => {
     const given = dotted(
