@@ -10,7 +10,7 @@ import { column } from '../reports/machinery/columns';
 import { defineReport } from '../reports/machinery/definition';
 import { pageOfList } from '../reports/machinery/pageOfList';
 import type { Scope } from '../reports/machinery/scope';
-import { getUnitIdAt } from '../reports/totals/lateEvents';
+import { getHolderIdAt } from '../reports/totals/lateEvents';
 import { total } from '../reports/totals/measures';
 import { isOnHand } from '../stock/conditions';
 import { items } from '../stock/tables';
@@ -68,7 +68,10 @@ function countsAtEnd(scope: Scope, query: RecordQuery): Promise<Counts[]> {
   ].map((condition) => db.select({ id: items.id }).from(items).where(and(wasReceived, condition)));
   const mayHaveBeenHeld = sql`${items.id} = any(array(${sql.join(candidates, sql` union all `)}))`;
   const lastEntry = db
-    .select({ unitId: getUnitIdAt(LAST_INSTANT).as('last_unit_id'), balance: events.balance })
+    .select({
+      unitId: getHolderIdAt('unit', LAST_INSTANT).as('last_unit_id'),
+      balance: events.balance,
+    })
     .from(events)
     .where(and(eq(events.itemId, items.id), lt(events.effectiveAt, BEFORE)))
     .orderBy(desc(events.seq))

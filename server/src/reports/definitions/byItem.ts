@@ -13,7 +13,7 @@ import { column } from '../machinery/columns';
 import { defineReport } from '../machinery/definition';
 import { namesOf, type Scope } from '../machinery/scope';
 import { totalsOfRange, UNIT_FIGURES } from '../totals/dayLines';
-import { getCustodianIdAt, getUnitIdAt } from '../totals/lateEvents';
+import { getHolderIdAt } from '../totals/lateEvents';
 import { IS_LOSS, ofType, total } from '../totals/measures';
 
 const LATEST_FIRST = keyset({ at: events.effectiveAt, position: events.position }, 'desc');
@@ -110,8 +110,8 @@ export const custodyByItem = defineReport({
         position: events.position,
         drugName: events.drugName,
         concentration: events.concentration,
-        unitId: getUnitIdAt(lastInstant),
-        custodianId: getCustodianIdAt(lastInstant),
+        unitId: getHolderIdAt('unit', lastInstant),
+        custodianId: getHolderIdAt('custodian', lastInstant),
         item: { id: items.id, bagSeal: items.bagSeal, lotNo: items.lotNo },
       })
       .from(events)

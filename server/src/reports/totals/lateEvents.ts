@@ -29,21 +29,20 @@ function selectFromFirstLaterTransfer(
     order by later.seq limit 1) end)`;
 }
 
-/** The unit that held the event's item at `time`, which must not precede the event. */
-export function getUnitIdAt(time: SQLWrapper): SQL<string> {
-  const earlierUnitId = selectFromFirstLaterTransfer(events, 'from_unit_id', time);
-  return sql`(case ${events.type} when 'transfer_in' then ${events.unitId}
-    else coalesce(${earlierUnitId}, ${events.unitId}) end)`;
+const HOLDER_COLUMNS = {
+  unit: { afterEvent: events.unitId, beforeTransfer: 'from_unit_id' },
+  custodian: { afterEvent: events.custodianId, beforeTransfer: 'from_staff_id' },
+} as const;
+
+/** The unit or custodian that held the event's item at `time`, which must not precede the event. */
+export function getHolderIdAt(holder: keyof typeof HOLDER_COLUMNS, time: SQLWrapper): SQL<string> {
+  const { afterEvent, beforeTransfer } = HOLDER_COLUMNS[holder];
+  const earlierHolderId = selectFromFirstLaterTransfer(events, beforeTransfer, time);
+  return sql`(case ${events.type} when 'transfer_in' then ${afterEvent}
+    else coalesce(${earlierHolderId}, ${afterEvent}) end)`;
 }
 
-/** The custodian of the event's item at `time`, which must not precede the event. */
-export function getCustodianIdAt(time: SQLWrapper): SQL<string> {
-  const earlierCustodianId = selectFromFirstLaterTransfer(events, 'from_staff_id', time);
-  return sql`(case ${events.type} when 'transfer_in' then ${events.custodianId}
-    else coalesce(${earlierCustodianId}, ${events.custodianId}) end)`;
-}
-
-export const SIGNING_UNIT_ID = getUnitIdAt(events.effectiveAt);
+export const SIGNING_UNIT_ID = getHolderIdAt('unit', events.effectiveAt);
 
 /** For a `transfer_in` event, its balance plus the deltas of the late events that preceded it. */
 export const TRANSFERRED_UNITS = sql<number>`(${events.balance} + (
