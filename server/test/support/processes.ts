@@ -2,12 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
+import packageJson from '../../../package.json' with { type: 'json' };
+
 import { TEST_SECRET } from './server';
 
 type Environment = Record<string, string | undefined>;
 
-// The same limit as `npm run server`.
-const HEAP_LIMIT_FLAG = '--max-old-space-size=1024';
+const HEAP_LIMIT_FLAG = `--max-old-space-size=${packageJson.config.serverHeapLimitMb}`;
 
 function fromSource(entry: string) {
   return ['--import', 'tsx', fileURLToPath(new URL(`../../src/${entry}.ts`, import.meta.url))];
