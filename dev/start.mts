@@ -1,3 +1,5 @@
+import { userInfo } from 'node:os';
+
 import { buildServer } from '../server/src/buildServer';
 import { exitWithFailure } from '../server/src/exit';
 import { systemClock } from '../server/src/services';
@@ -14,11 +16,14 @@ const DEV_SECRET = 'for sample data only, never for a real server';
 
 async function start(): Promise<void> {
   const secret = process.env.SERVER_SECRET ?? DEV_SECRET;
+  const databaseUrl =
+    process.env.DATABASE_URL ??
+    `postgres://${process.env.PGUSER ?? userInfo().username}@127.0.0.1:5432/vialtrail_dev`;
   const port = await choosePort('PORT', 4000);
   const serverUrl = `http://${LOOPBACK}:${port}`;
   const [appUrl, { db, logins, simulatedCrew }] = await Promise.all([
     startMetro(await choosePort('APP_PORT', 8081), serverUrl, exitWithFailure),
-    prepareDatabase(secret),
+    prepareDatabase(databaseUrl, secret),
   ]);
 
   const server = await buildServer({ db, secret, clock: systemClock, log: { level: 'warn' } });

@@ -1,31 +1,29 @@
-import { userInfo } from 'node:os';
-
+import { inArray } from 'drizzle-orm';
 import pg from 'pg';
 
+import { companies } from '../../server/src/company/tables';
 import { type Database, openDatabase } from '../../server/src/db/connection';
 import { migrateDatabase } from '../../server/src/db/migrate';
-import { loadSamples, type Samples } from '../samples/loadSamples.mts';
+import { staff } from '../../server/src/staff/tables';
+import { loadSamples, SAMPLE_ADMIN_USER_IDS, type Samples } from '../samples/loadSamples.mts';
 
 const NO_SUCH_DATABASE = '3D000';
 // A database made here bears this comment until its samples are in, so a cut-off run starts over.
 const UNFINISHED = 'Vialtrail is loading samples';
 
-const address =
-  process.env.DATABASE_URL ??
-  `postgres://${process.env.PGUSER ?? userInfo().username}@127.0.0.1:5432/vialtrail_dev`;
-
-const quotedName = (): string =>
-  pg.escapeIdentifier(decodeURIComponent(new URL(address).pathname.slice(1)));
+function getQuotedName(databaseUrl: string): string {
+  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+}
 
 async function queryOnce(url: string, statement: string): Promise<pg.QueryResult> {
   const pool = openDatabase(url).$client;
   return pool.query(statement).finally(() => pool.end());
 }
 
-async function isMissingOrUnfinished(): Promise<boolean> {
+async function isMissingOrUnfinished(databaseUrl: string): Promise<boolean> {
   try {
     const { rows } = await queryOnce(
-      address,
+      databaseUrl,
       `select shobj_description(oid, 'pg_database') as comment from pg_database where datname = current_database()`,
     );
     return rows[0].comment === UNFINISHED;
@@ -38,27 +36,49 @@ async function isMissingOrUnfinished(): Promise<boolean> {
   }
 }
 
-async function createAfresh(): Promise<void> {
-  const postgres = new URL(address);
+async function recreateDatabase(databaseUrl: string): Promise<void> {
+  const name = getQuotedName(databaseUrl);
+  const postgres = new URL(databaseUrl);
   postgres.pathname = 'postgres';
   for (const statement of [
-    `drop database if exists ${quotedName()}`,
-    `create database ${quotedName()} template template0 encoding 'UTF8'`,
-    `comment on database ${quotedName()} is '${UNFINISHED}'`,
+    `drop database if exists ${name}`,
+    `create database ${name} template template0 encoding 'UTF8'`,
+    `comment on database ${name} is '${UNFINISHED}'`,
   ]) {
     await queryOnce(postgres.href, statement);
   }
 }
 
-export async function prepareDatabase(secret: string): Promise<Samples & { db: Database }> {
-  const isNew = await isMissingOrUnfinished();
+/** True if the database has companies and none of the samples. It may not be migrated yet. */
+async function isProductionDatabase(db: Database): Promise<boolean> {
+  const companiesTable = await db.$client.query(
+    `select where to_regclass('companies') is not null`,
+  );
+  if (companiesTable.rowCount === 0) return false;
+  const companyCount = await db.$count(companies);
+  const sampleAdminCount = await db.$count(staff, inArray(staff.userId, SAMPLE_ADMIN_USER_IDS));
+  return companyCount > 0 && sampleAdminCount === 0;
+}
+
+export async function prepareDatabase(
+  databaseUrl: string,
+  secret: string,
+): Promise<Samples & { db: Database }> {
+  const isNew = await isMissingOrUnfinished(databaseUrl);
   console.log(
     isNew ? 'Loading the samples and building the app. This takes a minute or so.' : 'Starting.',
   );
-  if (isNew) await createAfresh();
-  const db = openDatabase(address);
+  if (isNew) await recreateDatabase(databaseUrl);
+  const db = openDatabase(databaseUrl);
+  // Checked before any write: migrations, test logins, or checkpoints keyed with the dev secret.
+  if (await isProductionDatabase(db)) {
+    await db.$client.end();
+    throw new Error(
+      'DATABASE_URL names a database that has companies and no sample data, so it was not changed. Unset it, or name a new database.',
+    );
+  }
   await migrateDatabase(db);
   const samples = await loadSamples({ db, secret });
-  if (isNew) await db.$client.query(`comment on database ${quotedName()} is null`);
+  if (isNew) await db.$client.query(`comment on database ${getQuotedName(databaseUrl)} is null`);
   return { db, ...samples };
 }

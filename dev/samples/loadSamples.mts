@@ -4,11 +4,9 @@ import type { Setup } from '@vialtrail/core/contract/setups';
 import type { CredentialedStaff } from '@vialtrail/core/contract/staff';
 import { addDays, addHours } from '@vialtrail/core/time';
 import type { Role } from '@vialtrail/core/vocabulary';
-import { inArray } from 'drizzle-orm';
 
 import { createAnnouncer } from '../../server/src/announcer';
 import { buildServer } from '../../server/src/buildServer';
-import { companies } from '../../server/src/company/tables';
 import { runCompanyJobs } from '../../server/src/jobs/runJobs';
 import type { Services } from '../../server/src/services';
 import { openAccounts } from '../../server/src/staff/create';
@@ -26,6 +24,7 @@ import { pharmacy } from './pharmacy.mts';
 import { DAYS_AGO, HISTORY_DAYS, type Plan, type Sample } from './sample.mts';
 
 const SAMPLES = [fire, ems, hospital, pharmacy];
+export const SAMPLE_ADMIN_USER_IDS = SAMPLES.map(({ admin }) => admin.userId);
 const HOURS_INTO_SHIFT = 3;
 const AFTER_REPORT_TIME = '13:00:30.000Z';
 
@@ -120,21 +119,8 @@ async function loadMissing({ db, secret }: Store): Promise<void> {
   }
 }
 
-/** A production database must never receive the test logins or checkpoints keyed with the dev secret. */
-async function assertSampleDatabase({ db }: Store): Promise<void> {
-  const sampleUserIds = SAMPLES.map(({ admin }) => admin.userId);
-  const sampleAdminCount = await db.$count(staff, inArray(staff.userId, sampleUserIds));
-  const companyCount = await db.$count(companies);
-  if (companyCount > 0 && sampleAdminCount === 0) {
-    throw new Error(
-      'DATABASE_URL names a database that has companies and no sample data, so no test logins were added. Unset it, or name a new database.',
-    );
-  }
-}
-
 /** Loads each sample that the database lacks. Call it before the real server starts its jobs. */
 export async function loadSamples(store: Store): Promise<Samples> {
-  await assertSampleDatabase(store);
   await loadMissing(store);
   const badges = await store.db.select({ userId: staff.userId, badge: staff.badge }).from(staff);
   const login = { role: 'admin', password: SAMPLE_PASSWORD } as const;
