@@ -171,3 +171,15 @@ test("the printed facts are of the unit's own registration, with NDC and signatu
   ]);
   expect(Object.keys(pictures)).toHaveLength(2);
 });
+
+test('a loss that is applied after a hand-over opens its case where it was signed', async () => {
+  const { medic, vault } = agency;
+  const item = await agency.receive();
+  server.clock.set('2027-01-11T17:00:00Z');
+  await witnessed(...handOver(item, medic));
+  const signing = { witness: medic, queued: true, at: '2027-01-11T16:00:00Z' };
+  const { body: held } = await agency.attempt([lost(item, 1)], signing);
+  await agency.resolve(held.discrepancies[0].id, { heldAction: 'apply' });
+
+  expect(await cases()).toMatchObject([{ unitId: vault.id }]);
+});

@@ -288,6 +288,11 @@ describe('a dose that syncs after its bag was handed over and counted one short'
     expect(cells(rows, 'unit')).toEqual([['Ambulance 7']]);
   });
 
+  test('is in the activity report at the unit where it was given', async () => {
+    const { rows } = await a.admin.read('/reports/activity?from=2027-06-29&to=2027-06-29');
+    expect(cells(rows, 'unit')).toEqual([['Ambulance 7']]);
+  });
+
   test('leaves the bag with its earlier holder in a range that ends before the hand-over', async () => {
     const { rows } = await a.admin.read('/reports/by-item?from=2027-06-01&to=2027-06-29');
     expect(cells(rows, 'custodian', 'unit')).toEqual([['Morgan Medic', 'Ambulance 7']]);
@@ -304,6 +309,28 @@ describe('a dose that syncs after its bag was handed over and counted one short'
       'Earlier entries have arrived since the last count. Count the stock at HQ vault first.',
     );
   });
+});
+
+test('a split that is applied after a hand-over stays in its own location’s register', async () => {
+  const custody = await arrangeCustody(server, REGISTRANT);
+  const { admin, medic, ambulance } = custody;
+  await admin.patch(`/units/${ambulance.id}`, { deaNumber: OUTPOST_DEA });
+  const bag = await custody.receive({}, day('06-01'));
+  await custody.record(handOver(bag, medic), { witness: medic });
+  await foldTotals(server.db, custody.company.id);
+  const { body: held } = await custody.attempt(
+    [{ type: 'split', ...on(bag), qty: 3, newItemId: randomUUID(), newSeal: 'S-PART' }],
+    { witness: medic, queued: true, ...day('06-29') },
+  );
+  await custody.resolve(held.discrepancies[0].id, { heldAction: 'apply' });
+
+  const { rows } = await admin.read(`/records/register?${JUNE}`);
+  expect(cells(rows, ...LINE)).toEqual([
+    ['Opening balance', null, null, 0],
+    ['Received', 10, null, 10],
+    ['Transferred out', null, 7, 3],
+    ['Closing balance', null, null, 3],
+  ]);
 });
 
 test('a short count is not reconciled once a fill has been imported after it', async () => {

@@ -6,6 +6,7 @@ import type { BadgedStaff } from '../contract/staff';
 import type { Dose, Item, Kit } from '../contract/stock';
 
 import { fillKey } from './fills';
+import type { Holder } from './holders';
 import { sealKey } from './seals';
 
 type Lookup<Row> = Pick<ReadonlyMap<string, Row>, 'get'>;
@@ -33,6 +34,8 @@ export interface Facts {
   usedSeals: Pick<ReadonlySet<string>, 'has'>;
   /** By item id, the sum of the deltas dated after a queued or held action, the item's first aside. */
   movedSince: Lookup<number>;
+  /** By item id, who released it in the first transfer dated after a queued or held action. */
+  earlierHolders: Lookup<Holder>;
   /** Makes the ids that the device did not bring. */
   newId: () => string;
 }

@@ -1,4 +1,5 @@
 import type { CustodyEvent } from '../contract/events';
+import { getSigningUnit } from '../custody/holders';
 import type { EventType } from '../vocabulary';
 
 import { CAUSE_LABELS } from './labels';
@@ -102,7 +103,7 @@ export function eventByline(event: CustodyEvent): string {
   if (!event.details.faceToFace) {
     return witnessName
       ? `${actorName}, witnessed by ${witnessName}`
-      : `${actorName} at ${event.unitName}`;
+      : `${actorName} at ${getSigningUnit(event).name}`;
   }
   const standsIn = ![event.actorId, event.witnessId].includes(event.fromStaffId);
   return `${standsIn ? `${actorName}, for ${fromStaffName},` : fromStaffName} to ${toStaffName ?? witnessName}`;

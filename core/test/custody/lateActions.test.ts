@@ -110,3 +110,37 @@ test("a recount of a held action's other item is refused once that balance has m
     'refused recount_required',
   );
 });
+
+test('a held split leaves its new item with the holder who made it', () => {
+  const world = worldWithBag();
+  const split = world.entry('split', 'bag', { qty: 3, newItemId: 'part', newSeal: 'S-part' });
+  const late = world.action(split, { queued: true });
+  world.act(world.receipt('other', 1));
+  world.act(world.handOver('bag'));
+  world.send(late);
+  world.resolve({ heldAction: 'apply' });
+
+  expect(world.items.get('bag')).toMatchObject({ qtyUnits: 7, custodianId: 'ann' });
+  expect(world.items.get('part')).toMatchObject({ unitId: 'vault', custodianId: 'chief' });
+});
+
+test('a dose that syncs after a hand-over is attributed to the earlier holder', () => {
+  const world = worldWithBag();
+  const late = world.action(dose(world), { queued: true });
+  world.act(world.receipt('other', 1));
+  world.act(world.handOver('bag'));
+  const { events, doses } = world.send(late).changes;
+
+  expect(events[0]).toMatchObject({ fromUnitId: 'vault', fromStaffId: 'chief', flags: ['queued'] });
+  expect(doses[0].unitId).toBe('vault');
+});
+
+test("a slow clock does not attribute the receiver's dose to the earlier holder", () => {
+  const world = worldWithBag();
+  const beforeHandOver = world.now;
+  world.act(world.receipt('other', 1));
+  world.act(world.handOver('bag'));
+  const { events } = world.act(dose(world), { queued: true, at: beforeHandOver }).changes;
+
+  expect(events[0]).toMatchObject({ fromUnitId: 'medic1', fromStaffId: 'ann' });
+});

@@ -105,6 +105,12 @@ export class World {
       openDiscrepancies: groupBy(this.open, ({ itemId }) => itemId),
       fills: groupBy(this.doses.values(), ({ fillKey }) => fillKey),
       movedSince: { get: (id) => since.get(id)?.reduce((sum, event) => sum + event.delta, 0) },
+      earlierHolders: {
+        get: (id) => {
+          const transfer = since.get(id)?.find((event) => event.type === 'transfer_in');
+          return transfer && { unitId: transfer.fromUnitId, custodianId: transfer.fromStaffId };
+        },
+      },
     };
   }
 

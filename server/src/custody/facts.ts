@@ -17,6 +17,7 @@ import {
   kitSchema,
 } from '@vialtrail/core/contract/stock';
 import type { Facts, FactsNeeded, Person } from '@vialtrail/core/custody/facts';
+import type { Holder } from '@vialtrail/core/custody/holders';
 import { groupBy } from '@vialtrail/core/stock/balances';
 import { type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
@@ -51,7 +52,7 @@ type Upload = Pick<typeof media.$inferSelect, 'id' | 'inkSpan' | 'actionId'>;
 export interface Needs extends Partial<FactsNeeded> {
   actionId: string;
   uploadIds: string[];
-  /** The time of a queued or held action, for `Facts.movedSince`. */
+  /** The time of a queued or held action, for `Facts.movedSince` and `Facts.earlierHolders`. */
   signedAt?: string;
   heldActionId?: string;
 }
@@ -86,6 +87,7 @@ interface Context extends Pick<Loaded, 'earlier'> {
   fills?: Dose[];
   seals?: string[];
   moved?: { itemId: string; delta: number }[];
+  earlierHolders?: (Holder & { itemId: string })[];
   heldPicturesHash?: string | null;
 }
 
@@ -156,12 +158,19 @@ const recordedFills = sql`
 const sealsInUse = sql`
   select key from ${usedSeals}
   where company_id = ${companyId} and key = any(${list('seals', 'text')})`;
+const isAfterSigning = sql`
+  item_id = any(${list('items')}) and effective_at > ${unseen('signedAt', 'timestamptz')}`;
 // Nothing can come before an item's first event, whatever a slow clock says.
 const movedSince = sql`
   select item_id as "itemId", sum(delta) as delta from ${events}
-  where item_id = any(${list('items')}) and effective_at > ${unseen('signedAt', 'timestamptz')}
-    and seq > 1
+  where ${isAfterSigning} and seq > 1
   group by item_id`;
+const earlierHolders = sql`
+  select distinct on (item_id)
+    item_id as "itemId", from_unit_id as "unitId", from_staff_id as "custodianId"
+  from ${events}
+  where ${isAfterSigning} and type = 'transfer_in'
+  order by item_id, seq`;
 const heldPicturesHash = sql`
   select ${picturesHash} from ${media} where action_id = ${unseen('heldActionId', 'uuid')}`;
 
@@ -176,6 +185,7 @@ const CONTEXT = {
   fills: jsonRows(recordedFills),
   seals: sql`array(${sealsInUse})`,
   moved: jsonRows(movedSince),
+  earlierHolders: jsonRows(earlierHolders),
   heldPicturesHash,
 };
 // A statement of its own, so that it sees all that was committed while the locks were awaited.
@@ -205,6 +215,7 @@ export async function lockAndLoad(
     vendors: keys('vendors').length > 0,
     seals: keys('seals').length > 0,
     moved: signedAt !== undefined,
+    earlierHolders: signedAt !== undefined,
     heldPicturesHash: heldActionId !== undefined,
   };
   const isNeeded = (part: string): boolean => optionalParts[part] ?? true;
@@ -248,6 +259,9 @@ export async function lockAndLoad(
       fills: groupBy(context.fills ?? [], (fill) => fill.fillKey),
       usedSeals: new Set(context.seals),
       movedSince: new Map(context.moved?.map(({ itemId, delta }) => [itemId, delta])),
+      earlierHolders: new Map(
+        context.earlierHolders?.map(({ itemId, ...holder }) => [itemId, holder]),
+      ),
       newId: randomUUID,
     },
     earlier: context.earlier,

@@ -1,6 +1,7 @@
 import type { Discrepancy, Recorded } from '@vialtrail/core/contract/discrepancies';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { Facts } from '@vialtrail/core/custody/facts';
+import { getSigningUnit } from '@vialtrail/core/custody/holders';
 import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { countText, quantityText } from '@vialtrail/core/words/quantities';
 
@@ -46,7 +47,7 @@ function resealNotice({ events }: Recorded): Notice | undefined {
   );
   if (!event) return undefined;
   const { previousSeal = 'no seal', scannedSeal } = event.details;
-  const stock = dotted(event.kitName ?? drugLabel(event), event.unitName);
+  const stock = dotted(event.kitName ?? drugLabel(event), getSigningUnit(event).name);
   return {
     kind: 'seal_mismatch',
     title: 'Resealed after a seal mismatch',

@@ -1,5 +1,6 @@
 import type { LossCaseDetail, LostStock } from '@vialtrail/core/contract/lossCases';
 import type { ReportFact } from '@vialtrail/core/contract/reports';
+import { getSigningUnit } from '@vialtrail/core/custody/holders';
 import { addYears } from '@vialtrail/core/records/ranges';
 import { dateIn } from '@vialtrail/core/time';
 import { instantAt } from '@vialtrail/core/wallClock';
@@ -42,11 +43,12 @@ async function earlierCasesText(scope: Scope, row: LossCaseRow): Promise<string>
 
 async function factsOf(scope: Scope, row: LossCaseRow, lines: LostStock[]): Promise<ReportFact[]> {
   const { timeZone } = scope.company;
-  const { unitName, details } = found(lines, 'event').event;
+  const { event } = found(lines, 'event');
+  const { details } = event;
   const facts = {
     Discovered: dateTimeText(row.discoveredAt, timeZone),
     'Last good count': row.units > 0 && dateTimeText(row.lastCountedAt, timeZone),
-    Place: dotted(unitName, row.inTransit && 'in transit'),
+    Place: dotted(getSigningUnit(event).name, row.inTransit && 'in transit'),
     'Recorded as': details.cause
       ? `Shortage: ${midSentence(CAUSE_LABELS[details.cause])}`
       : 'Stolen or missing',

@@ -1,6 +1,7 @@
 import type { Discrepancy } from '@vialtrail/core/contract/discrepancies';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { Facts } from '@vialtrail/core/custody/facts';
+import { getSigningUnit } from '@vialtrail/core/custody/holders';
 import { isLoss, suggestsLoss } from '@vialtrail/core/custody/losses';
 import { deadlinesFrom } from '@vialtrail/core/lossCases/steps';
 import { groupBy } from '@vialtrail/core/stock/balances';
@@ -49,7 +50,7 @@ async function caseOf(
   return {
     id: first.id,
     status: 'open',
-    unitId: first.unitId,
+    unitId: getSigningUnit(first).id,
     eventIds: losses.map((event) => event.id),
     itemIds,
     stock: andOthers(`${measureOf(first)} of ${drugLabel(first)}`, [...losses]),
@@ -75,7 +76,7 @@ export async function openLossCases(
   facts: Facts,
   recorded: CustodyEvent[],
 ): Promise<Notice[]> {
-  const byUnit = groupBy(recorded.filter(isLoss), (event) => event.unitId);
+  const byUnit = groupBy(recorded.filter(isLoss), (event) => getSigningUnit(event).id);
   const notices: Notice[] = [];
   for (const losses of [...byUnit.values()].flatMap(byAction)) {
     const opened = await caseOf(tx, facts, losses);
@@ -83,7 +84,7 @@ export async function openLossCases(
     notices.push({
       kind: 'loss_case',
       title: 'A loss case is open',
-      body: `${opened.stock} at ${losses[0].unitName}. If it is a theft or significant, written notice to the DEA is due by ${dateText(opened.dueOn, 'weekday')}.`,
+      body: `${opened.stock} at ${getSigningUnit(losses[0]).name}. If it is a theft or significant, written notice to the DEA is due by ${dateText(opened.dueOn, 'weekday')}.`,
       subject: { type: 'loss_case', id: opened.id },
       dedupeKey: opened.id,
     });

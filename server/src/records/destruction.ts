@@ -1,4 +1,5 @@
 import { recordQuery } from '@vialtrail/core/contract/reports';
+import { getSigningUnit } from '@vialtrail/core/custody/holders';
 import { DISPOSAL_METHOD_LABELS } from '@vialtrail/core/words/labels';
 
 import { entryBasics, pageOfEntries } from '../reports/eventRows';
@@ -51,7 +52,7 @@ export const destructionRecord = defineReport({
         qty: event.qty,
         method: method && DISPOSAL_METHOD_LABELS[method],
         manner,
-        place: [recipient?.party, place].filter(Boolean).join(', ') || event.unitName,
+        place: [recipient?.party, place].filter(Boolean).join(', ') || getSigningUnit(event).name,
         orderNo,
         ...signaturesOf(event),
         ...recipient,

@@ -3,6 +3,7 @@ import type { Page } from '@vialtrail/core/contract/common';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { ReportQuery, ReportRow } from '@vialtrail/core/contract/reports';
 import type { Item } from '@vialtrail/core/contract/stock';
+import { getSigningUnit } from '@vialtrail/core/custody/holders';
 import { countedText, eventHeadline, hasReasonInHeadline } from '@vialtrail/core/words/events';
 import { EVENT_FLAG_LABELS, EVENT_TYPE_LABELS } from '@vialtrail/core/words/labels';
 import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
@@ -93,7 +94,7 @@ export function entryBasics({ event, item }: Entry, cells?: object): ReportRow {
     drug: drugLabel(event),
     bagSeal: item.bagSeal,
     lotNo: item.lotNo,
-    unit: event.unitName,
+    unit: getSigningUnit(event).name,
     actor: event.actorName,
     witness: event.witnessName,
     note: event.note,

@@ -16,6 +16,7 @@ export function factsOf(records: Records, account: Facts['account'], now: string
       has: (key) => itemBySeal(records, key) !== undefined || kitsBySeal(records.kits).has(key),
     },
     movedSince: new Map(),
+    earlierHolders: new Map(),
     // These stand only until the server makes the real ones.
     newId: () => `pending-${Date.parse(now)}${++made}`,
   };

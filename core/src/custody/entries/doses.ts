@@ -6,9 +6,10 @@ import { paperworkOf, remainderOf, restate } from '../doseRecord';
 import { isPastExpiry } from '../expiry';
 import { fillKey, isSameFill } from '../fills';
 import type { Hearing } from '../hearing';
+import { isHolderOnEntry } from '../holders';
 import { refuse } from '../refusals';
 
-import { checkReach, record, scanMatches, sealsOf, takeUnits } from './steps';
+import { checkReach, getHolderAtSigning, record, scanMatches, sealsOf, takeUnits } from './steps';
 
 /** The dose that an entry names. It may come from another item of the drug, as when a dose spans two vials. */
 export function namedDose(hearing: Hearing, item: Item, doseId: string): Dose | undefined {
@@ -42,7 +43,8 @@ export function stateAmount(hearing: Hearing, dose: Dose, amount: number): void 
 
 type DoseEntry = EntryOf<'administered' | 'dispensed'>;
 
-function startDose({ facts, draft, signing }: Hearing, entry: DoseEntry, item: Item): Dose {
+function startDose(hearing: Hearing, entry: DoseEntry, item: Item): Dose {
+  const { facts, draft, signing } = hearing;
   const { amountPerUnit } = draft.drugOf(item);
   // A fill leaves in whole units, with nothing drawn up.
   const wholeUnits =
@@ -53,7 +55,7 @@ function startDose({ facts, draft, signing }: Hearing, entry: DoseEntry, item: I
     actionId: signing.actionId,
     itemId: item.id,
     drugId: item.drugId,
-    unitId: item.unitId,
+    unitId: getHolderAtSigning(hearing, entry, item).unitId,
     staffId: signing.actorId,
     victimId: entry.victimId ?? null,
     fromDoseId: entry.doseId ?? null,
@@ -87,12 +89,14 @@ export function giveDose(hearing: Hearing, entry: DoseEntry): void {
   restate(dose, facts.company.policy);
   draft.doses.set(dose.id, dose);
 
-  const hasMoved = item.unitId !== entry.fromUnitId || item.custodianId !== entry.fromStaffId;
+  const holder = getHolderAtSigning(hearing, entry, item);
+  const isOwnStock =
+    isHolderOnEntry(holder, entry) && hearing.concerns(holder.custodianId, holder.unitId);
   const flags = {
     for_absent_custodian: false,
     incomplete: dose.missing.length > 0,
     seal_mismatch: qty > 0 && !scanMatches(entry, sealsOf(hearing, item, entry.type)),
-    not_own_stock: qty > 0 && (hasMoved || !hearing.concerns(item.custodianId, item.unitId)),
+    not_own_stock: qty > 0 && !isOwnStock,
     from_quarantined_stock: qty > 0 && item.openDiscrepancies > 0,
     from_expired_stock:
       item.confirmedExpired ||

@@ -5,7 +5,7 @@ import { refuse } from '../refusals';
 import { ownLabel } from '../seals';
 
 import { claimSeal, isSealUsed, usedSealMessage } from './sealing';
-import { checkReach, itemInHand, record, takeUnits } from './steps';
+import { checkReach, getHolderAtSigning, itemInHand, record, takeUnits } from './steps';
 import { checkDestination } from './transfers';
 import { getVendorDetails } from './vendors';
 
@@ -117,6 +117,7 @@ export function split(hearing: Hearing, entry: EntryOf<'split'>): void {
     hearing,
     {
       ...source,
+      ...getHolderAtSigning(hearing, entry, source),
       id: newItemId,
       bagSeal: entry.newSeal,
       unsealed: entry.unsealed ?? source.unsealed,

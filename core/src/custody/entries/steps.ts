@@ -5,10 +5,11 @@ import type { Item } from '../../contract/stock';
 import { later } from '../../time';
 import type { EndState } from '../../vocabulary';
 import { type Move, obstacleTo } from '../conditions';
-import { mayPrecedeCorrection } from '../deviceClock';
+import { isClockReset, mayPrecedeCorrection } from '../deviceClock';
 import type { EventFields } from '../draft';
 import { countFrom } from '../evidence';
 import { flagsWhere, type FlagTests, type Hearing } from '../hearing';
+import { type Holder, isHolderOnEntry } from '../holders';
 import { refuse } from '../refusals';
 import { sealKey } from '../seals';
 
@@ -61,10 +62,20 @@ export function itemInHand(hearing: Hearing, entry: ItemEntry, move: Move = entr
   const checksSeal = move !== 'seal_replaced' && item.qtyUnits > 0;
   if (checksSeal && !scanMatches(entry, sealsOf(hearing, item, move)))
     hearing.object('wrong_seal', item.id);
-  if (item.unitId !== entry.fromUnitId || item.custodianId !== entry.fromStaffId)
-    hearing.object('holder_changed', item.id);
+  if (!isHolderOnEntry(item, entry)) hearing.object('holder_changed', item.id);
   if (obstacle) hearing.object(obstacle, item.id);
   return item;
+}
+
+/**
+ * Who held the item when the entry was signed. A device's clock and its cached holder can each be
+ * wrong, so this is an earlier holder only if the two agree.
+ */
+export function getHolderAtSigning(hearing: Hearing, entry: ItemEntry, item: Item): Holder {
+  const earlierHolder = hearing.facts.earlierHolders.get(item.id);
+  const isLate = hearing.delayed && !isClockReset(hearing.action.at);
+  if (isLate && earlierHolder && isHolderOnEntry(earlierHolder, entry)) return earlierHolder;
+  return { unitId: item.unitId, custodianId: item.custodianId };
 }
 
 /** The event fields that take units out of an item. */
@@ -118,9 +129,10 @@ export function record(
   recording: Recording = {},
 ): LedgerEvent {
   const onItem = entry.type === 'received' ? undefined : entry;
+  const holder = onItem && getHolderAtSigning(hearing, onItem, item);
   const flags = flagsWhere({
     seal_typed: entry.sealTyped,
-    for_absent_custodian: !hearing.signedBy(item.custodianId),
+    for_absent_custodian: !hearing.signedBy((holder ?? item).custodianId),
     ...recording.flags,
   });
   const fields: EventFields = {
@@ -128,8 +140,8 @@ export function record(
     type: entry.type,
     note: entry.note,
     photoUrl: entry.photoUrl,
-    fromUnitId: onItem && item.unitId,
-    fromStaffId: onItem && item.custodianId,
+    fromUnitId: holder?.unitId,
+    fromStaffId: holder?.custodianId,
     ...recording,
     details: {
       scannedSeal: onItem?.scannedSeal,

@@ -5,7 +5,10 @@ import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 
 import { events } from '../../custody/tables';
 
-type EventColumns = Record<'itemId' | 'seq' | 'effectiveAt' | 'flags' | 'type' | 'delta', PgColumn>;
+type EventColumns = Record<
+  'itemId' | 'seq' | 'effectiveAt' | 'flags' | 'type' | 'delta' | 'unitId' | 'fromUnitId',
+  PgColumn
+>;
 
 const lateEvent = alias(events, 'late_event');
 
@@ -14,6 +17,12 @@ const isLate = (event: EventColumns): SQL => sql`${event.flags} && '{queued,appl
 /** A split moves units between two items, so it changes no total. */
 export function getNetDelta(event: EventColumns): SQL<number> {
   return sql`(case ${event.type} when 'split' then 0 else ${event.delta} end)`;
+}
+
+/** What a late event adds to a later transfer. A split counts if its new item stayed behind. */
+function getTransferCorrection(event: EventColumns): SQL<number> {
+  return sql`(case when ${event.fromUnitId} <> ${event.unitId} then ${event.delta}
+    else ${getNetDelta(event)} end)`;
 }
 
 /** A column of the first transfer that was signed after `time` and recorded before `event`, or null. */
@@ -46,7 +55,7 @@ export const SIGNING_UNIT_ID = getHolderIdAt('unit', events.effectiveAt);
 
 /** For a `transfer_in` event, its balance plus the deltas of the late events that preceded it. */
 export const TRANSFERRED_UNITS = sql<number>`(${events.balance} + (
-  select coalesce(sum(${getNetDelta(lateEvent)}), 0)::int from ${events} late_event
+  select coalesce(sum(${getTransferCorrection(lateEvent)}), 0)::int from ${events} late_event
   where ${lateEvent.itemId} = ${events.itemId} and ${lateEvent.seq} > ${events.seq}
     and ${lateEvent.delta} <> 0 and ${selectFromFirstLaterTransfer(lateEvent, 'seq')} <= ${events.seq}))`;
 
@@ -54,6 +63,6 @@ export const TRANSFERRED_UNITS = sql<number>`(${events.balance} + (
 export const TRANSFER_CORRECTIONS = sql`
   select corrected.from_unit_id, corrected.unit_id, corrected.effective_at, ${events.delta}
   from ${events} corrected
-  where ${isLate(events)} and ${getNetDelta(events)} <> 0
+  where ${isLate(events)} and ${getTransferCorrection(events)} <> 0
     and corrected.item_id = ${events.itemId} and corrected.type = 'transfer_in'
     and corrected.seq between ${selectFromFirstLaterTransfer(events, 'seq')} and ${events.seq}`;
