@@ -11,6 +11,7 @@ import { CHAIN_START, hashEvent } from '../src/custody/hashing';
 import { events } from '../src/custody/tables';
 import { runCompanyJobs } from '../src/jobs/runJobs';
 import { mediaIdOf } from '../src/media/references';
+import { foldTotals } from '../src/reports/totals/store';
 import { addCheckpoint } from '../src/verification/checkpoints';
 import { verifyLedger } from '../src/verification/verify';
 
@@ -115,6 +116,24 @@ describe('an untouched ledger', () => {
       return [...result.faults, ...(await verify()).faults];
     });
     expect((await Promise.all(rounds)).flat()).toEqual([]);
+  });
+
+  test('verifies totals in which a late dose corrects a transfer that is dated before it', async () => {
+    const custody = await arrangeCustody(server);
+    const { admin, medic, partner, ambulance, vault, company } = custody;
+    await admin.patch(`/units/${ambulance.id}`, { deaNumber: 'FA7654329' });
+    const bag = await custody.receive({}, { at: '2026-12-01T15:00:00Z' });
+    await custody.record(handOver(bag, medic), { witness: medic });
+    const held = await custody.attempt(handOver(bag, partner, { toUnitId: vault.id }), {
+      witness: partner,
+      at: '2026-12-10T15:00:00Z',
+    });
+    await custody.resolve(held.body.discrepancies[0].id, { heldAction: 'apply' });
+    await foldTotals(server.db, company.id);
+    await custody.record([dose(bag)], { queued: true, at: '2026-12-20T15:00:00Z' });
+    await foldTotals(server.db, company.id);
+
+    expect((await verifyLedger(server, { companyId: company.id })).faults).toEqual([]);
   });
 
   test("a company's run goes on in the background, keeps its result and can follow a dead one", async () => {
@@ -354,6 +373,21 @@ describe("after the database's owner has been at work, verification names", () =
     await tamper(`delete from daily_reports where id = '${id}'`);
     expect(named(await verify())).toEqual([
       ['report', id, 'An inventory or a daily report was removed after checkpoint 2'],
+    ]);
+  });
+
+  test.each([
+    ['drug_totals', 'units_in'],
+    ['staff_totals', 'signed'],
+  ])('an edited row of %s', async (table, column) => {
+    await foldTotals(server.db, agency.company.id);
+    expect((await verify()).faults).toEqual([]);
+
+    await tamper(
+      `update ${table} set ${column} = ${column} + 1 where company_id = '${agency.company.id}'`,
+    );
+    expect((await verify()).faults).toMatchObject([
+      { record: 'report', message: expect.stringMatching(/^The totals of Jan/) },
     ]);
   });
 

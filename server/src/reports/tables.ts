@@ -25,7 +25,7 @@ export const totalsProgress = pgTable('totals_progress', {
   companyId: uuid()
     .primaryKey()
     .references(() => companies.id),
-  /** The time zone and registered locations that the totals were grouped by. */
+  /** The version, time zone and registered locations that the totals were summed with. */
   basis: text().notNull(),
   position: whole(),
 });

@@ -10,6 +10,7 @@ import { checkDiscrepancies } from './checkDiscrepancies';
 import { checkDoses } from './checkDoses';
 import { checkPictures } from './checkPictures';
 import { listCheckpoints } from './checkpoints';
+import { checkTotals } from './checkTotals';
 import { type Finding, Findings, type Scope } from './findings';
 
 export type Verifier = Pick<Services, 'db' | 'clock' | 'secret'>;
@@ -71,6 +72,7 @@ export async function verifyLedger(
     inSnapshot(db, stop, async (tx) => {
       await checkDoses(tx, scope, findings);
       await checkDiscrepancies(tx, scope, findings);
+      if (!scope.itemId) await checkTotals(tx, scope.companyId, findings);
     }),
   ]);
   const { faults, ...counts } = findings;

@@ -66,3 +66,7 @@ export const TRANSFER_CORRECTIONS = sql`
   where ${isLate(events)} and ${getTransferCorrection(events)} <> 0
     and corrected.item_id = ${events.itemId} and corrected.type = 'transfer_in'
     and corrected.seq between ${selectFromFirstLaterTransfer(events, 'seq')} and ${events.seq}`;
+
+/** A transfer that was itself recorded late can be dated before the event that corrects it. */
+export const EARLIEST_SHARE_TIME = sql`
+  least(${events.effectiveAt}, (select min(effective_at) from (${TRANSFER_CORRECTIONS}) corrections))`;

@@ -9,7 +9,6 @@ import {
   gt,
   lte,
   max,
-  min,
   type SQL,
   sql,
   type SQLWrapper,
@@ -24,6 +23,7 @@ import { dateOf } from '../days';
 import { openScope, type Scope } from '../machinery/scope';
 import { totalsProgress } from '../tables';
 
+import { EARLIEST_SHARE_TIME } from './lateEvents';
 import { ownRegistrations } from './measures';
 import { BY_STAFF, byDrug, type Rollup } from './rollups';
 
@@ -34,7 +34,12 @@ const keyColumns = ({ keys }: Rollup): SQLWrapper[] =>
 const sumColumns = ({ sums }: Rollup): SQLWrapper[] => Object.keys(sums).map(named);
 const allColumns = (rollup: Rollup): SQL => list([...keyColumns(rollup), ...sumColumns(rollup)]);
 
-const basisOf = (scope: Scope): string => `${scope.company.timeZone} ${ownRegistrations(scope)}`;
+// Increment it when events are summed differently, so that the stored totals are rebuilt.
+const TOTALS_VERSION = 2;
+
+function getBasis(scope: Scope): string {
+  return `${TOTALS_VERSION} ${scope.company.timeZone} ${ownRegistrations(scope)}`;
+}
 
 /** Some of a company's events, with the date that each of their shares is counted under. */
 export interface DatedEvents {
@@ -57,7 +62,7 @@ async function foldedPosition(scope: Scope): Promise<number> {
     .select()
     .from(totalsProgress)
     .where(eq(totalsProgress.companyId, scope.company.id));
-  return progress?.basis === basisOf(scope) ? progress.position : 0;
+  return progress?.basis === getBasis(scope) ? progress.position : 0;
 }
 
 async function eventsAfter(
@@ -73,7 +78,10 @@ async function eventsAfter(
   // Grouped, or PostgreSQL would walk the whole index by time to find the earliest.
   const [span] = await db
     // A late event has shares dated up to the time at which it was recorded.
-    .select({ first: min(events.effectiveAt), last: max(events.recordedAt) })
+    .select({
+      first: sql`min(${EARLIEST_SHARE_TIME})`.mapWith(events.effectiveAt),
+      last: max(events.recordedAt),
+    })
     .from(events)
     .where(where)
     .groupBy(events.companyId);
@@ -92,6 +100,13 @@ export function totalsOfEvents(scope: Scope, rollup: Rollup, dated: DatedEvents)
   return inPlaceOf(scope, rollup, summed(rollup, dated));
 }
 
+/** The rows stored up to position `folded`, followed by the totals of the `dated` events. */
+function selectTotals(scope: Scope, rollup: Rollup, folded: number, dated?: DatedEvents): SQL {
+  const { table } = rollup;
+  const stored = sql`select ${allColumns(rollup)} from ${table} where ${table.companyId} = ${scope.company.id} and ${folded > 0}`;
+  return dated ? sql`${stored} union all ${summed(rollup, dated)}` : stored;
+}
+
 /**
  * For `db.with`, within one snapshot: makes the rollup's table hold this company's totals up to its
  * latest event. A key may come twice, so read it through `total`.
@@ -99,13 +114,20 @@ export function totalsOfEvents(scope: Scope, rollup: Rollup, dated: DatedEvents)
 export async function currentTotals(scope: Scope, rollup: Rollup): Promise<WithSubquery> {
   const folded = await foldedPosition(scope);
   const unfolded = await eventsAfter(scope, folded);
-  const { table } = rollup;
-  const stored = sql`select ${allColumns(rollup)} from ${table} where ${table.companyId} = ${scope.company.id} and ${folded > 0}`;
-  return inPlaceOf(
-    scope,
-    rollup,
-    unfolded ? sql`${stored} union all ${summed(rollup, unfolded)}` : stored,
+  return inPlaceOf(scope, rollup, selectTotals(scope, rollup, folded, unfolded));
+}
+
+/** Within one snapshot: a query for each `date` whose stored totals differ from its folded events. */
+export async function selectMismatchedDates(scope: Scope): Promise<SQL> {
+  const folded = await foldedPosition(scope);
+  const foldedEvents = await eventsAfter(scope, 0, folded);
+  const queries = [byDrug(scope), BY_STAFF].map(
+    // Keys are unique on each side, so a row that matches appears exactly twice.
+    (rollup) => sql`
+      select date from (${selectTotals(scope, rollup, folded, foldedEvents)}) totals
+      group by ${allColumns(rollup)} having count(*) <> 2`,
   );
+  return sql`${sql.join(queries, sql` union `)} order by date`;
 }
 
 export async function foldTotals(db: Database, companyId: string): Promise<void> {
@@ -127,7 +149,7 @@ export async function foldTotals(db: Database, companyId: string): Promise<void>
         on conflict (${list(keyColumns(rollup))}) do update
         set ${list(sumColumns(rollup).map((sum) => sql`${sum} = kept.${sum} + excluded.${sum}`))}`);
     }
-    const progress = { companyId, basis: basisOf(scope), position: settled };
+    const progress = { companyId, basis: getBasis(scope), position: settled };
     await tx
       .insert(totalsProgress)
       .values(progress)
