@@ -189,7 +189,7 @@ describe("after the database's owner has been at work, verification names", () =
   let wasted: { id: string; signatureUrl: string };
 
   beforeAll(async () => {
-    server = await startServer();
+    server = await startServer({ now: '2027-01-07T14:00:00Z' });
   });
   afterAll(() => server.stop());
 

@@ -3,52 +3,51 @@ import { instantAt } from '@vialtrail/core/wallClock';
 import { dateText } from '@vialtrail/core/words/dates';
 
 import { runJobs } from '../../server/src/jobs/runJobs';
-import { arrangeCustody, breakage, dose, equip, waste } from '../../server/test/support/custody';
+import { arrangeCustody, breakage, dose, waste } from '../../server/test/support/custody';
 
+import { setClocks } from './steps/clocks';
 import { openRecord, readPrintedRecord, takeInventory } from './steps/records';
 import { captureSharedFile, openSignedIn } from './support/tablet';
 import { expect, test } from './support/test';
 
-test.describe(() => {
-  test.use({ ownServer: true });
+test.use({ ownServer: true });
 
-  test('acceptance check 11: after the daily report time the admin is notified, and the report lists the previous day’s totals', async ({
-    page,
-    server,
-  }) => {
-    const zone = 'America/Chicago';
-    const today = dateIn(zone, new Date());
-    const yesterday = addDays(today, -1);
-    server.clock.set(instantAt(zone, yesterday, '12:00'));
-    const agency = await arrangeCustody(server, { timeZone: zone, reportTime: '07:00' });
-    const bag = await agency.receive();
-    await agency.record([waste(bag, 2), breakage(bag), dose(bag, { qty: 3 })], {
-      witness: agency.medic,
-    });
-
-    server.clock.set(instantAt(zone, today, '06:59'));
-    await openSignedIn(page, agency.admin);
-    await expect(page.getByText('Live', { exact: true })).toBeVisible();
-    server.clock.set(instantAt(zone, today, '07:00'));
-    await runJobs(server);
-
-    await page
-      .getByLabel('System alerts')
-      .getByRole('button', { name: `Daily report for ${dateText(yesterday, 'monthDay')}` })
-      .click();
-    await expect(page.getByText(dateText(yesterday, 'long'), { exact: true })).toBeVisible();
-    for (const total of ['Used: 3', 'Wasted: 2', 'Broken: 1', 'Expired: 0', 'Discrepancies: 0']) {
-      await expect(page.getByRole('group', { name: total })).toBeVisible();
-    }
+test('acceptance check 11: after the daily report time the admin is notified, and the report lists the previous day’s totals', async ({
+  page,
+  server,
+}) => {
+  const zone = 'America/Chicago';
+  const today = dateIn(zone, new Date());
+  const yesterday = addDays(today, -1);
+  server.clock.set(instantAt(zone, yesterday, '12:00'));
+  const agency = await arrangeCustody(server, { timeZone: zone, reportTime: '07:00' });
+  const bag = await agency.receive();
+  await agency.record([waste(bag, 2), breakage(bag), dose(bag, { qty: 3 })], {
+    witness: agency.medic,
   });
+
+  server.clock.set(instantAt(zone, today, '06:59'));
+  await openSignedIn(page, agency.admin);
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  server.clock.set(instantAt(zone, today, '07:00'));
+  await runJobs(server);
+
+  await page
+    .getByLabel('System alerts')
+    .getByRole('button', { name: `Daily report for ${dateText(yesterday, 'monthDay')}` })
+    .click();
+  await expect(page.getByText(dateText(yesterday, 'long'), { exact: true })).toBeVisible();
+  for (const total of ['Used: 3', 'Wasted: 2', 'Broken: 1', 'Expired: 0', 'Discrepancies: 0']) {
+    await expect(page.getByRole('group', { name: total })).toBeVisible();
+  }
 });
 
 test('two years of Schedule II records export whole, with users’ text as text', async ({
   page,
   server,
-  agency,
 }) => {
-  const a = await equip(agency, server.clock);
+  await setClocks(page, server, '2031-03-03T15:00:00Z');
+  const a = await arrangeCustody(server);
   const note = '=1+1 <img src=x>';
   const bag = await a.receive({ qty: 100 });
   const doses = Array.from({ length: 60 }, () => dose(bag));
