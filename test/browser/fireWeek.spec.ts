@@ -74,21 +74,19 @@ test('a fire department’s week', async ({ page, server }) => {
   await test.step('receive four drugs at HQ', async () => {
     await openDashboard(page);
     await button(page, /^Receive your first stock/).click();
-    for (const [place, { drug, lotNo, expiry, seal, qty }] of DELIVERY.entries()) {
-      if (place > 0) await button(page, 'Receive more').click();
+    for (const [index, { drug, lotNo, expiry, seal, qty }] of DELIVERY.entries()) {
       await chooseLot(page, drug, lotNo, expiry);
-      await sealBags(page, { [seal]: qty });
-      if (place === 0) {
-        await choose(page, 'Vendor', 'Add a vendor');
-        await page.getByLabel('Name', { exact: true }).fill('County Medical Supply');
-        await page.getByLabel('DEA or registration number').fill('RW1234563');
-        await button(page, 'Save').click();
-        await expect(button(page, 'Vendor: County Medical Supply')).toBeVisible();
-        await expect(button(page, 'Unit: HQ vault')).toBeVisible();
-      }
-      await clickContinue(page);
-      await signAs(page, chief, 'Receive stock');
+      await sealBags(page, { [seal]: qty }, index === 0 ? 'Add another lot' : 'Put on receipt');
     }
+    await clickContinue(page);
+    await choose(page, 'Vendor', 'Add a vendor');
+    await page.getByLabel('Name', { exact: true }).fill('County Medical Supply');
+    await page.getByLabel('DEA or registration number').fill('RW1234563');
+    await button(page, 'Save').click();
+    await expect(button(page, 'Vendor: County Medical Supply')).toBeVisible();
+    await expect(button(page, 'Unit: HQ vault')).toBeVisible();
+    await clickContinue(page);
+    await signAs(page, chief, 'Receive stock');
     await closeReceipt(page);
   });
 

@@ -104,3 +104,54 @@ test('a short tray becomes numbered vials with labels, and a lost separator gues
     { qtyUnits: 37, unsealed: true, vendorId: null, bagSeal: expect.stringMatching(/^VT-/) },
   ]);
 });
+
+test('a receipt of several lots records its list as last edited', async ({ page, custody }) => {
+  await openSignedIn(page, custody.admin);
+  await button(page, 'Receive').click();
+  await chooseLot(page, 'Fentanyl', 'EDITED', '2098-01-31');
+  await sealBags(page, { 'S-1': 10 }, 'Add another lot');
+  await chooseLot(page, 'Fentanyl', 'REMOVED', '2098-01-31');
+  await sealBags(page, { 'S-2': 20 }, 'Put on receipt');
+  await chooseLot(page, 'Fentanyl', 'KEPT', '2098-01-31');
+  await sealBags(page, { 'S-3': 30 }, 'Put on receipt');
+
+  await button(page, /^10 vials.*Lot EDITED/).click();
+  await field(page, 'Quantity in S-1').fill('11');
+  await button(page, 'Put on receipt').click();
+
+  await button(page, 'Remove lot REMOVED').click();
+  await button(page, 'Remove').click();
+
+  await button(page, /^30 vials.*Lot KEPT/).click();
+  await field(page, 'Quantity in S-3').fill('99');
+  await button(page, 'Cancel').click();
+  await button(page, 'Discard').click();
+
+  await clickContinue(page);
+  await choose(page, 'Unit', 'HQ vault');
+  await clickContinue(page);
+  await signAs(page, custody.admin, 'Receive stock');
+  await closeReceipt(page);
+  const { rows } = await custody.admin.read('/items');
+  expect(Object.fromEntries(rows.map((item) => [item.lotNo, item.qtyUnits]))).toEqual({
+    EDITED: 11,
+    KEPT: 30,
+  });
+});
+
+test('a hospital restock does not inherit the default vendor and unit', async ({
+  page,
+  custody,
+}) => {
+  await custody.admin.patch('/company', { policy: { capabilities: ['hospitalRestock'] } });
+  await openSignedIn(page, custody.admin);
+  await button(page, 'Receive').click();
+  await chooseLot(page, 'Fentanyl', 'H77', '2098-01-31');
+  await sealBags(page, { 'S-1': 2 });
+  await expect(button(page, 'Unit: HQ vault')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Hospital restock' }).click();
+
+  await expect(button(page, 'Hospital: Choose')).toBeVisible();
+  await expect(button(page, 'Unit: Choose')).toBeVisible();
+});

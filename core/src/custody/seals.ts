@@ -8,3 +8,7 @@ export function ownLabel(id: string): string {
   const digits = id.slice(-12).toUpperCase();
   return `VT-${digits.slice(0, 6)}-${digits.slice(6)}`;
 }
+
+export function isOwnLabel(seal: string): boolean {
+  return /^VT-[0-9A-F]{6}-[0-9A-F]{6}$/.test(seal);
+}

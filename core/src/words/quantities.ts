@@ -2,6 +2,8 @@ import type { Drug } from '../contract/directory';
 import type { Dose } from '../contract/stock';
 import type { DrugForm } from '../vocabulary';
 
+import { midSentence } from './phrases';
+
 const FIGURES = new Intl.NumberFormat('en-US', { maximumFractionDigits: 3 });
 
 const IRREGULAR_PLURALS: Partial<Record<DrugForm, string>> = { patch: 'patches', mL: 'mL' };
@@ -52,4 +54,12 @@ export function doseText(
   return given === null
     ? `${drug.name}, ${quantityText(qty, drug.form)}`
     : `${drug.name} ${amountText(given, drug)}`;
+}
+
+/** "100 tablets of oxycodone 5 mg" */
+export function formatDrugQty(
+  qty: number,
+  drug: { name: string; concentration: string; form: DrugForm },
+): string {
+  return `${quantityText(qty, drug.form)} of ${midSentence(drug.name)} ${drug.concentration}`;
 }

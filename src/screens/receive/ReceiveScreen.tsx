@@ -3,19 +3,19 @@ import { type ReactElement, useState } from 'react';
 
 import type { RootRoutes } from '../../navigation/routes';
 
-import { ReceiveLot } from './components/ReceiveLot';
+import { ReceiveFlow } from './components/ReceiveFlow';
 import type { Delivery } from './receiptFields';
 
 export function ReceiveScreen({
   route,
 }: NativeStackScreenProps<RootRoutes, 'Receive'>): ReactElement {
-  // The next lot of a delivery starts with the last one's vendor, order and custodian.
+  // The next receipt starts with the previous one's source, order and custodian.
   const [earlier, setEarlier] = useState<Delivery[]>([]);
   return (
-    <ReceiveLot
+    <ReceiveFlow
       key={earlier.length}
-      known={earlier.at(-1) ?? route.params ?? {}}
-      onAnother={(delivery) => setEarlier([...earlier, delivery])}
+      defaults={earlier.at(-1) ?? route.params ?? {}}
+      onReceiveMore={(delivery) => setEarlier([...earlier, delivery])}
     />
   );
 }

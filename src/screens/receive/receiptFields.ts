@@ -1,8 +1,11 @@
 import type { Entry } from '@vialtrail/core/contract/actions';
-import { ownLabel } from '@vialtrail/core/custody/seals';
+import type { Drug } from '@vialtrail/core/contract/directory';
+import type { Item } from '@vialtrail/core/contract/stock';
+import { isOwnLabel, ownLabel } from '@vialtrail/core/custody/seals';
 import type { ReceiptSource } from '@vialtrail/core/vocabulary';
+import { naturalOrder } from '@vialtrail/core/words/search';
 
-import { numberRange } from './numberRange';
+import { numberAfter, numberRange } from './numberRange';
 
 export interface Lot {
   drugId: string | null;
@@ -11,6 +14,14 @@ export interface Lot {
   lotNo: string;
   expiry: string;
 }
+
+export const UNKNOWN_LOT: Lot = {
+  drugId: null,
+  gtin: null,
+  packCount: null,
+  lotNo: '',
+  expiry: '',
+};
 
 /** What becomes one item. Without a seal it gets a label of ours. */
 export interface Bag {
@@ -28,60 +39,106 @@ export interface Packing {
   lastNo: string;
 }
 
+/** One lot on a receipt, with the items that it becomes. */
+export interface ReceiptLine {
+  key: string;
+  drug: Drug;
+  lot: Lot;
+  packing: Packing;
+}
+
+/** The fields that all lines of a receipt share. */
 export interface Delivery {
   source: ReceiptSource;
   vendorId: string | null;
   orderNo: string;
-  ordered: number | null;
+  /** By drug id, because one order line can arrive as several lots. */
+  orderedQty: Record<string, number | null>;
   reference: string;
   toUnitId: string | null;
   toStaffId: string;
 }
 
-export function bagsOf(packing: Packing): Bag[] {
+export function getBags(packing: Packing): Bag[] {
   if (packing.way !== 'numbered') return packing[packing.way];
   const { numbers } = numberRange(packing.firstNo, packing.lastNo);
   return numbers.map((seal) => ({ key: seal, seal, qty: 1 }));
 }
 
-export const totalOf = (bags: Bag[]): number => bags.reduce((sum, { qty }) => sum + (qty ?? 0), 0);
+export function getTotalQty(packing: Packing): number {
+  return getBags(packing).reduce((sum, { qty }) => sum + (qty ?? 0), 0);
+}
+
+export function getDistinctDrugs(lines: ReceiptLine[]): Drug[] {
+  return [...new Map(lines.map(({ drug }) => [drug.id, drug])).values()];
+}
+
+export const getLotKey = ({ drugId, lotNo }: Lot): string =>
+  `${drugId} ${lotNo.trim().toUpperCase()}`;
+
+/** The number after the drug's highest control number in `items` and `lines`. Empty if it has none. */
+export function suggestFirstNumber(
+  drugId: string,
+  items: Iterable<Item>,
+  lines: ReceiptLine[],
+): string {
+  const numbersOnHand = [...items]
+    .filter((item) => item.drugId === drugId && item.unsealed && !isOwnLabel(item.bagSeal))
+    .map(({ bagSeal }) => bagSeal);
+  const numbersOnReceipt = lines
+    .filter(({ drug, packing }) => drug.id === drugId && packing.way === 'numbered')
+    .flatMap(({ packing }) => numberRange(packing.firstNo, packing.lastNo).numbers);
+  const highest = [...numbersOnHand, ...numbersOnReceipt].sort(naturalOrder).at(-1);
+  return numberAfter(highest ?? '', 1);
+}
 
 export const hasSupplier = (source: ReceiptSource): boolean =>
   source === 'vendor' || source === 'hospital_restock';
 
-export function shortfallOf({ source, ordered }: Delivery, received: number): number {
-  return source === 'vendor' ? Math.max(0, (ordered ?? 0) - received) : 0;
+/** The units of `drugId` that were ordered and are on none of `lines`. */
+export function getShortfall(lines: ReceiptLine[], delivery: Delivery, drugId: string): number {
+  if (delivery.source !== 'vendor') return 0;
+  const receivedQty = lines
+    .filter(({ drug }) => drug.id === drugId)
+    .reduce((sum, { packing }) => sum + getTotalQty(packing), 0);
+  return Math.max(0, (delivery.orderedQty[drugId] ?? 0) - receivedQty);
 }
 
-export function receiptEntries(
-  { drugId, gtin, lotNo, expiry }: Lot,
-  packing: Packing,
+export function buildReceiptEntries(
+  lines: ReceiptLine[],
   delivery: Delivery,
   idFor: (key: string) => string,
 ): Entry[] {
   const { source, vendorId, orderNo, reference, toUnitId, toStaffId } = delivery;
-  if (!drugId || !toUnitId) return [];
-  const bags = bagsOf(packing);
-  const shortBy = shortfallOf(delivery, totalOf(bags));
+  if (!toUnitId) return [];
 
-  return bags.map(({ key, qty, seal, typed }, index) => ({
-    type: 'received',
-    itemId: idFor(`bag ${key}`),
-    drugId,
-    gtin: gtin ?? undefined,
-    lotNo: lotNo.trim(),
-    expiry,
-    bagSeal: seal ?? ownLabel(idFor(`bag ${key}`)),
-    sealTyped: typed,
-    unsealed: packing.way !== 'sealed',
-    qty: qty ?? 0,
-    toUnitId,
-    toStaffId,
-    source,
-    vendorId: hasSupplier(source) ? vendorId : null,
-    orderNo: (hasSupplier(source) && orderNo.trim()) || undefined,
-    reference: (source === 'return_to_stock' && reference.trim()) || undefined,
-    // The order came short once, however many bags it fills.
-    shortBy: (index === 0 && shortBy) || undefined,
-  }));
+  return lines.flatMap((line) => {
+    const { drug, lot, packing } = line;
+    // A drug's shortfall is recorded once, on its first entry.
+    const isFirstOfDrug = line === lines.find((other) => other.drug.id === drug.id);
+    const shortBy = isFirstOfDrug ? getShortfall(lines, delivery, drug.id) : 0;
+
+    return getBags(packing).map(({ key, qty, seal, typed }, index): Entry => {
+      const itemId = idFor(`line ${line.key} bag ${key}`);
+      return {
+        type: 'received',
+        itemId,
+        drugId: drug.id,
+        gtin: lot.gtin ?? undefined,
+        lotNo: lot.lotNo.trim(),
+        expiry: lot.expiry,
+        bagSeal: seal ?? ownLabel(itemId),
+        sealTyped: typed,
+        unsealed: packing.way !== 'sealed',
+        qty: qty ?? 0,
+        toUnitId,
+        toStaffId,
+        source,
+        vendorId: hasSupplier(source) ? vendorId : null,
+        orderNo: (hasSupplier(source) && orderNo.trim()) || undefined,
+        reference: (source === 'return_to_stock' && reference.trim()) || undefined,
+        shortBy: (index === 0 && shortBy) || undefined,
+      };
+    });
+  });
 }

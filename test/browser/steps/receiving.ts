@@ -20,10 +20,10 @@ export async function chooseLot(page: Page, drug: string, lotNo: string, expiry:
 }
 
 /** Takes each bag's quantity by its seal. */
-export async function sealBags(page: Page, bags: Record<string, number>) {
+export async function sealBags(page: Page, bags: Record<string, number>, submitLabel = 'Continue') {
   for (const [seal, qty] of Object.entries(bags)) {
     await enterSeal(page, seal);
     await field(page, `Quantity in ${seal}`).fill(String(qty));
   }
-  await clickContinue(page);
+  await button(page, submitLabel).click();
 }

@@ -1,6 +1,6 @@
 import { fillName } from '@vialtrail/core/words/fills';
-import { dotted, drugLabel, midSentence } from '@vialtrail/core/words/phrases';
-import { quantityText } from '@vialtrail/core/words/quantities';
+import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
+import { formatDrugQty, quantityText } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import type { Scan } from '../../../components/capture/Scanner';
@@ -31,7 +31,7 @@ export function FillFlow({ itemId, onAnother }: Props): ReactElement {
   const { qty, backCount } = draft.form.values;
   const drug = drugs.get(first?.drugId ?? '');
   const howMany = quantityText(qty ?? 0, drug?.form ?? 'unit');
-  const what = drug && `${howMany} of ${midSentence(drug.name)} ${drug.concentration}`;
+  const what = drug && formatDrugQty(qty ?? 0, drug);
   const name = fillName(draft.fill);
   const hasCounted = hasSignedOrCounted(flow);
 

@@ -1,16 +1,11 @@
-import { LIMITS } from '@vialtrail/core/limits';
 import type { DrugForm } from '@vialtrail/core/vocabulary';
-import { formNoun, numberText } from '@vialtrail/core/words/quantities';
+import { formNoun } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, Inline, NumberField, useIsWide } from '../../../components/shared';
 import type { Bag } from '../receiptFields';
-
-export function quantityProblem({ qty }: Bag): string | undefined {
-  if (!qty) return 'Enter how many are in it';
-  return qty > LIMITS.quantity ? `Enter at most ${numberText(LIMITS.quantity)}` : undefined;
-}
+import { validateBagQty } from '../validatePacking';
 
 interface Props {
   value: Bag[];
@@ -33,7 +28,7 @@ export function BagList({ value: bags, onChange, error, drugForm }: Props): Reac
             label={`Quantity in ${name}`}
             suffix={formNoun(drugForm)}
             value={bag.qty}
-            error={error && quantityProblem(bag)}
+            error={error && validateBagQty(bag)}
             onChange={(qty) =>
               onChange(bags.map((other) => (other === bag ? { ...bag, qty } : other)))
             }

@@ -1,8 +1,6 @@
-import type { Drug } from '@vialtrail/core/contract/directory';
 import { LIMITS } from '@vialtrail/core/limits';
 import type { Capability, ReceiptSource } from '@vialtrail/core/vocabulary';
 import { choicesOf, paperworkLabels, RECEIPT_SOURCE_LABELS } from '@vialtrail/core/words/labels';
-import { formNoun, quantityText } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
 
 import { sortedBy } from '../../../components/directory/sortedBy';
@@ -12,14 +10,16 @@ import {
   ChoiceChips,
   FieldRow,
   type FormFields,
-  NumberField,
   Select,
   TextField,
 } from '../../../components/shared';
 import { useHolderChoices } from '../../../hooks/ledger/useHolderChoices';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { FormStep } from '../../witnessing';
-import { type Delivery, hasSupplier, shortfallOf } from '../receiptFields';
+import { type Delivery, getDistinctDrugs, hasSupplier, type ReceiptLine } from '../receiptFields';
+
+import { OrderedQtyField } from './OrderedQtyField';
+import { ShortOrderFields } from './ShortOrderFields';
 
 const SOURCE_NEEDS: Partial<Record<ReceiptSource, Capability>> = {
   hospital_restock: 'hospitalRestock',
@@ -28,21 +28,30 @@ const SOURCE_NEEDS: Partial<Record<ReceiptSource, Capability>> = {
 
 interface Props {
   form: FormFields<Delivery>;
-  drug: Drug;
-  received: number;
+  lines: ReceiptLine[];
 }
 
-export function DeliveryStep({ form, drug, received }: Props): ReactElement {
+export function DeliveryStep({ form, lines }: Props): ReactElement {
   const { company, vendors } = useLedger();
   const { units, people } = useHolderChoices();
   const [adding, setAdding] = useState<'vendor' | 'unit' | null>(null);
-  const { source, vendorId, ordered, toUnitId } = form.values;
-  const shortBy = shortfallOf(form.values, received);
+  const { source, vendorId, orderedQty, toUnitId } = form.values;
+  const drugs = getDistinctDrugs(lines);
+  const orderedDrugs = source === 'vendor' ? drugs : [];
+  const onlyOrderedDrug = orderedDrugs.length === 1 ? orderedDrugs[0] : undefined;
+  const hasScheduleTwo = drugs.some(({ schedule }) => schedule === 'II');
   const supplier = source === 'hospital_restock' ? 'hospital' : 'vendor';
   const sources = choicesOf(RECEIPT_SOURCE_LABELS).filter(({ value }) => {
     const needs = SOURCE_NEEDS[value];
     return !needs || company.policy.capabilities.includes(needs);
   });
+
+  const changeSource = (nextSource: ReceiptSource): void => {
+    form.change({ source: nextSource });
+    // A hospital restock has its own supplier and unit, so neither may carry over in either direction.
+    if ((nextSource === 'hospital_restock') !== (source === 'hospital_restock'))
+      form.change({ vendorId: null, toUnitId: null });
+  };
 
   return (
     <FormStep
@@ -51,12 +60,14 @@ export function DeliveryStep({ form, drug, received }: Props): ReactElement {
       validate={() =>
         form.check({
           vendorId: hasSupplier(source) && !vendorId && `Choose the ${supplier}`,
-          ordered: (ordered ?? 0) > LIMITS.quantity && 'Check this figure',
+          orderedQty:
+            orderedDrugs.some(({ id }) => (orderedQty[id] ?? 0) > LIMITS.quantity) &&
+            'Check this figure',
           toUnitId: !toUnitId && 'Choose where it is kept',
         })
       }
     >
-      <ChoiceChips label="Source" options={sources} {...form.field('source')} />
+      <ChoiceChips label="Source" options={sources} value={source} onChange={changeSource} />
       {hasSupplier(source) && (
         <>
           <Select
@@ -74,24 +85,19 @@ export function DeliveryStep({ form, drug, received }: Props): ReactElement {
             <TextField
               label="Order number"
               optional
-              hint={
-                drug.schedule === 'II' ? 'For Schedule II, the Form 222 or CSOS number.' : undefined
-              }
+              hint={hasScheduleTwo ? 'For Schedule II, the Form 222 or CSOS number.' : undefined}
               autoCapitalize="characters"
               maxLength={LIMITS.name}
               {...form.field('orderNo')}
             />
-            {source === 'vendor' && (
-              <NumberField
+            {onlyOrderedDrug && (
+              <OrderedQtyField
                 label="Quantity ordered"
                 optional
-                suffix={formNoun(drug.form)}
-                hint={
-                  shortBy > 0
-                    ? `Recorded as ${quantityText(shortBy, drug.form)} short.`
-                    : 'Only if the delivery came short.'
-                }
-                {...form.field('ordered')}
+                hint="Only if the delivery came short."
+                form={form}
+                lines={lines}
+                drug={onlyOrderedDrug}
               />
             )}
           </FieldRow>
@@ -116,6 +122,7 @@ export function DeliveryStep({ form, drug, received }: Props): ReactElement {
         />
         <Select label="Custodian" options={people} {...form.field('toStaffId')} />
       </FieldRow>
+      {orderedDrugs.length > 1 && <ShortOrderFields form={form} lines={lines} />}
       {adding === 'vendor' && (
         <VendorSheet
           onSaved={({ id }) => form.change({ vendorId: id })}

@@ -3,12 +3,17 @@ import { LIMITS } from '@vialtrail/core/limits';
 import type { ReactElement } from 'react';
 
 import { DateField } from '../../../components/capture/DateField';
-import { FieldRow, type FormFields, Notice, TextField } from '../../../components/shared';
+import { Button, FieldRow, type FormFields, Notice, TextField } from '../../../components/shared';
 import { useToday } from '../../../hooks/useNow';
 import { FormStep } from '../../witnessing';
 import type { Lot } from '../receiptFields';
 
-export function LotStep({ form }: { form: FormFields<Lot> }): ReactElement {
+interface Props {
+  form: FormFields<Lot>;
+  onCancel?: () => void;
+}
+
+export function LotStep({ form, onCancel }: Props): ReactElement {
   const today = useToday();
   const { lotNo, expiry } = form.values;
   const isThisCentury = /^20\d\d-/.test(expiry);
@@ -17,6 +22,7 @@ export function LotStep({ form }: { form: FormFields<Lot> }): ReactElement {
     <FormStep
       title="Lot and expiry"
       hint="Copy them from the pack. Where it gives only a month, use that month’s last day."
+      secondary={onCancel && <Button variant="secondary" label="Cancel" onPress={onCancel} />}
       validate={() =>
         form.check({
           lotNo: !lotNo.trim() && 'Enter the lot number',

@@ -8,17 +8,24 @@ import { Button, ChoiceSheet } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { StepPane } from '../../witnessing';
 import { useDrugChoices } from '../hooks/useDrugChoices';
-import { UNKNOWN_LOT } from '../hooks/useReceiving';
-import type { Lot } from '../receiptFields';
+import type { ReceiptLines } from '../hooks/useReceiptLines';
+import { type Lot, UNKNOWN_LOT } from '../receiptFields';
 
 import { LinkPackStep } from './LinkPackStep';
+import { ReceiptLineList } from './ReceiptLineList';
 
 type View =
   | { name: 'scan' | 'add' }
   | { name: 'choose'; lot: Lot; among?: string[] }
   | { name: 'link'; lot: Lot; code: string };
 
-export function PackStep({ onFound }: { onFound: (lot: Lot) => void }): ReactElement {
+interface Props {
+  receipt: ReceiptLines;
+  onContinue: () => void;
+}
+
+export function PackStep({ receipt, onContinue }: Props): ReactElement {
+  const { hasList, identifyLot } = receipt;
   const { drugs } = useLedger();
   const choices = useDrugChoices();
   const [view, setView] = useState<View>({ name: 'scan' });
@@ -33,20 +40,25 @@ export function PackStep({ onFound }: { onFound: (lot: Lot) => void }): ReactEle
     if (!pack) return;
     const { drugId, drugIds, gtin, packCount } = pack;
     const lot = { drugId, gtin, packCount, lotNo: pack.lot ?? '', expiry: pack.expiry ?? '' };
-    if (drugId) onFound(lot);
+    if (drugId) identifyLot(lot);
     else if (drugIds.length > 0) setView({ name: 'choose', lot, among: drugIds });
     else setView({ name: 'link', lot, code: packKey(code) });
   };
 
   if (view.name === 'link')
     return (
-      <LinkPackStep lot={view.lot} code={view.code} onLinked={onFound} onCancel={backToScan} />
+      <LinkPackStep lot={view.lot} code={view.code} onLinked={identifyLot} onCancel={backToScan} />
     );
 
   return (
     <StepPane
-      title="Scan the pack"
-      hint="The square barcode on the pack fills in the drug, lot and expiry."
+      title={hasList ? 'Scan the next pack' : 'Scan the pack'}
+      hint={
+        hasList
+          ? 'One signature covers all lots from the same source to the same unit.'
+          : 'The square barcode on the pack fills in the drug, lot and expiry.'
+      }
+      primary={hasList ? { label: 'Continue', onPress: onContinue } : undefined}
       secondary={
         <Button
           variant="secondary"
@@ -56,20 +68,27 @@ export function PackStep({ onFound }: { onFound: (lot: Lot) => void }): ReactEle
         />
       }
     >
-      <Scanner label="Pack barcode" error={problem} onScan={read} />
+      <Scanner compact={hasList} label="Pack barcode" error={problem} onScan={read} />
+      {hasList && (
+        <ReceiptLineList
+          lines={receipt.lines}
+          onEdit={receipt.editLine}
+          onRemove={receipt.removeLine}
+        />
+      )}
       {view.name === 'choose' && (
         <ChoiceSheet
           title={view.among ? 'Which of these is it?' : 'Choose the drug'}
           options={choices.filter(({ value }) => view.among?.includes(value) ?? true)}
           emptyMessage="Add your first drug to receive it."
           action={{ label: 'Add a drug', icon: 'add', onPress: () => setView({ name: 'add' }) }}
-          onChange={(drugId) => onFound({ ...view.lot, drugId })}
+          onChange={(drugId) => identifyLot({ ...view.lot, drugId })}
           onClose={backToScan}
         />
       )}
       {view.name === 'add' && (
         <DrugSheet
-          onSaved={({ id }) => onFound({ ...UNKNOWN_LOT, drugId: id })}
+          onSaved={({ id }) => identifyLot({ ...UNKNOWN_LOT, drugId: id })}
           onClose={backToScan}
         />
       )}

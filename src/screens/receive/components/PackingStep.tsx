@@ -1,24 +1,35 @@
 import { LIMITS } from '@vialtrail/core/limits';
-import type { Capability, DrugForm } from '@vialtrail/core/vocabulary';
+import type { Capability } from '@vialtrail/core/vocabulary';
 import { quantityText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import {
   Button,
   ChoiceChips,
   FieldRow,
-  type FormFields,
   Inline,
+  Notice,
   Text,
   TextField,
 } from '../../../components/shared';
+import { useFacts } from '../../../hooks/ledger/useFacts';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { newId } from '../../../sync/ids';
-import { FormStep, NewSealScanner } from '../../witnessing';
-import { numberAfter, numberRange } from '../numberRange';
-import { bagsOf, type Packing, totalOf } from '../receiptFields';
+import { NewSealScanner, StepPane } from '../../witnessing';
+import type { ReceiptLines } from '../hooks/useReceiptLines';
+import { numberAfter } from '../numberRange';
+import {
+  getBags,
+  getLotKey,
+  getTotalQty,
+  type Packing,
+  type ReceiptLine,
+  suggestFirstNumber,
+} from '../receiptFields';
+import { validatePacking } from '../validatePacking';
 
-import { BagList, quantityProblem } from './BagList';
+import { BagList } from './BagList';
 
 const WAYS: { value: Packing['way']; label: string; hint: string; needs?: Capability }[] = [
   {
@@ -41,23 +52,31 @@ const WAYS: { value: Packing['way']; label: string; hint: string; needs?: Capabi
 ];
 
 interface Props {
-  form: FormFields<Packing>;
-  drugForm: DrugForm;
-  packCount: number | null;
+  receipt: ReceiptLines;
+  draft: ReceiptLine;
+  onContinue: () => void;
 }
 
-export function PackingStep({ form, drugForm, packCount }: Props): ReactElement {
-  const { capabilities } = useLedger().company.policy;
+export function PackingStep({ receipt, draft, onContinue }: Props): ReactElement {
+  const { company, items } = useLedger();
+  const { capabilities } = company.policy;
+  const getFacts = useFacts();
   const ways = WAYS.filter(({ needs }) => !needs || capabilities.includes(needs));
-  const { way, firstNo, lastNo } = form.values;
-  const bags = bagsOf(form.values);
-  const total = totalOf(bags);
+  const { packingForm: form, hasList } = receipt;
+  const { drug, lot, packing } = draft;
+  const { packCount } = lot;
+  const { way, firstNo, lastNo } = packing;
+  const bags = getBags(packing);
   const usualQty = bags.at(-1)?.qty ?? packCount;
+  const otherLines = receipt.lines.filter(({ key }) => key !== draft.key);
+  const otherBags = otherLines.flatMap((line) => getBags(line.packing));
+  const isLotListed = otherLines.some((line) => getLotKey(line.lot) === getLotKey(lot));
+  const nextNumber =
+    way === 'numbered' && !firstNo ? suggestFirstNumber(drug.id, items.values(), otherLines) : '';
 
-  const validate = (): boolean => {
-    if (way === 'numbered') return form.check(numberRange(firstNo, lastNo).problems);
-    const noBags = bags.length === 0 && 'Scan a seal, or type it and press the arrow';
-    return form.check({ [way]: noBags || bags.map(quantityProblem).find(Boolean) });
+  const submitIfValid = (onValid: () => void): void => {
+    Keyboard.dismiss();
+    if (form.check(validatePacking(packing, otherBags, getFacts().usedSeals))) onValid();
   };
   const endOfPack = (first: string): string => (packCount ? numberAfter(first, packCount - 1) : '');
   const startAt = (first: string): void =>
@@ -67,20 +86,41 @@ export function PackingStep({ form, drugForm, packCount }: Props): ReactElement 
     });
 
   return (
-    <FormStep
+    <StepPane
       title={ways.length > 1 ? 'How is it kept?' : 'Seal the bags'}
       hint={WAYS.find(({ value }) => value === way)?.hint}
       problem={form.failure}
-      validate={validate}
-      secondary={total > 0 && <Text variant="strong">{quantityText(total, drugForm)} in all</Text>}
+      secondary={
+        hasList ? (
+          <Button variant="secondary" label="Cancel" onPress={receipt.cancelDraft} />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="add"
+            label="Add another lot"
+            onPress={() => submitIfValid(receipt.commitDraft)}
+          />
+        )
+      }
+      primary={
+        hasList
+          ? { label: 'Put on receipt', onPress: () => submitIfValid(receipt.commitDraft) }
+          : { label: 'Continue', onPress: () => submitIfValid(onContinue) }
+      }
     >
+      {isLotListed && (
+        <Notice
+          tone="amber"
+          message={`Lot ${lot.lotNo} is already on this receipt. What you enter here is added to it.`}
+        />
+      )}
       {ways.length > 1 && <ChoiceChips label="Kept as" options={ways} {...form.field('way')} />}
       {way === 'sealed' && (
         <NewSealScanner
           compact
           label="Seal number"
           error={bags.length === 0 ? form.errors.sealed : undefined}
-          taken={bags.map(({ seal }) => seal)}
+          taken={[...otherBags, ...bags].map(({ seal }) => seal)}
           onSeal={({ code, typed }) =>
             form.change({ sealed: [...bags, { key: code, seal: code, typed, qty: usualQty }] })
           }
@@ -104,18 +144,28 @@ export function PackingStep({ form, drugForm, packCount }: Props): ReactElement 
           />
         </FieldRow>
       ) : (
-        <BagList drugForm={drugForm} {...form.field(way)} />
+        <BagList drugForm={drug.form} {...form.field(way)} />
       )}
-      {way === 'unsealed' && (
-        <Inline>
+      <Inline gap="md">
+        {way === 'unsealed' && (
           <Button
             variant="secondary"
             icon="add"
             label="Add a container"
             onPress={() => form.change({ unsealed: [...bags, { key: newId(), qty: usualQty }] })}
           />
-        </Inline>
-      )}
-    </FormStep>
+        )}
+        {nextNumber !== '' && (
+          <Button
+            variant="secondary"
+            label={`Start at ${nextNumber}`}
+            onPress={() => startAt(nextNumber)}
+          />
+        )}
+        {bags.length > 1 && (
+          <Text variant="strong">{quantityText(getTotalQty(packing), drug.form)} in all</Text>
+        )}
+      </Inline>
+    </StepPane>
   );
 }
