@@ -62,7 +62,7 @@ function planCabinet(
       const picked = await drawFrom(
         org,
         VAULT,
-        shortfalls(par, org.stockIn(cabinet), org.dateIn(0)),
+        shortfalls(par, org.stockIn(cabinet), org.drugsById, org.dateIn(0)),
         technician,
       );
       await org.record([org.admin, technician], transfers('transfer_out', picked, { toUnitId }));

@@ -25,6 +25,7 @@ function only<Row>(rows: Iterable<Row>, matches: (row: Row) => boolean, name: st
 export class Organisation {
   readonly company: Company;
   readonly drugs: Drug[];
+  readonly drugsById: Map<string, Drug>;
   private readonly units: Unit[];
   private readonly kits: Map<string, Kit>;
   private readonly items = new Map<string, Item>();
@@ -38,6 +39,7 @@ export class Organisation {
   ) {
     this.company = starters.company;
     this.drugs = starters.drugs;
+    this.drugsById = new Map(starters.drugs.map((drug) => [drug.id, drug]));
     this.units = starters.units;
     this.kits = new Map(starters.kits.map((kit) => [kit.id, kit]));
   }

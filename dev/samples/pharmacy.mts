@@ -29,6 +29,7 @@ function dispense(org: Organisation, pharmacist: CrewMember, rxNumber: number): 
   const { picks } = pickList(
     [{ drugId: org.drug(drug).id, qty }],
     [...org.stockIn(SAFE), ...org.stockIn(SHELVES)],
+    org.drugsById,
     org.dateIn(0),
   );
   const fill = { reference: String(rxNumber), fillNo: 0 };

@@ -54,7 +54,7 @@ export async function drawFrom(
   wants: Want[],
   witness: CrewMember,
 ): Promise<Item[]> {
-  const { picks } = pickList(wants, org.stockIn(vault), org.dateIn(0));
+  const { picks } = pickList(wants, org.stockIn(vault), org.drugsById, org.dateIn(0));
   const parts = picks.map((pick) => ({ ...pick, id: pick.whole ? pick.item.id : randomUUID() }));
   const splits = parts
     .filter(({ whole }) => !whole)
@@ -102,7 +102,7 @@ export async function fillToPar(
   let added = await drawFrom(
     org,
     vault,
-    shortfalls(kit.par, org.stockIn(kitName), org.dateIn(0)),
+    shortfalls(kit.par, org.stockIn(kitName), org.drugsById, org.dateIn(0)),
     witness,
   );
   if (added.length === 0) return;

@@ -33,7 +33,10 @@ async function arrangePharmacy(inLaterBottle = 100) {
     ...tablets,
   });
   const later = await custody.receive({ drugId, qty: inLaterBottle }, { at: OPENED });
-  const sooner = await custody.receive({ drugId, qty: 40, expiry: '2027-09-30' }, { at: OPENED });
+  const sooner = await custody.receive(
+    { drugId, qty: 40, lotNo: 'B1', expiry: '2027-09-30' },
+    { at: OPENED },
+  );
 
   const preview = async (file: string, query = '') =>
     admin.create(`/fills/import/preview${query}`, fileForm(file));
@@ -136,6 +139,17 @@ test('fills draw on the earliest expiry, and a bad row changes nothing', async (
   expect(await balances()).toEqual([40, 100]);
   expect(await send(file)).toEqual({ imported: 2, errors: [] });
   expect(await balances()).toEqual([0, 70]);
+});
+
+test.each([
+  ['skips a recalled lot', fill(1, 30, '2027-03-05'), [40, 70]],
+  ['draws on a recalled lot once the others are empty', fill(1, 110, '2027-03-05'), [30, 0]],
+  ['dated before a recall draws on the lot as usual', fill(1, 30, '2027-03-04'), [10, 100]],
+])('a fill %s', async (_, row, expected) => {
+  const { admin, sooner, send, balances } = await arrangePharmacy();
+  await admin.post(`/drugs/${sooner.drugId}/recalls`, { lotNo: sooner.lotNo, recalled: true });
+  await send(csv(row));
+  expect(await balances()).toEqual(expected);
 });
 
 test('a fill deducts once: in a file, across files and against a typed one', async () => {

@@ -222,3 +222,21 @@ test.each([
   expect(next.statuses()).toEqual([status]);
   expect(await agency.current(item)).toMatchObject({ qtyUnits });
 });
+
+test('a recall reaches a tablet with its next fetch of changes', async () => {
+  const { replica, ledger, item } = await setUp();
+  await agency.admin.post(`/drugs/${item.drugId}/recalls`, { lotNo: item.lotNo, recalled: true });
+  await replica.refresh();
+  expect(ledger.getState()?.drugs.get(item.drugId)?.recalls).toMatchObject([{ lotNo: item.lotNo }]);
+});
+
+test('a working set cached by 0.1.0 opens offline, with no recalls', async () => {
+  const { disk, network, start, item } = await setUp();
+  const cached = JSON.parse(disk.texts.get('working-set.json') ?? '');
+  for (const drug of cached.whole.drugs) delete drug.recalls;
+  disk.texts.set('working-set.json', JSON.stringify(cached));
+
+  network.mockImplementation(OFFLINE);
+  const { ledger } = await start();
+  expect(ledger.getState()?.drugs.get(item.drugId)?.recalls).toEqual([]);
+});

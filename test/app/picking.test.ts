@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { answer, World, worldWithBag } from '../../core/test/custody/world';
+import { getDrawOrder } from '../../src/screens/dispensing/shelf';
 import { packInto } from '../../src/screens/kits/kitEntries';
 import { drawPicks } from '../../src/screens/picking/draw';
 import { deliveriesFor } from '../../src/screens/restock/deliveries';
@@ -45,7 +46,10 @@ test('one action fills a kit as far as the in-date stock goes, wherever the kit 
         world.act(world.entry('packed', 'old', { kitId: 'box1' }));
       }
       const wants = [{ drugId: 'fentanyl', qty: par }];
-      const { splits, parts } = drawPicks(pickList(wants, stock, TODAY).picks, world.newId);
+      const { splits, parts } = drawPicks(
+        pickList(wants, stock, world.drugs, TODAY).picks,
+        world.newId,
+      );
       const added = parts.map(({ item }) => item);
       const { entries, packed } = packInto(world.kits.get('box1'), added, 'ann');
       const seals = new Map([...stock, ...added].map(({ id, bagSeal }) => [id, bagSeal]));
@@ -61,7 +65,9 @@ test('one action fills a kit as far as the in-date stock goes, wherever the kit 
       const inside = packed.map(({ id }) => world.items.get(id));
       expect(inside.map(placeOf)).toEqual(packed.map(placeOf));
       expect(world.kits.get('box1').unitId).toBe(isOut ? 'medic1' : 'vault');
-      expect(total(shortfalls(wants, inside, TODAY), 'qty')).toBe(Math.max(0, par - inDate));
+      expect(total(shortfalls(wants, inside, world.drugs, TODAY), 'qty')).toBe(
+        Math.max(0, par - inDate),
+      );
     }),
     { seed: 50 },
   );
@@ -73,12 +79,12 @@ test('a pick list gives no vial to two units, and accounts for all that each lac
       shelves,
       fc.array(fc.integer({ min: 1, max: 12 }), { maxLength: 4 }),
       (bags, needs) => {
-        const { stock, inDate } = stocked(bags);
+        const { world, stock, inDate } = stocked(bags);
         const low = needs.map((qty, id) => ({
           unit: { id },
           shortfalls: [{ drugId: 'fentanyl', qty }],
         }));
-        const deliveries = deliveriesFor(low, stock, TODAY);
+        const deliveries = deliveriesFor(low, stock, world.drugs, TODAY);
 
         expect(deliveries.map(({ picks, unmet }) => total([...picks, ...unmet], 'qty'))).toEqual(
           needs,
@@ -101,6 +107,13 @@ test('a pick list gives no vial to two units, and accounts for all that each lac
     ),
     { seed: 51 },
   );
+});
+
+test('a fill continues into the next bottle that is not recalled', () => {
+  const { world, stock } = stocked(['L1', 'L2', 'L3'].map((lotNo) => ({ qty: 5, lotNo })));
+  world.recallLot('fentanyl', 'L2');
+  const order = getDrawOrder(stock[0], stock, world.drugs);
+  expect(order.map(({ lotNo }) => lotNo)).toEqual(['L1', 'L3']);
 });
 
 test.each([

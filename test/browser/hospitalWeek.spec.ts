@@ -150,6 +150,9 @@ test('a hospital’s week', async ({ page, agency }) => {
       /Pharmacy vault/,
       /Surgical/,
     ]);
+    await button(page, 'Mark as recalled').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Mark as recalled' }).click();
+    await expect(button(page, /Lot H-77.*Recalled/)).toBeVisible();
     await page.getByRole('radio', { name: 'Doses (1)' }).click();
     await expect(button(page, /MRN-5521.*0\.2 mg.*Omar Nurse at ICU cabinet/)).toBeVisible();
 

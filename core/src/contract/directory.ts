@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { AMOUNT_UNITS, DRUG_FORMS, SCHEDULES, UNIT_TYPES } from '../vocabulary';
 
-import { amount, id, name, positiveQuantity, requiredText, text } from './common';
+import { amount, code, id, instant, name, positiveQuantity, requiredText, text } from './common';
 import { address, countRhythm, registrationNo } from './company';
 
 const owned = { id, companyId: id };
@@ -56,7 +56,16 @@ const drugFields = z.object({
   amountUnit: z.enum(AMOUNT_UNITS).nullable(),
   volumeMl: amount.nullable(),
 });
-export const drugSchema = drugFields.extend(owned);
+
+const recallSchema = z.object({ lotNo: code, recalledAt: instant });
+export const recallChangeSchema = z.object({ lotNo: code, recalled: z.boolean() });
+export type Recall = z.infer<typeof recallSchema>;
+export type RecallChange = z.infer<typeof recallChangeSchema>;
+
+export const drugSchema = drugFields.extend({
+  ...owned,
+  recalls: z.array(recallSchema).describe('Recalled lots. Lot numbers are case-insensitive'),
+});
 export const drugChangeSchema = drugFields.partial();
 export const newDrugSchema = drugChangeSchema.extend(
   drugFields.pick({ name: true, concentration: true, schedule: true }).shape,

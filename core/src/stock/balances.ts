@@ -1,6 +1,8 @@
 import type { Item } from '../contract/stock';
 import { isPastExpiry } from '../custody/expiry';
 
+import { type DrugsById, isRecalled } from './recalls';
+
 export function groupBy<Row, Key>(rows: Iterable<Row>, keyOf: (row: Row) => Key): Map<Key, Row[]> {
   const groups = new Map<Key, Row[]>();
   for (const row of rows) {
@@ -19,9 +21,11 @@ export function unitsByDrug(items: Iterable<Item>): Map<string, number> {
 }
 
 /** Fit to give, here or once it arrives. */
-export function isUsable(item: Item, today: string): boolean {
+export function isUsable(item: Item, drugs: DrugsById, today: string): boolean {
   return (
-    (item.state === 'in_stock' || item.state === 'in_transit') && !isPastExpiry(item.expiry, today)
+    (item.state === 'in_stock' || item.state === 'in_transit') &&
+    !isPastExpiry(item.expiry, today) &&
+    !isRecalled(item, drugs)
   );
 }
 

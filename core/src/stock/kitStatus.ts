@@ -5,10 +5,12 @@ import { naturalOrder } from '../words/search';
 
 import { type CountSchedule, countSchedule } from './deadlines';
 import { type Shortfall, shortfalls } from './par';
+import { type DrugsById, isRecalled } from './recalls';
 
 /** The most pressing first. */
 const KIT_CONDITIONS = [
   'discrepancy',
+  'recalled',
   'overdue',
   'opened',
   'below_par',
@@ -28,16 +30,20 @@ export interface KitStatus {
   checkedOut: boolean;
 }
 
-type Items = Pick<ReadonlyMap<string, Item>, 'get'>;
+interface StockRecords {
+  company: Company;
+  drugs: DrugsById;
+  kits: ReadonlyMap<string, Kit>;
+  items: ReadonlyMap<string, Item>;
+}
 
-function conditionOf({
-  kit,
-  items,
-  count,
-  shortfalls,
-}: Omit<KitStatus, 'condition'>): KitCondition {
+function getCondition(
+  { kit, items, count, shortfalls }: Omit<KitStatus, 'condition'>,
+  drugs: DrugsById,
+): KitCondition {
   if (items.length === 0) return 'empty';
   if (items.some((item) => item.state === 'quarantined')) return 'discrepancy';
+  if (items.some((item) => isRecalled(item, drugs))) return 'recalled';
   if (count.status === 'overdue') return 'overdue';
   if (kit.inTransit) return 'in_transit';
   if (kit.opened) return 'opened';
@@ -47,33 +53,28 @@ function conditionOf({
 /** A caller with many kits passes `today`, since a time zone conversion is slow. */
 export function kitStatus(
   kit: Kit,
-  stock: Items,
-  company: Company,
+  records: StockRecords,
   now: string,
-  today: string = dateIn(company.timeZone, now),
+  today: string = dateIn(records.company.timeZone, now),
 ): KitStatus {
-  const items = kit.itemIds.flatMap((id) => stock.get(id) ?? []);
+  const { company, drugs } = records;
+  const items = kit.itemIds.flatMap((id) => records.items.get(id) ?? []);
   const status = {
     kit,
     items,
     count: countSchedule(items, company.policy.kitCountEveryHours, now),
-    shortfalls: shortfalls(kit.par, items, today),
+    shortfalls: shortfalls(kit.par, items, drugs, today),
     checkedOut: items.length > 0 && kit.unitId !== kit.homeUnitId,
   };
-  return { ...status, condition: conditionOf(status) };
+  return { ...status, condition: getCondition(status, drugs) };
 }
 
 /** The kits in use, those that need attention first. */
-export function kitStatuses(
-  kits: Iterable<Kit>,
-  stock: Items,
-  company: Company,
-  now: string,
-): KitStatus[] {
-  const today = dateIn(company.timeZone, now);
+export function kitStatuses(records: StockRecords, now: string): KitStatus[] {
+  const today = dateIn(records.company.timeZone, now);
   const urgency = (status: KitStatus): number => KIT_CONDITIONS.indexOf(status.condition);
-  return [...kits]
+  return [...records.kits.values()]
     .filter((kit) => kit.active || kit.itemIds.length > 0)
-    .map((kit) => kitStatus(kit, stock, company, now, today))
+    .map((kit) => kitStatus(kit, records, now, today))
     .sort((a, b) => urgency(a) - urgency(b) || naturalOrder(a.kit.name, b.kit.name));
 }

@@ -2,6 +2,7 @@ import type { Par, Unit } from '../contract/directory';
 import type { Item } from '../contract/stock';
 
 import { groupBy, isUsable, unitsByDrug } from './balances';
+import type { DrugsById } from './recalls';
 
 export interface Shortfall {
   drugId: string;
@@ -11,8 +12,8 @@ export interface Shortfall {
   qty: number;
 }
 
-export function shortfalls(par: Par, items: Item[], today: string): Shortfall[] {
-  const usable = unitsByDrug(items.filter((item) => isUsable(item, today)));
+export function shortfalls(par: Par, items: Item[], drugs: DrugsById, today: string): Shortfall[] {
+  const usable = unitsByDrug(items.filter((item) => isUsable(item, drugs, today)));
   return par
     .map(({ drugId, qty }) => {
       const onHand = usable.get(drugId) ?? 0;
@@ -30,11 +31,15 @@ export interface LowUnit {
 export function unitsBelowPar(
   units: Iterable<Unit>,
   items: Iterable<Item>,
+  drugs: DrugsById,
   today: string,
 ): LowUnit[] {
   const byUnit = groupBy(items, (item) => (item.kitId ? null : (item.toUnitId ?? item.unitId)));
   return [...units]
     .filter((unit) => unit.active)
-    .map((unit) => ({ unit, shortfalls: shortfalls(unit.par, byUnit.get(unit.id) ?? [], today) }))
+    .map((unit) => ({
+      unit,
+      shortfalls: shortfalls(unit.par, byUnit.get(unit.id) ?? [], drugs, today),
+    }))
     .filter((low) => low.shortfalls.length > 0);
 }

@@ -1,6 +1,7 @@
 import type { Item } from '../contract/stock';
 
 import { groupBy, isUsable } from './balances';
+import type { DrugsById } from './recalls';
 
 export interface Want {
   drugId: string;
@@ -31,10 +32,11 @@ export function byEarliestExpiry(a: Item, b: Item): number {
 export function pickList<Line extends Want>(
   wants: Line[],
   stock: Iterable<Item>,
+  drugs: DrugsById,
   today: string,
 ): PickList<Line> {
   const loose = [...stock].filter(
-    (item) => !item.kitId && !item.releasedAt && isUsable(item, today),
+    (item) => !item.kitId && !item.releasedAt && isUsable(item, drugs, today),
   );
   const shelves = groupBy(
     loose.sort(byEarliestExpiry).map((item) => ({ item, left: item.qtyUnits })),

@@ -92,13 +92,11 @@ test('a count falls due around its hour, and a kit shows its most pressing condi
   ]);
 
   const kit = { ...world.kits.get('box1'), par: [{ drugId: 'fentanyl', qty: 6 }] };
-  expect(kitStatus(kit, world.items, world.company, world.now)).toMatchObject({
+  expect(kitStatus(kit, world, world.now)).toMatchObject({
     condition: 'below_par',
     shortfalls: [{ qty: 2 }],
   });
-  expect(kitStatus(kit, world.items, world.company, addHours(world.now, 27)).condition).toBe(
-    'overdue',
-  );
+  expect(kitStatus(kit, world, addHours(world.now, 27)).condition).toBe('overdue');
 });
 
 test('a pick list takes usable stock, earliest expiry first, and says what it cannot meet', () => {
@@ -115,6 +113,7 @@ test('a pick list takes usable stock, earliest expiry first, and says what it ca
   const { picks, unmet } = pickList(
     [3, 4, 5].map((qty) => ({ drugId: 'fentanyl', qty })),
     world.items.values(),
+    world.drugs,
     '2027-01-07',
   );
   expect(picks.map(({ item, qty, whole }) => [item.id, qty, whole])).toEqual([
@@ -130,7 +129,7 @@ test('stock on its way counts towards the par of where it is going', () => {
   const world = worldWithBag();
   const units = [{ id: 'medic2', active: true, par: [{ drugId: 'fentanyl', qty: 12 }] }];
   const lacking = () =>
-    unitsBelowPar(units, world.items.values(), '2027-01-07')[0].shortfalls[0].qty;
+    unitsBelowPar(units, world.items.values(), world.drugs, '2027-01-07')[0].shortfalls[0].qty;
   expect(lacking()).toBe(12);
   world.act(world.counted('transfer_out', 'bag', { toUnitId: 'medic2' }));
   expect(lacking()).toBe(2);

@@ -59,6 +59,7 @@ export class World {
       form: 'vial',
       amountPerUnit: 100,
       amountUnit: 'mcg',
+      recalls: [],
     },
     {
       id: 'hydromorphone',
@@ -68,6 +69,7 @@ export class World {
       form: 'vial',
       amountPerUnit: 1,
       amountUnit: 'mg',
+      recalls: [],
     },
     {
       id: 'oxycodone',
@@ -77,6 +79,7 @@ export class World {
       form: 'tablet',
       amountPerUnit: null,
       amountUnit: null,
+      recalls: [],
     },
   ]);
   kits = byId([box('box1'), box('box2')]);
@@ -112,6 +115,14 @@ export class World {
         },
       },
     };
+  }
+
+  recallLot(drugId, lotNo) {
+    const drug = this.drugs.get(drugId);
+    this.drugs.set(drugId, {
+      ...drug,
+      recalls: [...drug.recalls, { lotNo, recalledAt: this.now }],
+    });
   }
 
   signer(staffId) {

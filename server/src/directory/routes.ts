@@ -5,6 +5,7 @@ import {
   newDrugSchema,
   newUnitSchema,
   newVendorSchema,
+  recallChangeSchema,
   unitChangeSchema,
   unitSchema,
   vendorChangeSchema,
@@ -18,6 +19,7 @@ import type { CompanyTable } from '../db/companyTable';
 import type { Feature } from '../http/feature';
 
 import { addDrug, changeDrug, drugRecords } from './drugs';
+import { setRecall } from './recalls';
 import { addUnit, changeUnit, unitRecords } from './units';
 import { addVendor, changeVendor, vendorRecords } from './vendors';
 
@@ -106,4 +108,18 @@ export const directoryRoutes: Feature = async (app, services) => {
     add: addDrug,
     change: changeDrug,
   });
+
+  app.post(
+    '/drugs/:id/recalls',
+    {
+      schema: {
+        summary: 'Mark a lot of a drug as recalled, or lift its recall',
+        params: idParams,
+        body: recallChangeSchema,
+        response: { 200: drugSchema },
+      },
+    },
+    ({ caller, params, body }) =>
+      editRecords(services, caller, (edit) => setRecall(edit, params.id, body)),
+  );
 };

@@ -57,6 +57,7 @@ export const drugs = pgTable(
     amountPerUnit: amount(),
     amountUnit: text().$type<AmountUnit>(),
     volumeMl: amount(),
+    recalls: jsonb().$type<Drug['recalls']>().notNull().default([]),
   },
   (table) => [index('drugs_by_name').on(table.companyId, table.name, table.id)],
 );

@@ -4,6 +4,7 @@ import type { Item } from '@vialtrail/core/contract/stock';
 import { isPastExpiry } from '@vialtrail/core/custody/expiry';
 import { groupBy } from '@vialtrail/core/stock/balances';
 import { type Draw, type Drawing, drawUnits } from '@vialtrail/core/stock/drawing';
+import { findRecall } from '@vialtrail/core/stock/recalls';
 import { dateIn } from '@vialtrail/core/time';
 import { dateText } from '@vialtrail/core/words/dates';
 import { quantityText } from '@vialtrail/core/words/quantities';
@@ -13,6 +14,7 @@ import type { Book } from './book';
 /** One drug's bottles, as an import draws them down. */
 export class Shelf {
   private readonly bottles: Item[];
+  private readonly timeZone: string;
   /** The last day on which the book was known to match every bottle. */
   private readonly countedOn: string | undefined;
   private readonly writeOffs: { date: string; qty: number }[];
@@ -22,6 +24,7 @@ export class Shelf {
     { bottles, corrections, timeZone }: Book,
   ) {
     const isOfDrug = ({ drugId }: { drugId: string }): boolean => drugId === drug.id;
+    this.timeZone = timeZone;
     this.bottles = bottles.filter(isOfDrug).map((bottle) => ({ ...bottle }));
     const [countedAt] = this.bottles.map((bottle) => bottle.lastGoodCountAt).sort();
     this.countedOn = countedAt && dateIn(timeZone, countedAt);
@@ -44,15 +47,24 @@ export class Shelf {
       : null;
   }
 
-  /** Takes the fill if there is enough: what a count found missing first, then by earliest expiry. */
+  private isRecalledOn(date: string, { lotNo }: Item): boolean {
+    const recall = findRecall(this.drug, lotNo);
+    return recall !== undefined && dateIn(this.timeZone, recall.recalledAt) <= date;
+  }
+
+  /**
+   * Takes the fill if there is enough: what a count found missing first, then by earliest expiry.
+   * Lots recalled by `fillDate` sort last and are not excluded, since the fill has already happened.
+   */
   take({ fillDate, qty }: FillRow): Drawing {
     const inDate = this.bottles.filter(({ expiry }) => !isPastExpiry(expiry, fillDate));
     const missing = (bottle: Item): number =>
       bottle.openDiscrepancies > 0 ? Math.max(0, bottle.qtyUnits - bottle.lastCountedQty) : 0;
     const explained = drawUnits(qty, inDate, missing);
+    const recalled = inDate.filter((bottle) => this.isRecalledOn(fillDate, bottle));
     const rest = drawUnits(
       explained.lacking,
-      inDate,
+      [...inDate.filter((bottle) => !recalled.includes(bottle)), ...recalled],
       (bottle) => bottle.qtyUnits - missing(bottle),
     );
     if (rest.lacking > 0) return { draws: [], lacking: rest.lacking };

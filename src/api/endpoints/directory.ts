@@ -3,6 +3,7 @@ import type {
   NewDrug,
   NewUnit,
   NewVendor,
+  RecallChange,
   Unit,
   Vendor,
 } from '@vialtrail/core/contract/directory';
@@ -34,4 +35,8 @@ export async function saveRecord<Name extends Resource>(
     ? client.patch<RowOf<Name>>(`/${resource}/${id}`, fields)
     : client.post<RowOf<Name>>(`/${resource}`, fields));
   return reply.data;
+}
+
+export async function saveRecall(drugId: string, change: RecallChange): Promise<Drug> {
+  return (await client.post<Drug>(`/drugs/${drugId}/recalls`, change)).data;
 }

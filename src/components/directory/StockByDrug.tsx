@@ -27,7 +27,7 @@ export function StockByDrug({ heading, by, id, parOf }: Props): ReactElement {
   const today = useToday();
   const onHand = unitsByDrug(useStockOf(by, id));
   const wanted = new Map(parOf?.par.map(({ drugId, qty }) => [drugId, `par ${numberText(qty)}`]));
-  const [lowUnit] = parOf ? unitsBelowPar([parOf], items.values(), today) : [];
+  const [lowUnit] = parOf ? unitsBelowPar([parOf], items.values(), drugs, today) : [];
   const low = new Set(lowUnit?.shortfalls.map(({ drugId }) => drugId));
   const listed = [...drugs.values()].filter((drug) => onHand.has(drug.id) || wanted.has(drug.id));
 

@@ -15,7 +15,7 @@ export function ItemRow({
   const ledger = useLedger();
   const today = useToday();
   return (
-    <Row {...itemWords(item, ledger)} pill={itemPill(item, today)} {...row}>
+    <Row {...itemWords(item, ledger)} pill={itemPill(item, ledger.drugs, today)} {...row}>
       {ledger.pendingItemIds.has(item.id) && <Pill {...PENDING_PILL} />}
     </Row>
   );

@@ -1,6 +1,7 @@
 import type { Item } from '@vialtrail/core/contract/stock';
 import { isExpiringSoon, isPastExpiry } from '@vialtrail/core/custody/expiry';
 import type { KitCondition, KitStatus } from '@vialtrail/core/stock/kitStatus';
+import { isRecalled } from '@vialtrail/core/stock/recalls';
 import type { ItemState } from '@vialtrail/core/vocabulary';
 import { dateText } from '@vialtrail/core/words/dates';
 import { ITEM_STATE_LABELS } from '@vialtrail/core/words/labels';
@@ -16,6 +17,8 @@ export const PENDING_PILL: PillProps = {
   icon: 'cloud-upload-outline',
 };
 
+export const RECALLED_PILL: PillProps = { label: 'Recalled', tone: 'red' };
+
 const STATE_TONES: Partial<Record<ItemState, Tone>> = {
   in_stock: 'green',
   in_transit: 'blue',
@@ -29,8 +32,10 @@ export function expiryPill({ expiry }: Item, today: string): PillProps {
     : { label: `Expires ${dateText(expiry, 'short')}`, tone: 'amber' };
 }
 
-/** An item's state, or its expiry where that matters more. */
-export function itemPill(item: Item, today: string): PillProps {
+/** An item's state, or its recall or expiry where that matters more. */
+export function itemPill(item: Item, drugs: Ledger['drugs'], today: string): PillProps {
+  if ((item.state === 'in_stock' || item.state === 'in_transit') && isRecalled(item, drugs))
+    return RECALLED_PILL;
   if (item.state === 'in_stock' && isExpiringSoon(item, today)) return expiryPill(item, today);
   if (item.state === 'in_transit' && isPastExpiry(item.expiry, today))
     return expiryPill(item, today);
@@ -39,6 +44,7 @@ export function itemPill(item: Item, today: string): PillProps {
 
 const KIT_PILLS: Record<KitCondition, PillProps> = {
   discrepancy: { label: 'Discrepancy', tone: 'red' },
+  recalled: { label: 'Recalled stock', tone: 'red' },
   overdue: { label: 'Hand-over overdue', tone: 'amber' },
   opened: { label: 'Needs a seal', tone: 'amber' },
   below_par: { label: 'Below par', tone: 'amber' },

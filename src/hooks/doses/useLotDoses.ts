@@ -1,6 +1,7 @@
 import type { NamedDose } from '@vialtrail/core/contract/history';
 import type { Dose } from '@vialtrail/core/contract/stock';
 import { LIMITS } from '@vialtrail/core/limits';
+import { isSameLotNo } from '@vialtrail/core/stock/recalls';
 
 import { fetchDoses } from '../../api/endpoints/doses';
 import { useLedger } from '../ledger/useLedger';
@@ -17,8 +18,7 @@ export function useLotDoses(
     fetchPage: (cursor) => fetchDoses({ lotNo, drugId, cursor, limit: LIMITS.pageRows }),
   });
   const pending = [...pendingDoses.values()].filter(
-    (dose) =>
-      dose.drugId === drugId && items.get(dose.itemId)?.lotNo.toUpperCase() === lotNo.toUpperCase(),
+    (dose) => dose.drugId === drugId && isSameLotNo(items.get(dose.itemId)?.lotNo ?? '', lotNo),
   );
   return {
     ...recorded,

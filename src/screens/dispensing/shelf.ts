@@ -2,6 +2,7 @@ import type { Item } from '@vialtrail/core/contract/stock';
 import { isOffered } from '@vialtrail/core/custody/conditions';
 import { isPastExpiry } from '@vialtrail/core/custody/expiry';
 import { byEarliestExpiry } from '@vialtrail/core/stock/picking';
+import { type DrugsById, isRecalled } from '@vialtrail/core/stock/recalls';
 
 /** The loose stock that a fill may draw on, earliest expiry first. */
 export function bottlesAmong(items: Iterable<Item>, today: string): Item[] {
@@ -13,3 +14,9 @@ export function bottlesAmong(items: Iterable<Item>, today: string): Item[] {
 
 /** The bottles of one drug at one unit are drawn on, and counted, together. */
 export const shelfOf = ({ drugId, unitId }: Item): string => `${drugId} ${unitId}`;
+
+/** `first`, then the other bottles of its drug at its unit that are not recalled. */
+export function getDrawOrder(first: Item, bottles: Item[], drugs: DrugsById): Item[] {
+  const others = bottles.filter((item) => item !== first && shelfOf(item) === shelfOf(first));
+  return [first, ...others.filter((item) => !isRecalled(item, drugs))];
+}

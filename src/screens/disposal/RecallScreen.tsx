@@ -4,6 +4,7 @@ import { quantityText } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
 
 import { ListCard, Page, Row, SearchField, SplitView, useIsWide } from '../../components/shared';
+import { RECALLED_PILL } from '../../components/stock/pills';
 import type { CustodyRoutes } from '../../navigation/routes';
 
 import { LotDetail } from './components/LotDetail';
@@ -42,11 +43,12 @@ function LotFinder({ linkedLotNo }: { linkedLotNo: string }): ReactElement {
               title: search ? 'No such lot is on the record' : 'No stock on hand',
               message: 'A lot that is used up is found by its whole number.',
             }}
-            renderRow={({ key, lotNo, drug, qty }) => (
+            renderRow={({ key, lotNo, drug, qty, recall }) => (
               <Row
                 title={`Lot ${lotNo}`}
                 subtitle={drugLabel(drug)}
                 value={qty > 0 ? quantityText(qty, drug.form) : 'None left'}
+                pill={recall && RECALLED_PILL}
                 selected={key === shown?.key}
                 onPress={() => setSelectedKey(key)}
               />

@@ -35,7 +35,7 @@ export function KitsScreen({
             )
           : 'Ready to be packed',
       keywords: kit.seal ?? undefined,
-      pill: kitPill(kitStatus(kit, ledger.items, ledger.company, now, today), ledger),
+      pill: kitPill(kitStatus(kit, ledger, now, today), ledger),
       inactive: !kit.active,
     }),
     [ledger, now, today],

@@ -21,13 +21,13 @@ export interface Source {
 
 /** The unit to pick from. Until one is chosen, it is the store with the most loose, usable stock. */
 export function useSource(): Source {
-  const { items, units } = useLedger();
+  const { items, units, drugs } = useLedger();
   const today = useToday();
   const [chosenId, choose] = useState<string>();
 
   const shelves = useMemo(() => {
     const byUnit = groupBy(items.values(), (item) =>
-      !item.kitId && !item.releasedAt && isUsable(item, today) ? item.unitId : null,
+      !item.kitId && !item.releasedAt && isUsable(item, drugs, today) ? item.unitId : null,
     );
     return [...units.values()]
       .map((unit) => {
@@ -37,7 +37,7 @@ export function useSource(): Source {
       })
       .filter(({ total }) => total > 0)
       .sort((a, b) => a.rank - b.rank || b.total - a.total);
-  }, [items, units, today]);
+  }, [items, units, drugs, today]);
 
   const shelf = shelves.find(({ unit }) => unit.id === chosenId) ?? shelves[0];
   return {

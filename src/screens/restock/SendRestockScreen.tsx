@@ -31,11 +31,15 @@ export function SendRestockScreen({
     unitsBelowPar(
       params.toUnitIds.flatMap((id) => ledger.units.get(id) ?? []),
       ledger.items.values(),
+      ledger.drugs,
       today,
     ),
   );
   const stock = useStockOf('unitId', params.fromUnitId);
-  const deliveries = useMemo(() => deliveriesFor(low, stock, today), [low, stock, today]);
+  const deliveries = useMemo(
+    () => deliveriesFor(low, stock, ledger.drugs, today),
+    [low, stock, ledger.drugs, today],
+  );
   const { splits, parts, opened } = drawPicks(
     deliveries.flatMap(({ picks }) => picks),
     flow.idFor,

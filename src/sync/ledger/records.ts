@@ -1,3 +1,4 @@
+import type { Drug } from '@vialtrail/core/contract/directory';
 import type { Item } from '@vialtrail/core/contract/stock';
 import type { WorkingSet } from '@vialtrail/core/contract/workingSet';
 import { sealKey } from '@vialtrail/core/custody/seals';
@@ -52,6 +53,11 @@ export function mergeStock(stock: Stock | null, rows: StockRows): Stock {
   };
 }
 
+/** A drug from a 0.1.0 cache or server has no `recalls`. */
+function addDrugDefaults({ recalls = [], ...drug }: Drug): Drug {
+  return { ...drug, recalls };
+}
+
 export function mergeWorkingSet(before: Records | null, set: WorkingSet): Records {
   const records = set.complete ? null : before;
   const sameCompany = records && JSON.stringify(records.company) === JSON.stringify(set.company);
@@ -60,7 +66,7 @@ export function mergeWorkingSet(before: Records | null, set: WorkingSet): Record
     company: sameCompany ? records.company : set.company,
     units: merge(records?.units, set.units),
     vendors: merge(records?.vendors, set.vendors),
-    drugs: merge(records?.drugs, set.drugs),
+    drugs: merge(records?.drugs, set.drugs.map(addDrugDefaults)),
     staff: merge(records?.staff, set.staff),
     victims: merge(records?.victims, set.victims, (victim) => victim.status !== 'closed'),
     ...mergeStock(records, set),

@@ -45,6 +45,7 @@ export const DRUG = row({
   amountPerUnit: 100,
   amountUnit: 'mcg',
   volumeMl: 2,
+  recalls: [],
 });
 
 const person = (fields) =>

@@ -8,8 +8,7 @@ import { inCustody } from '../../../navigation/places';
 
 import { firstRows, type Outlook, type PanelContent, type PanelRow } from './panel';
 
-const statusesOf = ({ ledger, now }: Outlook): KitStatus[] =>
-  kitStatuses(ledger.kits.values(), ledger.items, ledger.company, now);
+const statusesOf = ({ ledger, now }: Outlook): KitStatus[] => kitStatuses(ledger, now);
 
 function rowOfKit(status: KitStatus, { ledger, now }: Outlook): PanelRow {
   const { kit } = status;

@@ -42,15 +42,18 @@ export function countsDue({ ledger, onHand, now }: Outlook): PanelContent {
 
 export function belowPar({ ledger, onHand, today }: Outlook): PanelContent {
   return {
-    ...firstRows(unitsBelowPar(ledger.units.values(), onHand, today), ({ unit, shortfalls }) => ({
-      id: unit.id,
-      icon: 'trending-down',
-      tone: 'amber',
-      title: unit.name,
-      subtitle: listShortfallDrugs(shortfalls, ledger.drugs),
-      pill: { label: `${countText(shortfalls.length, 'drug')} low`, tone: 'amber' },
-      place: inCustody({ screen: 'Restock', params: { unitId: unit.id } }),
-    })),
+    ...firstRows(
+      unitsBelowPar(ledger.units.values(), onHand, ledger.drugs, today),
+      ({ unit, shortfalls }) => ({
+        id: unit.id,
+        icon: 'trending-down',
+        tone: 'amber',
+        title: unit.name,
+        subtitle: listShortfallDrugs(shortfalls, ledger.drugs),
+        pill: { label: `${countText(shortfalls.length, 'drug')} low`, tone: 'amber' },
+        place: inCustody({ screen: 'Restock', params: { unitId: unit.id } }),
+      }),
+    ),
     allClear: 'No unit needs a delivery',
     place: inCustody({ screen: 'Restock' }),
   };

@@ -3,6 +3,7 @@ import { drugMatcher, packKey } from '@vialtrail/core/codes/catalogue';
 import { type PackageScan, readPackage } from '@vialtrail/core/codes/scan';
 import type { Item } from '@vialtrail/core/contract/stock';
 import { groupBy } from '@vialtrail/core/stock/balances';
+import { isRecalled, isSameLotNo } from '@vialtrail/core/stock/recalls';
 import { midSentence } from '@vialtrail/core/words/phrases';
 import { type ReactElement, useState } from 'react';
 
@@ -35,17 +36,24 @@ export function BottleStep({ bottles, onChoose }: Props): ReactElement {
   const [listed, setListed] = useState<Item[] | null>(null);
   const [unlinkedPack, setUnlinkedPack] = useState<(PackageScan & { code: string }) | null>(null);
 
+  // A recalled bottle is selected only by a scan of its own label or lot.
+  const proposed = bottles.filter((item) => !isRecalled(item, ledger.drugs));
+
   const readLabel = (item: Item, scan: Scan): void => {
     if (bottles.includes(item)) return onChoose(item.id, scan);
     const kit = ledger.kits.get(item.kitId ?? '');
-    const state = kit ? `packed in ${kit.name}` : midSentence(itemPill(item, today).label);
+    const state = kit
+      ? `packed in ${kit.name}`
+      : midSentence(itemPill(item, ledger.drugs, today).label);
     setProblem(`That one is ${state}. Scan another, or choose the drug.`);
   };
 
   const chooseBottle = (pack: PackageScan): void => {
-    const ofDrug = bottles.filter(({ drugId }) => pack.drugIds.includes(drugId));
-    const ofLot = ofDrug.filter(({ lotNo }) => lotNo.toUpperCase() === pack.lot?.toUpperCase());
-    const fitting = firstOfEachShelf(ofLot.length > 0 ? ofLot : ofDrug);
+    const isOfDrug = ({ drugId }: Item): boolean => pack.drugIds.includes(drugId);
+    const ofLot = bottles.filter(
+      (item) => isOfDrug(item) && isSameLotNo(item.lotNo, pack.lot ?? ''),
+    );
+    const fitting = firstOfEachShelf(ofLot.length > 0 ? ofLot : proposed.filter(isOfDrug));
     if (fitting.length > 1) setListed(fitting);
     else if (fitting[0]) onChoose(fitting[0].id);
     else
@@ -82,7 +90,7 @@ export function BottleStep({ bottles, onChoose }: Props): ReactElement {
           variant="secondary"
           icon="list"
           label="Choose the drug"
-          onPress={() => setListed(firstOfEachShelf(bottles))}
+          onPress={() => setListed(firstOfEachShelf(proposed))}
         />
       }
     >

@@ -61,8 +61,13 @@ export function FillFlow({ itemId, onAnother }: Props): ReactElement {
             title: 'Prescription',
             icon: 'receipt',
             summary: dotted(name, howMany),
-            body: drug && (
-              <PrescriptionStep draft={draft} drugForm={drug.form} hasCounted={hasCounted} />
+            body: first && drug && (
+              <PrescriptionStep
+                firstBottle={first}
+                draft={draft}
+                drugForm={drug.form}
+                hasCounted={hasCounted}
+              />
             ),
           },
         ],

@@ -1,3 +1,4 @@
+import type { Item } from '@vialtrail/core/contract/stock';
 import { LIMITS } from '@vialtrail/core/limits';
 import type { DrugForm } from '@vialtrail/core/vocabulary';
 import { dateText, timeText } from '@vialtrail/core/words/dates';
@@ -6,18 +7,25 @@ import { formNoun } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { Card, FieldRow, NumberField, Row, SwitchRow, TextField } from '../../../components/shared';
+import { RecallNotice } from '../../../components/stock/RecallNotice';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { FormStep } from '../../witnessing';
 import type { FillDraft } from '../hooks/useFillDraft';
 
 interface Props {
+  firstBottle: Item;
   draft: FillDraft;
   drugForm: DrugForm;
   /** A count that has begun cannot be taken back. */
   hasCounted: boolean;
 }
 
-export function PrescriptionStep({ draft, drugForm, hasCounted }: Props): ReactElement {
+export function PrescriptionStep({
+  firstBottle,
+  draft,
+  drugForm,
+  hasCounted,
+}: Props): ReactElement {
   const { company, staff } = useLedger();
   const { form, fill, draws, lacking, repeats } = draft;
   const { qty, fillNo } = form.values;
@@ -39,6 +47,7 @@ export function PrescriptionStep({ draft, drugForm, hasCounted }: Props): ReactE
 
   return (
     <FormStep title="Which prescription?" validate={validate} problem={repeated}>
+      <RecallNotice items={[firstBottle]} />
       <FieldRow>
         <TextField
           autoFocus

@@ -8,7 +8,7 @@ import { useDoses } from '../../../hooks/doses/useDoses';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useNow } from '../../../hooks/useNow';
 import { placeOf } from '../../witnessing';
-import { shelfOf } from '../shelf';
+import { getDrawOrder } from '../shelf';
 
 interface Prescription {
   reference: string;
@@ -28,7 +28,8 @@ export interface FillDraft extends Drawing {
 }
 
 export function useFillDraft(first: Item | undefined, bottles: Item[]): FillDraft {
-  const { policy, timeZone } = useLedger().company;
+  const { company, drugs } = useLedger();
+  const { policy, timeZone } = company;
   const now = useNow();
   const form = useFormFields<Prescription>({
     reference: '',
@@ -42,9 +43,7 @@ export function useFillDraft(first: Item | undefined, bottles: Item[]): FillDraf
   // Offline, the search by reference fails, so the cached unfiltered list is checked too.
   const knownFills = [...useDoses(fill.reference, key !== null).rows, ...useDoses().rows];
 
-  const shelf = first
-    ? [first, ...bottles.filter((item) => item !== first && shelfOf(item) === shelfOf(first))]
-    : [];
+  const shelf = first ? getDrawOrder(first, bottles, drugs) : [];
   const { draws, lacking } = drawUnits(qty ?? 0, shelf);
   const drawnOn = draws.map(({ item }) => item);
   // Where a count takes a witness, one person's back-count covers only the bottles that they opened.

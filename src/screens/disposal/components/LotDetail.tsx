@@ -1,16 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Item } from '@vialtrail/core/contract/stock';
-import { stampText } from '@vialtrail/core/words/dates';
+import { stampText, whenText } from '@vialtrail/core/words/dates';
 import { SCHEDULE_LABELS } from '@vialtrail/core/words/labels';
-import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
+import { capitalised, dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { countText, doseText, numberText, quantityText } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sortedBy } from '../../../components/directory/sortedBy';
-import { Button, FactsStrip, FilterChips, ListCard, Row, Stack } from '../../../components/shared';
+import { FactsStrip, FilterChips, ListCard, Pill, Row, Stack } from '../../../components/shared';
 import { DetailHeading } from '../../../components/stock/DetailHeading';
 import { ItemRow } from '../../../components/stock/ItemRow';
+import { getLocationText } from '../../../components/stock/itemWords';
+import { RECALLED_PILL } from '../../../components/stock/pills';
 import { useLotDoses } from '../../../hooks/doses/useLotDoses';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useItems } from '../../../hooks/stock/useItems';
@@ -22,6 +23,7 @@ import { holderWords } from '../../transfer/shipments';
 import type { Lot } from '../hooks/useLots';
 import { useTicks } from '../hooks/useTicks';
 
+import { LotActions } from './LotActions';
 import { TickedItemRow } from './TickedItemRow';
 
 type Part = 'onHand' | 'doses' | 'gone';
@@ -31,32 +33,37 @@ function tallied(label: string, { rows, hasMore, isLoading, error }: Paged<unkno
   return isLoading || error ? label : `${label} (${numberText(rows.length)}${hasMore ? '+' : ''})`;
 }
 
-export function LotDetail({ lot: { lotNo, drug, onHand, qty } }: { lot: Lot }): ReactElement {
-  const { navigate } = useNavigation();
+export function LotDetail({ lot }: { lot: Lot }): ReactElement {
+  const { lotNo, drug, onHand, qty, recall } = lot;
   const open = useOpenPlace();
-  const { company, kits, units, staff, vendors } = useLedger();
+  const ledger = useLedger();
+  const { company, staff, vendors } = ledger;
   const now = useNow();
   const [part, setPart] = useState<Part>(qty > 0 ? 'onHand' : 'doses');
   const doses = useLotDoses(lotNo, drug.id);
   const gone = useItems({ lotNo, drugId: drug.id, onHand: false });
   const ticks = useTicks(onHand, 'disposed');
 
-  const placeName = (item: Item): string =>
-    (kits.get(item.kitId ?? '') ?? units.get(item.unitId))?.name ?? '';
-  const tickedQty = onHand.filter(ticks.isTicked).reduce((sum, { qtyUnits }) => sum + qtyUnits, 0);
+  const getLocation = (item: Item): string => capitalised(getLocationText(item, ledger) ?? '');
 
   const header = (
     <Stack gap="gap" style={styles.summary}>
       <DetailHeading
         title={`Lot ${lotNo}`}
-        subtitle={dotted(drugLabel(drug), SCHEDULE_LABELS[drug.schedule])}
-      />
+        subtitle={dotted(
+          drugLabel(drug),
+          SCHEDULE_LABELS[drug.schedule],
+          recall && `marked ${whenText(recall.recalledAt, company.timeZone, now)}`,
+        )}
+      >
+        {recall && <Pill {...RECALLED_PILL} />}
+      </DetailHeading>
       <FactsStrip
         facts={[
           { label: 'Left', value: quantityText(qty, drug.form) },
           {
             label: 'Kept in',
-            value: qty > 0 ? countText(new Set(onHand.map(placeName)).size, 'place') : null,
+            value: qty > 0 ? countText(new Set(onHand.map(getLocation)).size, 'place') : null,
           },
           {
             label: 'Vendor',
@@ -64,14 +71,7 @@ export function LotDetail({ lot: { lotNo, drug, onHand, qty } }: { lot: Lot }): 
           },
         ]}
       />
-      {qty > 0 && (
-        <Button
-          icon="exit-outline"
-          label={`Return ${quantityText(tickedQty, drug.form)}`}
-          disabled={tickedQty === 0}
-          onPress={() => navigate('Dispose', { itemIds: ticks.ids, recall: true })}
-        />
-      )}
+      <LotActions lot={lot} ticks={ticks} />
       <FilterChips<Part>
         label="Show"
         options={[
@@ -109,10 +109,7 @@ export function LotDetail({ lot: { lotNo, drug, onHand, qty } }: { lot: Lot }): 
                 dose.victimTag && `tag ${dose.victimTag}`,
               ) || 'No reference'
             }
-            subtitle={dotted(
-              doseText(dose, drug),
-              holderWords({ staff, units }, dose.staffId, dose.unitId),
-            )}
+            subtitle={dotted(doseText(dose, drug), holderWords(ledger, dose.staffId, dose.unitId))}
             meta={stampText(dose.at, company.timeZone, now)}
             onPress={() => open(atItem(dose.itemId))}
           />
@@ -134,13 +131,13 @@ export function LotDetail({ lot: { lotNo, drug, onHand, qty } }: { lot: Lot }): 
   return (
     <ListCard
       header={header}
-      rows={sortedBy(onHand, (item) => `${placeName(item)} ${item.bagSeal}`)}
+      rows={sortedBy(onHand, (item) => `${getLocation(item)} ${item.bagSeal}`)}
       keyOf={({ id }) => id}
       empty={{ icon: 'checkmark', tone: 'green', title: 'None of this lot is left' }}
       renderRow={(item) => (
         <TickedItemRow
           item={item}
-          label={placeName(item)}
+          label={getLocation(item)}
           hint={dotted(item.bagSeal, staff.get(item.custodianId)?.name)}
           ticks={ticks}
         />

@@ -36,7 +36,7 @@ export function TickedItemRow({ item, label, hint, ticks }: Props): ReactElement
     >
       <View style={styles.figures}>
         <Text variant="strong">{itemWords(item, ledger).value}</Text>
-        {!allowed && <Pill {...itemPill(item, today)} />}
+        {!allowed && <Pill {...itemPill(item, ledger.drugs, today)} />}
         {ledger.pendingItemIds.has(item.id) && <Pill {...PENDING_PILL} />}
       </View>
       <IconButton

@@ -1,6 +1,7 @@
-import type { Drug } from '@vialtrail/core/contract/directory';
+import type { Drug, Recall } from '@vialtrail/core/contract/directory';
 import type { Item } from '@vialtrail/core/contract/stock';
 import { groupBy } from '@vialtrail/core/stock/balances';
+import { findRecall, isSameLotNo, normalizeLotNo } from '@vialtrail/core/stock/recalls';
 import { drugLabel } from '@vialtrail/core/words/phrases';
 import { matcherFor } from '@vialtrail/core/words/search';
 import { useMemo } from 'react';
@@ -17,11 +18,16 @@ export interface Lot {
   drug: Drug;
   onHand: Item[];
   qty: number;
+  recall: Recall | undefined;
 }
 
-const keyOf = ({ lotNo, drugId }: Item): string => `${lotNo.toUpperCase()} ${drugId}`;
+const getLotKey = ({ lotNo, drugId }: Pick<Item, 'lotNo' | 'drugId'>): string =>
+  `${normalizeLotNo(lotNo)} ${drugId}`;
 
-/** The lots on hand that match a search, and any used-up lot whose whole number it is. */
+/**
+ * The on-hand and recalled lots that match `search`, and any used-up lot whose number equals it.
+ * Exact matches sort first, then recalled lots that still have stock.
+ */
 export function useLots(search: string): {
   lots: Lot[];
   loading: boolean;
@@ -29,27 +35,38 @@ export function useLots(search: string): {
   retry: () => void;
 } {
   const { items, drugs } = useLedger();
-  const lotNo = search.trim();
-  const past = useItems({ lotNo, onHand: false }, lotNo !== '');
+  const past = useItems({ lotNo: search.trim(), onHand: false }, search.trim() !== '');
 
-  const all = useMemo(() => {
-    const byLot = groupBy([...items.values(), ...past.rows], keyOf);
-    const lots = [...byLot].flatMap(([key, ofLot]): Lot[] => {
-      const drug = drugs.get(ofLot[0]?.drugId ?? '');
-      const onHand = ofLot.filter(({ qtyUnits }) => qtyUnits > 0);
+  const allLots = useMemo(() => {
+    const knownItems = [...items.values(), ...past.rows];
+    const onHandByLot = groupBy(
+      knownItems.filter(({ qtyUnits }) => qtyUnits > 0),
+      getLotKey,
+    );
+    const recalledLots = [...drugs.values()].flatMap(({ id, recalls }) =>
+      recalls.map(({ lotNo }) => ({ drugId: id, lotNo })),
+    );
+    const uniqueLots = new Map(
+      [...recalledLots, ...knownItems].map((lot) => [getLotKey(lot), lot]),
+    );
+    const lots = [...uniqueLots].flatMap(([key, { drugId, lotNo }]): Lot[] => {
+      const drug = drugs.get(drugId);
+      const onHand = onHandByLot.get(key) ?? [];
       const qty = onHand.reduce((sum, { qtyUnits }) => sum + qtyUnits, 0);
-      return drug && ofLot[0] ? [{ key, lotNo: ofLot[0].lotNo, drug, onHand, qty }] : [];
+      return drug ? [{ key, lotNo, drug, onHand, qty, recall: findRecall(drug, lotNo) }] : [];
     });
     return sortedBy(lots, (lot) => lot.lotNo);
   }, [items, drugs, past.rows]);
 
   const matches = matcherFor(search);
-  const isExact = (lot: Lot): boolean => lot.lotNo.toUpperCase() === lotNo.toUpperCase();
+  const getRank = (lot: Lot): number => {
+    if (isSameLotNo(lot.lotNo, search)) return 0;
+    return lot.recall && lot.qty > 0 ? 1 : 2;
+  };
   return {
-    lots: [
-      ...all.filter(isExact),
-      ...all.filter((lot) => !isExact(lot) && matches(lot.lotNo, drugLabel(lot.drug))),
-    ],
+    lots: allLots
+      .filter((lot) => matches(lot.lotNo, drugLabel(lot.drug)))
+      .sort((a, b) => getRank(a) - getRank(b)),
     loading: past.isLoading,
     error: past.error,
     retry: past.refetch,

@@ -11,6 +11,7 @@ import { AmountFields } from '../../../components/doses/AmountFields';
 import { missingText, statedIn } from '../../../components/doses/paperwork';
 import { PaperworkFields } from '../../../components/doses/PaperworkFields';
 import { Notice, NumberField, SectionHeading, Text } from '../../../components/shared';
+import { RecallNotice } from '../../../components/stock/RecallNotice';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useToday } from '../../../hooks/useNow';
 import { FormStep } from '../../witnessing';
@@ -56,6 +57,7 @@ export function DoseStep({ draft, drug, item }: Props): ReactElement {
 
   return (
     <FormStep title="How much was given?" validate={validate}>
+      <RecallNotice items={[item, ...draft.draws.map((draw) => draw.item)]} />
       {outOfDate && (
         <Notice
           tone="amber"

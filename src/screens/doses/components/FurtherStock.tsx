@@ -1,4 +1,5 @@
 import type { Item } from '@vialtrail/core/contract/stock';
+import { isRecalled } from '@vialtrail/core/stock/recalls';
 import { dateText } from '@vialtrail/core/words/dates';
 import { dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
@@ -15,7 +16,7 @@ export function FurtherStock({
   draft: DoseDraft;
   item: Item;
 }): ReactElement | null {
-  const { kits } = useLedger();
+  const { kits, drugs } = useLedger();
   const { measure, nearby, draws, lacking } = draft;
   const usedIds = draws.map((draw) => draw.item.id).filter((id) => id !== item.id);
   const slots = lacking > 0 && usedIds.length < nearby.length ? [...usedIds, null] : usedIds;
@@ -31,10 +32,11 @@ export function FurtherStock({
             label={place === 0 ? 'Also taken from' : 'And from'}
             options={nearby
               .filter(({ id }) => !before.includes(id))
-              .map(({ id, bagSeal, kitId, lotNo, expiry }) => ({
+              .map(({ id, drugId, bagSeal, kitId, lotNo, expiry }) => ({
                 value: id,
                 label: bagSeal,
                 detail: dotted(
+                  isRecalled({ drugId, lotNo }, drugs) && 'Recalled',
                   kits.get(kitId ?? '')?.name,
                   `lot ${lotNo}`,
                   `expires ${dateText(expiry)}`,

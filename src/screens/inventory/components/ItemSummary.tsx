@@ -43,7 +43,7 @@ export function ItemSummary({ item }: { item: Item }): ReactElement {
             <Text role="heading" aria-level={2} variant="heading" style={styles.name}>
               {itemWords(item, ledger).title}
             </Text>
-            <Pill {...itemPill(item, today)} />
+            <Pill {...itemPill(item, ledger.drugs, today)} />
           </Inline>
           <Text variant="title">
             {numberText(item.qtyUnits)}{' '}

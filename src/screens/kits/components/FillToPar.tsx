@@ -16,13 +16,18 @@ import { PackingFlow } from './PackingFlow';
 
 export function FillToPar({ kit }: { kit: Kit }): ReactElement {
   const { navigate } = useNavigation();
-  const inside = stockById(useLedger(), kit.id)?.items ?? [];
+  const ledger = useLedger();
+  const { drugs } = ledger;
+  const inside = stockById(ledger, kit.id)?.items ?? [];
   const today = useToday();
   const flow = useFlow();
   const source = useSource();
   // The list holds still while someone is picking from it.
-  const [wants] = useState(() => shortfalls(kit.par, inside, today));
-  const list = useMemo(() => pickList(wants, source.stock, today), [wants, source.stock, today]);
+  const [wants] = useState(() => shortfalls(kit.par, inside, drugs, today));
+  const list = useMemo(
+    () => pickList(wants, source.stock, drugs, today),
+    [wants, source.stock, drugs, today],
+  );
   const canPick = list.picks.length > 0;
 
   return (
@@ -59,10 +64,10 @@ export function FillToPar({ kit }: { kit: Kit }): ReactElement {
             <Card flush>
               <PickRows {...list} />
             </Card>
-            {inside.some((item) => !isUsable(item, today)) && (
+            {inside.some((item) => !isUsable(item, drugs, today)) && (
               <Notice
                 tone="amber"
-                message={`${kit.name} holds stock that is past its expiry or quarantined. It stays inside until you unpack it.`}
+                message={`${kit.name} holds stock that is past its expiry, recalled or quarantined. It stays inside until you unpack it.`}
               />
             )}
           </>

@@ -40,7 +40,7 @@ export function KitContents({
         const [total, wanted] = [totals.get(drug.id) ?? 0, par.get(drug.id)];
         const low = shortfalls.find(({ drugId }) => drugId === drug.id);
         const warning = among
-          .map((item) => itemPill(item, today))
+          .map((item) => itemPill(item, ledger.drugs, today))
           .find(({ tone }) => tone === 'red' || (tone === 'amber' && !low));
         return (
           <Row
@@ -76,7 +76,7 @@ export function KitContents({
           title={choosing.title}
           options={choosing.among.map((item) => ({
             value: item.id,
-            label: dotted(itemWords(item, ledger).value, itemPill(item, today).label),
+            label: dotted(itemWords(item, ledger).value, itemPill(item, ledger.drugs, today).label),
             detail: shelfWords(item),
           }))}
           onChange={(itemId) => open(atItem(itemId))}

@@ -22,7 +22,7 @@ import { KitContents } from './KitContents';
 export function KitDetail({ kit, onEdit }: { kit: Kit; onEdit: () => void }): ReactElement {
   const ledger = useLedger();
   const now = useNow();
-  const status = kitStatus(kit, ledger.items, ledger.company, now);
+  const status = kitStatus(kit, ledger, now);
   const offers = useKitActions(status);
   const { items, count } = status;
   const [first] = items;

@@ -3,6 +3,7 @@ import { obstacleTo } from '@vialtrail/core/custody/conditions';
 import { isPastExpiry } from '@vialtrail/core/custody/expiry';
 import { refusal } from '@vialtrail/core/custody/refusals';
 import { byEarliestExpiry, type Picked } from '@vialtrail/core/stock/picking';
+import { isRecalled } from '@vialtrail/core/stock/recalls';
 import { dotted } from '@vialtrail/core/words/phrases';
 import { formNoun } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
@@ -40,6 +41,7 @@ export function PackChosen({ kit }: { kit: Kit }): ReactElement {
     if (obstacle) return refusal(obstacle).message;
     if (item.kitId) return `That is in ${ledger.kits.get(item.kitId)?.name} already`;
     if (isPastExpiry(item.expiry, today)) return 'That is past its expiry date';
+    if (isRecalled(item, ledger.drugs)) return `Lot ${item.lotNo} is recalled`;
     return item.id in chosen ? `You have added ${item.bagSeal} already` : null;
   };
   const put = (id: string, qty: number | null = null): void => {

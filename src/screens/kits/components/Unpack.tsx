@@ -36,7 +36,7 @@ export function Unpack({ kit }: { kit: Kit }): ReactElement {
     (item) => itemWords(item, ledger).title,
   );
   const form = useFormFields({
-    ids: inside.filter((item) => !isUsable(item, today)).map(({ id }) => id),
+    ids: inside.filter((item) => !isUsable(item, ledger.drugs, today)).map(({ id }) => id),
   });
   const { ids } = form.values;
 
@@ -72,7 +72,9 @@ export function Unpack({ kit }: { kit: Kit }): ReactElement {
             value={ids.includes(item.id)}
             onChange={(ticked) => form.change({ ids: toggled(ids, item.id, ticked) })}
           >
-            {!isUsable(item, today) && <Pill {...itemPill(item, today)} />}
+            {!isUsable(item, ledger.drugs, today) && (
+              <Pill {...itemPill(item, ledger.drugs, today)} />
+            )}
           </TickRow>
         ))}
       </Card>

@@ -24,15 +24,20 @@ interface Restock {
 
 /** What is low and how to refill it. The first units start ticked, unless a link named one. */
 export function useRestock(linkedUnitId: string | undefined): Restock {
-  const { units, kits, items, company } = useLedger();
+  const ledger = useLedger();
+  const { units, items, drugs } = ledger;
   const now = useNow();
   const today = useToday();
   const source = useSource();
   const [ticks, setTicks] = useState<Partial<Record<string, boolean>>>({});
 
   const belowPar = useMemo(
-    () => sortedBy(unitsBelowPar(units.values(), items.values(), today), ({ unit }) => unit.name),
-    [units, items, today],
+    () =>
+      sortedBy(
+        unitsBelowPar(units.values(), items.values(), drugs, today),
+        ({ unit }) => unit.name,
+      ),
+    [units, items, drugs, today],
   );
   const lowStore = belowPar.find(({ unit }) =>
     source.unitId ? unit.id === source.unitId : unit.type === 'vault',
@@ -47,10 +52,10 @@ export function useRestock(linkedUnitId: string | undefined): Restock {
     source,
     low,
     lowStore,
-    lowKits: kitStatuses(kits.values(), items, company, now).filter(
+    lowKits: kitStatuses(ledger, now).filter(
       ({ kit, shortfalls }) => shortfalls.length > 0 && !kit.inTransit,
     ),
-    deliveries: deliveriesFor(ticked, source.stock, today),
+    deliveries: deliveriesFor(ticked, source.stock, drugs, today),
     tick: (unitId, value) => setTicks({ ...ticks, [unitId]: value }),
   };
 }

@@ -29,7 +29,7 @@ function ItemGroupRow({ items }: { items: Item[] }): ReactElement | null {
         getLocationText(first, ledger),
       )}
       value={quantityText(total, ledger.drugs.get(first.drugId)?.form ?? 'unit')}
-      pill={itemPill(first, today)}
+      pill={itemPill(first, ledger.drugs, today)}
     />
   );
 }
@@ -43,7 +43,11 @@ export function ReceiptItems({ items }: { items: Item[] }): ReactElement {
   );
   const groups = [
     ...groupBy(sortedItems, (item) =>
-      [item.drugId, getLocationText(item, ledger), itemPill(item, today).label].join(),
+      [
+        item.drugId,
+        getLocationText(item, ledger),
+        itemPill(item, ledger.drugs, today).label,
+      ].join(),
     ),
   ];
   const rowCount = groups.length > MAX_ROW_COUNT ? MAX_ROW_COUNT - 1 : groups.length;

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { byEarliestExpiry } from '@vialtrail/core/stock/picking';
+import { isRecalled } from '@vialtrail/core/stock/recalls';
+import { dotted } from '@vialtrail/core/words/phrases';
 import { type ReactElement, useState } from 'react';
 
 import { type Scan, Scanner } from '../../../components/capture/Scanner';
 import { sortedBy } from '../../../components/directory/sortedBy';
 import { Button, Card, type Choice, ChoiceSheet, Row } from '../../../components/shared';
+import { RECALLED_PILL } from '../../../components/stock/pills';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { shelfWords } from '../../picking/pickWords';
 import type { Flow } from '../hooks/useFlow';
@@ -36,10 +39,16 @@ export function StockStep({
   const [listing, setListing] = useState(false);
   const { capabilities, words } = ledger.company.policy;
 
+  const hasRecall = ({ items }: Stock): boolean =>
+    items.some((item) => isRecalled(item, ledger.drugs));
   const choicesAmong = (rows: { id: string }[]): Choice<string>[] =>
     rows
       .flatMap(({ id }) => (obstacleOf(id) ? [] : (stockById(ledger, id) ?? [])))
-      .map((stock) => ({ value: stock.id, label: stock.name, detail: whereabouts(ledger, stock) }))
+      .map((stock) => ({
+        value: stock.id,
+        label: stock.name,
+        detail: dotted(hasRecall(stock) && 'Recalled stock', whereabouts(ledger, stock)),
+      }))
       .sort((a, b) => ((a.label === b.label ? a.detail < b.detail : a.label < b.label) ? -1 : 1));
 
   const read = (raw: Scan): void => {
@@ -66,6 +75,7 @@ export function StockStep({
               key={stock.id}
               title={stock.name}
               subtitle={obstacleOf(stock.id) ?? shelfWords(stock.items[0])}
+              pill={hasRecall(stock) ? RECALLED_PILL : undefined}
               chevron
               disabled={obstacleOf(stock.id) !== null}
               onPress={() => onChoose(stock.id)}

@@ -1,0 +1,1 @@
+ALTER TABLE "drugs" ADD COLUMN "recalls" jsonb DEFAULT '[]'::jsonb NOT NULL;
