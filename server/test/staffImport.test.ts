@@ -26,6 +26,10 @@ test.each(
     tabs: 'name\trole\tunit\nNúñez, José\tfield\tStation 1\nKim Lee\tadmin',
     'another order and case':
       'UNIT,Shift,Role,Name\nSTATION 1,B,Field,"Núñez, José"\n,A,ADMIN,Kim Lee',
+    'the role labels that the app shows': CLEAN.replace('field', 'Field staff').replace(
+      'admin',
+      'Administrator',
+    ),
     'stray spaces':
       ' role , name ,unit\nfield , "Núñez, José" ,Station\u00a0 1\nadmin,  Kim  Lee , ',
     'a title and empty rows': `Roster, January\n,,\n${CLEAN.replaceAll('\n', '\n\n,,\n')}`,

@@ -1,6 +1,7 @@
 import type { LineError } from '@vialtrail/core/contract/imports';
 import { type NewStaff, newStaffSchema } from '@vialtrail/core/contract/staff';
 import { ROLES } from '@vialtrail/core/vocabulary';
+import { ROLE_LABELS } from '@vialtrail/core/words/labels';
 import { and, eq } from 'drizzle-orm';
 
 import { tidyCell } from '../csv/readTable';
@@ -31,7 +32,8 @@ export const nameKey = (name: string): string => tidyCell(name).toLowerCase();
 export const takenUserId = (userId?: string): string => `The user ID "${userId}" is already taken`;
 
 function checkRow(row: RosterRow, directory: Directory): Checked {
-  const role = ROLES.find((known) => known === nameKey(row.role));
+  const roleKey = nameKey(row.role);
+  const role = ROLES.find((known) => roleKey === known || roleKey === nameKey(ROLE_LABELS[known]));
   const unitKey = nameKey(row.unit);
   const [unit, namesake] = directory.units.filter(({ key }) => key === unitKey);
   if (!row.name.trim()) return { problem: 'The name is missing' };
