@@ -7,7 +7,7 @@ import { coalesced, pause } from './pacing';
 
 const FILE = 'history.json';
 /** Raise it when the shape of a cached answer changes. */
-const VERSION = 1;
+const VERSION = 2;
 const QUERIES_KEPT = 60;
 const SAVE_DELAY_MS = 1000;
 

@@ -211,7 +211,7 @@ export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   daily_report: 'Daily report',
   expiry: 'Expiring stock',
   seal_mismatch: 'Seal didn’t match',
-  count_abandoned: 'Count left after a mismatch',
+  count_abandoned: 'Count abandoned after a mismatch',
   transit_overdue: 'Transfer not accepted',
   waste_overdue: 'Waste overdue',
   hospital_restock: 'Hospital restock',

@@ -1,4 +1,4 @@
-import { activitySchema } from '@vialtrail/core/contract/activity';
+import { type Activity, activitySchema } from '@vialtrail/core/contract/activity';
 import { pageOf, pageQuery } from '@vialtrail/core/contract/common';
 import { and, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -13,16 +13,17 @@ import { activity } from './tables';
 const actors = alias(staff, 'actor');
 const newestFirst = keyset({ id: activity.id }, 'desc');
 
-function summaryOf(
-  { did, detail }: typeof activity.$inferSelect,
+function describeActivity(
+  row: typeof activity.$inferSelect,
   actor: StaffRow | null,
   subject: StaffRow | null,
-): string {
-  const deed = [actor?.name ?? "The server's operator", did, subject?.name]
-    .filter(Boolean)
-    .join(' ');
-  // A detail can hold an earlier name of the person.
-  return detail && !subject?.deletedAt ? `${deed}: ${detail}` : deed;
+): Pick<Activity, 'summary' | 'actorName' | 'action' | 'detail'> {
+  const actorName = actor?.name ?? "The server's operator";
+  const action = subject ? `${row.did} ${subject.name}` : row.did;
+  // `detail` can hold an earlier name of a deleted `subject`.
+  const detail = subject?.deletedAt ? null : row.detail;
+  const summary = detail ? `${actorName} ${action}: ${detail}` : `${actorName} ${action}`;
+  return { summary, actorName, action, detail };
 }
 
 export const activityRoutes: Feature = async (app, { db }) => {
@@ -46,7 +47,7 @@ export const activityRoutes: Feature = async (app, { db }) => {
         .limit(query.limit + 1);
       const lines = rows.map((row) => ({
         ...row.activity,
-        summary: summaryOf(row.activity, row.actor, row.staff),
+        ...describeActivity(row.activity, row.actor, row.staff),
       }));
       return newestFirst.page(lines, query.limit);
     },

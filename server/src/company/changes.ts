@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Company, CompanyChange, newCompanySchema } from '@vialtrail/core/contract/company';
+import type {
+  Company,
+  CompanyChange,
+  newCompanySchema,
+  Policy,
+} from '@vialtrail/core/contract/company';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { z } from 'zod';
 
@@ -24,8 +29,15 @@ const LABELS = {
   address: 'address',
   timeZone: 'time zone',
   reportTime: 'report time',
-  policy: 'ways of working',
-};
+  countNeedsWitness: 'witness for counts',
+  kitCountEveryHours: 'hours between kit counts',
+  wasteDueHours: 'hours allowed for waste',
+  dosePaperwork: 'required dose details',
+  capabilities: 'features',
+  panels: 'dashboard panels',
+  unitTypes: 'unit types',
+  words: 'terms',
+} satisfies Record<Exclude<keyof CompanyChange, 'policy'> | keyof Policy, string>;
 
 function checkProfile({ licenseNo, deaNumber, timeZone }: CompanyChange): void {
   checkDeaNumbers({ licenseNo, deaNumber });
@@ -67,6 +79,13 @@ export async function changeCompany(
   const values = { ...change, policy: { ...before.policy, ...change.policy } };
   await tx.update(companies).set(values).where(eq(companies.id, companyId));
   const after = { ...before, ...values };
-  await log(...editOf({ topic: 'company', name: after.name }, before, after, LABELS));
+  await log(
+    ...editOf(
+      { topic: 'company', name: after.name },
+      { ...before, ...before.policy },
+      { ...after, ...after.policy },
+      LABELS,
+    ),
+  );
   return after;
 }

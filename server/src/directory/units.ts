@@ -1,5 +1,6 @@
 import type { NewUnit, Unit } from '@vialtrail/core/contract/directory';
 import { locationKey } from '@vialtrail/core/records/locations';
+import { UNIT_TYPE_LABELS } from '@vialtrail/core/words/labels';
 import { and, eq } from 'drizzle-orm';
 
 import { editOf } from '../activity/changes';
@@ -67,6 +68,13 @@ export async function changeUnit(
   await checkPar(tx, companyId, change.par);
   const after = await unitRecords.update(tx, id, change);
   await checkLocationUnchanged(tx, before, after);
-  await log(...editOf({ topic: 'unit', name: after.name }, before, after, LABELS));
+  await log(
+    ...editOf(
+      { topic: 'unit', name: after.name },
+      { ...before, type: UNIT_TYPE_LABELS[before.type] },
+      { ...after, type: UNIT_TYPE_LABELS[after.type] },
+      LABELS,
+    ),
+  );
   return after;
 }

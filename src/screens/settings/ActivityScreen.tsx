@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Activity } from '@vialtrail/core/contract/activity';
 import { whenText } from '@vialtrail/core/words/dates';
-import { capitalised } from '@vialtrail/core/words/phrases';
+import { capitalised, dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
 
 import { ListCard, Page, Row, type RowProps, Text } from '../../components/shared';
@@ -15,7 +15,7 @@ const NODES: Record<Activity['topic'], Pick<RowProps, 'icon' | 'tone'>> = {
   company: { icon: 'briefcase' },
   unit: { icon: 'business' },
   vendor: { icon: 'storefront' },
-  drug: { icon: 'medkit', tone: 'green' },
+  drug: { icon: 'flask', tone: 'green' },
   stock: { icon: 'cube', tone: 'green' },
   records: { icon: 'document-text', tone: 'neutral' },
 };
@@ -26,16 +26,12 @@ export function ActivityScreen(): ReactElement {
   const now = useNow();
   const activity = useActivity();
 
-  const renderActivity = ({ topic, summary, at }: Activity): ReactElement => {
-    // `summary` has the format "<who did what>: <detail>"; the detail is optional.
-    const [title = summary, ...detailParts] = summary.split(': ');
-    return (
-      <Row {...NODES[topic]} title={title}>
-        {detailParts.length > 0 && <Text>{capitalised(detailParts.join(': '))}</Text>}
-        <Text variant="caption">{capitalised(whenText(at, timeZone, now))}</Text>
-      </Row>
-    );
-  };
+  const renderActivity = ({ topic, actorName, action, detail, at }: Activity): ReactElement => (
+    <Row {...NODES[topic]} title={capitalised(action)}>
+      {detail ? <Text>{capitalised(detail)}</Text> : null}
+      <Text variant="caption">{dotted(actorName, whenText(at, timeZone, now))}</Text>
+    </Row>
+  );
 
   return (
     <Page
