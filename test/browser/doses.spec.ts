@@ -2,10 +2,12 @@ import { dose } from '../../server/test/support/custody';
 
 import { giveDose, wasteRemainder } from './steps/doses';
 import { test } from './steps/equipped';
+import { openInCustody } from './steps/kits';
 import {
   button,
   choose,
   closeReceipt,
+  currentStep,
   enterSeal,
   field,
   clickContinue,
@@ -94,6 +96,50 @@ test('a dose in mL spans two vials, is repeated from the rest, and the last of i
     { bagSeal: 'F-3', qty: 0, given: 50, owed: 0 },
     { bagSeal: 'F-1', qty: 1, given: 100, owed: 0 },
   ]);
+});
+
+test('a short remainder is read twice, and the signers are told before they sign', async ({
+  page,
+  custody,
+}) => {
+  const { admin, medic } = custody;
+  await custody.record([dose(await custody.receive(), { amount: 75, reference: 'A-1' })]);
+  await openSignedIn(page, admin);
+  await openInCustody(page, 'Doses');
+  await button(page, 'Waste the rest').click();
+  await clickContinue(page);
+
+  await field(page, 'Amount seen').fill('15');
+  await clickContinue(page);
+  await expect(currentStep(page)).toContainText('Read it once more');
+  await expect(currentStep(page)).not.toContainText('25');
+  await field(page, 'Amount seen').fill('20');
+  await clickContinue(page);
+  await expect(currentStep(page)).toContainText('less than the record shows');
+  await signAs(page, admin);
+  await signAs(page, medic, 'Record waste');
+  await closeReceipt(page);
+
+  expect((await admin.read('/custody-events?type=wasted')).rows).toMatchObject([
+    { amount: 20, note: expect.stringContaining('First read as 15 mcg') },
+  ]);
+});
+
+test('one amendment completes both records of a dose from two vials', async ({ page, custody }) => {
+  const { admin } = custody;
+  const vials = [await custody.receive({ qty: 1 }), await custody.receive({ qty: 1 })];
+  await custody.record(vials.map((vial) => dose(vial, { amount: 100 })));
+  await openSignedIn(page, admin);
+  await openInCustody(page, 'Doses');
+
+  await button(page, 'Complete record').click();
+  await field(page, 'Incident number').fill('A-1');
+  await page.getByRole('radio', { name: 'Each of them' }).click();
+  await clickContinue(page);
+  await signAs(page, admin, 'Save amendment');
+  await closeReceipt(page);
+
+  expect((await admin.read('/doses?reference=A-1')).rows).toHaveLength(2);
 });
 
 test('amendments state a missing amount, and correct a settled dose and an empty vial', async ({

@@ -3,6 +3,7 @@ import { dotted, listText, midSentence } from '@vialtrail/core/words/phrases';
 import { amountText, quantityText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
+import { missingText } from '../../components/doses/paperwork';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import type { RootRoutes } from '../../navigation/routes';
 import { attest, plain, useFlow, useStock, whereabouts, WitnessingFlow } from '../witnessing';
@@ -20,7 +21,7 @@ export function RecordDoseScreen({
   const item = stock?.items[0];
   const earlier = ledger.doses.get(params?.doseId ?? '');
   const draft = useDoseDraft(item, earlier);
-  const { drug, measure, paperwork, draws, leftOver } = draft;
+  const { drug, measure, paperwork, missing, draws, leftOver } = draft;
 
   const given = measure.values.given ?? 0;
   const howMuch = drug?.amountPerUnit
@@ -29,6 +30,11 @@ export function RecordDoseScreen({
   const what = `${howMuch} of ${midSentence(drug?.name ?? '')}`;
   const sources = listText(draws.map((draw) => draw.item.bagSeal));
   const victim = ledger.victims.get(paperwork.values.victimId ?? '');
+  const isIncomplete = missing.length > 0;
+  const receiptSentences = [
+    drug && leftOver > 0 && `That left ${amountText(leftOver, drug)} to waste before a witness.`,
+    isIncomplete && `The record is missing ${missingText(missing, ledger.company.policy.words)}.`,
+  ];
 
   return (
     <WitnessingFlow
@@ -42,7 +48,11 @@ export function RecordDoseScreen({
             key: `dose from ${item?.id}`,
             title: 'Dose and paperwork',
             icon: 'pulse',
-            summary: dotted(howMuch, paperwork.values.reference.trim()),
+            summary: dotted(
+              howMuch,
+              isIncomplete ? 'paperwork missing' : paperwork.values.reference.trim(),
+            ),
+            flagged: isIncomplete,
             body: item && drug && <DoseStep draft={draft} drug={drug} item={item} />,
           },
         ],
@@ -57,10 +67,7 @@ export function RecordDoseScreen({
         confirmLabel: 'Save dose',
         receipt: {
           title: `${what} given`,
-          message:
-            drug && leftOver > 0
-              ? `That left ${amountText(leftOver, drug)} to waste before a witness.`
-              : undefined,
+          message: receiptSentences.filter(Boolean).join(' '),
           followUp: (changes) => <LooseEnds changes={changes} />,
         },
         dirty: measure.dirty || paperwork.dirty,

@@ -10,10 +10,11 @@ import { useFormFields } from '../../components/shared';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { useNow } from '../../hooks/useNow';
 import type { RootRoutes } from '../../navigation/routes';
-import { attest, placeOf, plain, useAmountStep, useFlow, WitnessingFlow } from '../witnessing';
+import { attest, placeOf, plain, useFlow, WitnessingFlow } from '../witnessing';
 
 import { LooseEnds } from './components/LooseEnds';
 import { RemainderStep, USUAL_WASTE } from './components/RemainderStep';
+import { useAmountStep } from './hooks/useAmountStep';
 
 export function WasteRemainderScreen({
   route: { params },
@@ -26,19 +27,28 @@ export function WasteRemainderScreen({
   const item = items.get(dose?.itemId ?? '');
   const drug = drugs.get(dose?.drugId ?? '');
   const giver = staff.get(dose?.staffId ?? '');
-  const seen = useAmountStep(drug);
+  const owed = dose?.owed ?? 0;
+  const reading = useAmountStep(drug, owed);
   const form = useFormFields(USUAL_WASTE);
 
   const { isLost, otherManner, wasteReason, lossReason } = form.values;
   const type = isLost ? 'lost' : 'wasted';
-  const amount = (isLost ? dose?.owed : seen.amount) ?? 0;
+  const amount = isLost ? owed : (reading.amount ?? 0);
   const manner = isLost ? undefined : (form.values.manner ?? otherManner.trim());
-  const note = (isLost ? lossReason : wasteReason).trim();
+  const reason = (isLost ? lossReason : wasteReason).trim();
+  const note = dotted(
+    reason,
+    drug &&
+      reading.firstAmount !== null &&
+      `First read as ${amountText(reading.firstAmount, drug)}`,
+  );
   const entries: Entry[] =
     item && amount > 0 ? [{ type, ...placeOf(item), qty: 0, doseId, amount, manner, note }] : [];
 
   const what = drug && `${amountText(amount, drug)} of ${midSentence(drug.name)}`;
-  const stillOwed = sumAmounts(dose?.owed ?? 0, -amount);
+  const stillOwed = sumAmounts(owed, -amount);
+  const shortageWarning =
+    stillOwed > 0 && attest` This is ${'less than the record shows'}, and the rest stays owed.`;
   const deed = isLost
     ? attest`I report ${what} as lost`
     : attest`I wasted ${what} (${plain(midSentence(manner ?? ''))})`;
@@ -64,20 +74,20 @@ export function WasteRemainderScreen({
         ],
         outline: [{ type, doseId }],
         entries,
-        count: dose && !isLost ? { step: seen.step } : undefined,
+        count: dose && !isLost ? { step: reading.step } : undefined,
         actor: {
           role: 'Giver',
           expectedId: giver?.id,
           adminMayStandIn: true,
           statement: ({ actorId }) =>
-            attest`${deed}${actorId !== giver?.id && plain(`, acting for ${giver?.name}, who is away`)}. Reason: ${plain(note)}`,
+            attest`${deed}${actorId !== giver?.id && plain(`, acting for ${giver?.name}, who is away`)}.${shortageWarning} Reason: ${plain(reason)}`,
         },
         witness: {
           role: 'Witness',
           statement: ({ actorName }) =>
             isLost
               ? attest`I confirm with ${plain(actorName)} that ${what} cannot be found.`
-              : attest`I saw ${what}, and watched ${plain(actorName)} waste it.`,
+              : attest`I saw ${what}, and watched ${plain(actorName)} waste it.${shortageWarning}`,
         },
         confirmLabel: isLost ? 'Report lost' : 'Record waste',
         receipt: {

@@ -5,7 +5,6 @@ export { NewSealScanner } from './components/NewSealScanner';
 export { ownSteps } from './components/ownSteps';
 export { SignStep } from './components/SignStep';
 export { StepPane } from './components/StepPane';
-export { useAmountStep } from './hooks/useAmountStep';
 export { type Flow, useFlow } from './hooks/useFlow';
 export { useStock } from './hooks/useStock';
 export { hasSignedOrCounted } from './logic/flowState';

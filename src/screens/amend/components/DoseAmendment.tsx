@@ -9,20 +9,26 @@ import type { ReactElement } from 'react';
 import { AmountFields } from '../../../components/doses/AmountFields';
 import { missingText, paperworkValues, statedIn } from '../../../components/doses/paperwork';
 import { PaperworkFields } from '../../../components/doses/PaperworkFields';
-import { Notice, TextField, useFormFields } from '../../../components/shared';
+import { ChoiceChips, Notice, TextField, useFormFields } from '../../../components/shared';
 import type { DosePart } from '../../../hooks/doses/useFill';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useNow } from '../../../hooks/useNow';
 import { attest, FormStep, placeOf, plain, useFlow, WitnessingFlow } from '../../witnessing';
+import { useSiblingDoses } from '../hooks/useSiblingDoses';
 
 export function DoseAmendment({ parts }: { parts: [DosePart, ...DosePart[]] }): ReactElement {
   const { company, drugs, staff, victims } = useLedger();
   const now = useNow();
   const flow = useFlow();
-  const [{ dose }] = parts;
+  const [{ dose, item }] = parts;
   const recorded = paperworkValues(dose);
   const paperwork = useFormFields(recorded);
-  const extras = useFormFields({ amount: null as number | null, note: '' });
+  const extras = useFormFields({
+    amount: null as number | null,
+    note: '',
+    includesSiblings: null as boolean | null,
+  });
+  const siblings = useSiblingDoses(dose);
 
   const { words } = company.policy;
   const labels = paperworkLabels(words);
@@ -40,6 +46,12 @@ export function DoseAmendment({ parts }: { parts: [DosePart, ...DosePart[]] }): 
     note && `the note “${note}”`,
   ].flatMap((change) => change || []);
   const isEmpty = changes.length === 0;
+  // An amount belongs to one vial, so it is never copied.
+  const canIncludeSiblings = siblings.length > 0 && amount === undefined;
+  const includesSiblings = canIncludeSiblings && extras.values.includesSiblings;
+  const targets = includesSiblings ? [...parts, ...siblings] : parts;
+  const allSealsText = listText([...parts, ...siblings].map((part) => part.item.bagSeal));
+  const scopeText = includesSiblings ? `the records of ${allSealsText}` : 'this record';
 
   const body = (
     <FormStep
@@ -50,6 +62,7 @@ export function DoseAmendment({ parts }: { parts: [DosePart, ...DosePart[]] }): 
         extras.check({
           amount: refusal?.code === 'amount_exceeded' && refusal.message,
           note: isEmpty && 'Fill in or change a detail. To withdraw one, say so in the note.',
+          includesSiblings: includesSiblings === null && 'Choose which records to complete',
         })
       }
     >
@@ -60,6 +73,16 @@ export function DoseAmendment({ parts }: { parts: [DosePart, ...DosePart[]] }): 
         <AmountFields drug={drug} label={labels.amount} {...extras.field('amount')} />
       )}
       <PaperworkFields form={paperwork} recorded={recorded} />
+      {canIncludeSiblings && (
+        <ChoiceChips
+          label={`${allSealsText} were signed for together. Apply this to`}
+          options={[
+            { value: true, label: 'Each of them' },
+            { value: false, label: 'Only this record' },
+          ]}
+          {...extras.field('includesSiblings')}
+        />
+      )}
       <TextField
         label="Note"
         optional
@@ -77,6 +100,7 @@ export function DoseAmendment({ parts }: { parts: [DosePart, ...DosePart[]] }): 
         title: dose.missing.length > 0 ? 'Complete record' : 'Amend record',
         subtitle: dotted(
           doseText({ ...dose, qty: parts.reduce((sum, part) => sum + part.dose.qty, 0) }, drug),
+          dose.type === 'administered' && item.bagSeal,
           staff.get(dose.staffId)?.name,
           whenText(dose.at, company.timeZone, now),
         ),
@@ -90,7 +114,7 @@ export function DoseAmendment({ parts }: { parts: [DosePart, ...DosePart[]] }): 
           },
         ],
         outline: [{ type: 'amended' }],
-        entries: (isEmpty ? [] : parts).map((part) => ({
+        entries: (isEmpty ? [] : targets).map((part) => ({
           type: 'amended',
           ...placeOf(part.item),
           ...stated,
@@ -98,10 +122,13 @@ export function DoseAmendment({ parts }: { parts: [DosePart, ...DosePart[]] }): 
           amount,
           note,
         })),
-        fetched: { items: parts.map((part) => part.item), doses: parts.map((part) => part.dose) },
+        fetched: {
+          items: targets.map((part) => part.item),
+          doses: targets.map((part) => part.dose),
+        },
         actor: {
           role: 'Author',
-          statement: () => attest`I amend this record to show ${listText(changes)}.`,
+          statement: () => attest`I amend ${plain(scopeText)} to show ${listText(changes)}.`,
         },
         witness: {
           role: 'Witness',
@@ -112,6 +139,7 @@ export function DoseAmendment({ parts }: { parts: [DosePart, ...DosePart[]] }): 
         receipt: {
           title: 'Record amended',
           message: amount ? 'Whatever was not given is now owed as waste.' : undefined,
+          lists: () => false,
         },
         dirty: paperwork.dirty || extras.dirty,
       }}

@@ -1,6 +1,5 @@
 import type { Drug } from '@vialtrail/core/contract/directory';
 import type { Item } from '@vialtrail/core/contract/stock';
-import { missingPaperwork } from '@vialtrail/core/custody/doseRecord';
 import { isPastExpiry } from '@vialtrail/core/custody/expiry';
 import { drawUnits } from '@vialtrail/core/stock/drawing';
 import { dateText } from '@vialtrail/core/words/dates';
@@ -8,11 +7,9 @@ import { amountText, formNoun, quantityText } from '@vialtrail/core/words/quanti
 import type { ReactElement } from 'react';
 
 import { AmountFields } from '../../../components/doses/AmountFields';
-import { missingText, statedIn } from '../../../components/doses/paperwork';
 import { PaperworkFields } from '../../../components/doses/PaperworkFields';
 import { Notice, NumberField, SectionHeading, Text } from '../../../components/shared';
 import { RecallNotice } from '../../../components/stock/RecallNotice';
-import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useToday } from '../../../hooks/useNow';
 import { FormStep } from '../../witnessing';
 import type { DoseDraft } from '../hooks/useDoseDraft';
@@ -32,19 +29,10 @@ interface Props {
 }
 
 export function DoseStep({ draft, drug, item }: Props): ReactElement {
-  const { policy } = useLedger().company;
   const outOfDate = isPastExpiry(item.expiry, useToday());
-  const { measure, paperwork, nearby, units, lacking } = draft;
+  const { measure, paperwork, missing, nearby, units, lacking } = draft;
   const { given } = measure.values;
   const isTooMuch = drawUnits(units, [item, ...nearby]).lacking > 0;
-  const missing = missingPaperwork(
-    {
-      type: 'administered',
-      paperwork: statedIn(paperwork.values),
-      victimId: paperwork.values.victimId,
-    },
-    policy,
-  );
 
   const validate = (): boolean =>
     measure.check({
@@ -84,8 +72,7 @@ export function DoseStep({ draft, drug, item }: Props): ReactElement {
       <PaperworkFields form={paperwork} />
       {missing.length > 0 && (
         <Text variant="caption">
-          You can continue without {missingText(missing, policy.words)}. The record is then listed
-          as incomplete.
+          Blank paperwork can be filled in later. Until then, the dose is listed as incomplete.
         </Text>
       )}
     </FormStep>

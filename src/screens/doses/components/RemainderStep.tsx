@@ -13,6 +13,9 @@ export interface RemainderFields {
   lossReason: string;
 }
 
+// The reason shares LIMITS.note with the witness's first reading.
+const MAX_REASON_LENGTH = LIMITS.note - 60;
+
 const MANNERS = ['Drug disposal container', 'Absorbent material'] as const;
 
 export const USUAL_WASTE: RemainderFields = {
@@ -52,7 +55,7 @@ export function RemainderStep({ form }: { form: FormFields<RemainderFields> }): 
           <TextField
             label="What happened"
             multiline
-            maxLength={LIMITS.note}
+            maxLength={MAX_REASON_LENGTH}
             placeholder="Such as: the syringe was left at the hospital"
             {...form.field('lossReason')}
           />
@@ -76,7 +79,7 @@ export function RemainderStep({ form }: { form: FormFields<RemainderFields> }): 
               {...form.field('otherManner')}
             />
           )}
-          <TextField label="Reason" maxLength={LIMITS.note} {...form.field('wasteReason')} />
+          <TextField label="Reason" maxLength={MAX_REASON_LENGTH} {...form.field('wasteReason')} />
         </>
       )}
     </FormStep>

@@ -3,6 +3,7 @@ import type { Drug } from '@vialtrail/core/contract/directory';
 import type { Dose, Item } from '@vialtrail/core/contract/stock';
 import { sumAmounts, timesUnits } from '@vialtrail/core/custody/amounts';
 import { isOffered } from '@vialtrail/core/custody/conditions';
+import { missingPaperwork } from '@vialtrail/core/custody/doseRecord';
 import { type DoseDraw, drawAmount, type Drawing, drawUnits } from '@vialtrail/core/stock/drawing';
 import { byEarliestExpiry } from '@vialtrail/core/stock/picking';
 
@@ -26,6 +27,8 @@ export interface DoseDraft extends Drawing<DoseDraw> {
   drug: Drug | undefined;
   measure: FormFields<Measure>;
   paperwork: FormFields<PaperworkValues>;
+  /** The required paperwork fields that are still blank. */
+  missing: Dose['missing'];
   /** The other stock of the drug that is to hand. */
   nearby: Item[];
   units: number;
@@ -34,7 +37,7 @@ export interface DoseDraft extends Drawing<DoseDraw> {
 }
 
 export function useDoseDraft(item: Item | undefined, earlier: Dose | undefined): DoseDraft {
-  const { drugs, items } = useLedger();
+  const { company, drugs, items } = useLedger();
   const measure = useFormFields<Measure>({ given: null, furtherIds: [] });
   const paperwork = useFormFields(paperworkValues(earlier));
   const { given, furtherIds } = measure.values;
@@ -63,11 +66,16 @@ export function useDoseDraft(item: Item | undefined, earlier: Dose | undefined):
   };
   const { draws, lacking } = drawing();
   const units = draws.reduce((sum, { qty }) => sum + qty, lacking);
+  const stated = statedIn(paperwork.values);
 
   return {
     drug,
     measure,
     paperwork,
+    missing: missingPaperwork(
+      { type: 'administered', paperwork: stated, victimId: paperwork.values.victimId },
+      company.policy,
+    ),
     nearby,
     draws,
     lacking,
@@ -76,7 +84,7 @@ export function useDoseDraft(item: Item | undefined, earlier: Dose | undefined):
     entries: (lacking > 0 ? [] : draws).map((draw) => ({
       type: 'administered',
       ...placeOf(draw.item),
-      ...statedIn(paperwork.values),
+      ...stated,
       qty: draw.qty,
       amount: draw.amount,
       doseId: draw.item.id === earlier?.itemId ? earlier.id : undefined,
