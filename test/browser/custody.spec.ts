@@ -50,6 +50,7 @@ test('acceptance check 5: a hand-over counted one short is quarantined', async (
     await button(page, 'Confirm count').click();
   }
   await signAs(page, medic, 'Accept custody');
+  await expect(currentStep(page).getByText('Counted 1 vial short')).toBeVisible();
 
   await button(page, /1 discrepancy opened/).click();
   await expect(page.getByLabel('Expected: 10 vials')).toBeVisible();
@@ -387,6 +388,19 @@ test('a signature and a photo outlast a rotation', async ({ page, custody }) => 
 
 test.describe('on a phone', () => {
   test.use({ viewport: SIZES.phone });
+
+  test('a validation error below the fold scrolls into view', async ({ page, custody }) => {
+    const bag = await custody.receive();
+    await openSignedIn(page, custody.admin);
+    await page.setViewportSize({ width: SIZES.phone.width, height: 560 });
+
+    await button(page, 'Record loss').click();
+    await enterSeal(page, bag.bagSeal);
+    await field(page, 'Quantity').fill('1');
+    await expect(field(page, 'Reason')).not.toBeInViewport();
+    await clickContinue(page);
+    await expect(page.getByText('Give a reason')).toBeInViewport();
+  });
 
   test('stock is received, handed over short, resolved and wasted', async ({ page, custody }) => {
     const { admin, medic } = custody;

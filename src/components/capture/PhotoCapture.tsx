@@ -8,7 +8,7 @@ import { Icon, Text } from '../shared';
 import { type Facing, type Photo, usePhotoCapture } from './usePhotoCapture';
 
 /** A narrower tile has room for "Retake" only. */
-const MIN_SIZE_FOR_CAPTION = 110;
+const MIN_SIZE_FOR_CAPTION = 130;
 
 interface Props {
   /** What it is a photo of, for a screen reader. */

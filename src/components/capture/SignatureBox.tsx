@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Signature } from '../../device/device';
 import { useDevice } from '../../device/useDevice';
 import { palette, radii, space, tones } from '../../theme/theme';
-import { Button, Text } from '../shared';
+import { Button, Text, useScrollToError } from '../shared';
 
 import { fitStrokes, isSigned } from './strokes';
 
@@ -37,6 +37,7 @@ export function SignatureBox({
   );
   const size = { width, height };
   const problem = onPad === 'mark' ? 'That is too small to be a signature. Keep writing.' : error;
+  const fieldRef = useScrollToError(error);
 
   const wipe = (): void => {
     setWipes(wipes + 1);
@@ -57,7 +58,7 @@ export function SignatureBox({
   };
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <View style={[styles.box, Boolean(problem) && styles.invalid]}>
         <View
           role="img"

@@ -3,6 +3,7 @@ import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'rea
 
 import { palette, space, surfaces, tones } from '../../theme/theme';
 
+import { useScrollToError } from './FormScrollView';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -23,8 +24,9 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  const fieldRef = useScrollToError(error);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} style={[styles.field, style]}>
       <Text variant="label">
         {label}
         {optional && (

@@ -33,6 +33,8 @@ interface Props<Entry> extends Pick<CardProps, 'heading' | 'aside' | 'style'> {
   header?: ReactElement;
   /** When this changes, as a search does, the list returns to its top. */
   scrollKey?: string;
+  /** The list scrolls to the row with this index whenever it changes. */
+  activeIndex?: number;
   /** Keeps the first row in view, as a table's head. */
   stickyFirstRow?: boolean;
 }
@@ -50,6 +52,7 @@ export function ListCard<Entry>({
   loadingMore,
   header,
   scrollKey,
+  activeIndex,
   stickyFirstRow,
   style,
   ...card
@@ -65,6 +68,10 @@ export function ListCard<Entry>({
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
+  useEffect(() => {
+    if (activeIndex === undefined) return;
+    void list.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.5, animated: true });
+  }, [activeIndex]);
   // FlashList renders every row again when `renderItem` changes identity.
   const renderItem = useCallback<ListRenderItem<Entry>>(
     ({ item, index }) => renderRow(item, index),

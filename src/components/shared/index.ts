@@ -7,7 +7,7 @@ export { CountBadge } from './CountBadge';
 export { type Fact, FactsStrip } from './FactsStrip';
 export { Field, type FieldProps, PickerField } from './Field';
 export { FieldRow } from './FieldRow';
-export { FormScrollView } from './FormScrollView';
+export { FormScrollView, type FormScrollViewHandle, useScrollToError } from './FormScrollView';
 export { Icon, type IconName, IconNode } from './Icon';
 export { Keypad } from './Keypad';
 export { ListCard } from './ListCard';

@@ -58,7 +58,9 @@ export function useFormFields<Values extends object>(initial: Values): FormField
         Boolean(entry[1]),
       );
       setErrors(Object.fromEntries(found));
-      setFailure(found.length > 0 ? 'Check the marked fields.' : null);
+      // A new error scrolls into view. A repeated one may be off screen, so it gets a notice.
+      const isRepeated = found.some(([name, message]) => errors[name] === message);
+      setFailure(isRepeated ? 'Check the marked fields.' : null);
       return found.length === 0;
     },
     fail: (error) => {

@@ -39,7 +39,6 @@ export function LossStep({ form, item, drugForm }: Props): ReactElement {
   return (
     <FormStep
       title="What happened?"
-      problem={form.failure}
       validate={(refusal) =>
         isExpiry ||
         form.check({

@@ -39,7 +39,6 @@ export function ReceiverStep({ flow, destination, stock }: Props): ReactElement 
           ? 'Scan the receiver’s badge, or choose them below.'
           : 'It stays the releaser’s responsibility until it is accepted.'
       }
-      problem={form.failure}
       validate={() =>
         form.check({
           toStaffId: faceToFace && !toStaffId && 'Scan a badge or choose the receiver',

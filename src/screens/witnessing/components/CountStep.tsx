@@ -1,9 +1,9 @@
 import { capitalised, dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { formNoun, numberText } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Keypad, ListCard, Row, Stack, Text } from '../../../components/shared';
+import { Button, Card, Keypad, ListCard, Row, Stack, Text } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { space } from '../../../theme/theme';
 import type { CountLine, Figures, Question, Round } from '../logic/tally';
@@ -11,8 +11,11 @@ import type { CountLine, Figures, Question, Round } from '../logic/tally';
 import { StepPane } from './StepPane';
 
 const FEW = 3;
-const LINES_IN_VIEW = 7;
-const LINE_HEIGHT = 63;
+const MAX_LINES_WITHOUT_SCROLLING = 6;
+/** Ends in the middle of a row, to show that the list scrolls. */
+const SCROLLING_LIST_HEIGHT = 415;
+/** A longer drug name is set smaller, so that the keypad stays in view. */
+const MAX_HEADING_LENGTH = 48;
 
 const WORDS: Record<Round, { title: string; hint: string }> = {
   first: { title: 'Count what you see', hint: 'The record stays hidden until you have counted.' },
@@ -30,7 +33,6 @@ interface Props {
 export function CountStep({ question, prompt, onAnswer }: Props): ReactElement | null {
   const { round, lines } = question;
   const { items } = useLedger();
-  const { fontScale } = useWindowDimensions();
   const [figures, setFigures] = useState<Figures>({});
   const [currentKey, setCurrentKey] = useState<string>();
   const [problem, setProblem] = useState<string | null>(null);
@@ -38,7 +40,7 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
   if (!line) return null;
 
   const figure = figures[line.key];
-  const place = lines.indexOf(line);
+  const lineIndex = lines.indexOf(line);
   const uncounted = lines.filter((other) => other !== line && figures[other.key] === undefined);
 
   const whichOne = ({ itemId, pile }: CountLine): string | undefined => {
@@ -58,6 +60,19 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
     else if (uncounted[0]) setCurrentKey(uncounted[0].key);
     else onAnswer(figures);
   };
+  const renderLine = (other: CountLine): ReactElement => {
+    const entered = figures[other.key];
+    return (
+      <Row
+        key={other.key}
+        title={other.drugName}
+        subtitle={dotted(round !== 'byItem' && other.concentration, whichOne(other))}
+        value={entered === undefined ? undefined : numberText(entered)}
+        selected={other.key === line.key}
+        onPress={() => setCurrentKey(other.key)}
+      />
+    );
+  };
 
   return (
     <StepPane
@@ -70,11 +85,11 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
       problem={problem}
       secondary={
         <>
-          {place > 0 && (
+          {lineIndex > 0 && (
             <Button
               variant="secondary"
               label="Previous"
-              onPress={() => setCurrentKey(lines[place - 1]?.key)}
+              onPress={() => setCurrentKey(lines[lineIndex - 1]?.key)}
             />
           )}
           {round === 'byItem' && uncounted.length > FEW && (
@@ -91,12 +106,17 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
     >
       <View style={styles.columns}>
         <Stack gap="sm" style={styles.keypad}>
-          <Text role="heading" aria-level={3} variant="heading" style={styles.centred}>
+          <Text
+            role="heading"
+            aria-level={3}
+            variant={drugLabel(line).length > MAX_HEADING_LENGTH ? 'strong' : 'heading'}
+            style={styles.centred}
+          >
             {drugLabel(line)}
           </Text>
           {lines.length > 1 && (
             <Text variant="caption" style={styles.centred}>
-              {dotted(whichOne(line), `${place + 1} of ${lines.length}`)}
+              {dotted(whichOne(line), `${lineIndex + 1} of ${lines.length}`)}
             </Text>
           )}
           <Keypad
@@ -108,28 +128,22 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
             onSubmit={goOn}
           />
         </Stack>
-        {lines.length > 1 && (
-          <View
-            style={[
-              styles.lines,
-              { height: Math.min(lines.length, LINES_IN_VIEW) * LINE_HEIGHT * fontScale + 2 },
-            ]}
-          >
+        {lines.length > MAX_LINES_WITHOUT_SCROLLING ? (
+          <View style={[styles.lines, styles.scrollingLines]}>
             <ListCard
-              rows={lines.map((other) => ({ ...other, entered: figures[other.key] }))}
+              rows={lines}
+              activeIndex={lineIndex}
               keyOf={({ key }) => key}
-              renderRow={({ entered, ...other }) => (
-                <Row
-                  title={other.drugName}
-                  subtitle={dotted(round !== 'byItem' && other.concentration, whichOne(other))}
-                  value={entered === undefined ? undefined : numberText(entered)}
-                  selected={other.key === line.key}
-                  onPress={() => setCurrentKey(other.key)}
-                />
-              )}
+              renderRow={renderLine}
               empty={{ title: 'Nothing to count' }}
             />
           </View>
+        ) : (
+          lines.length > 1 && (
+            <Card flush style={styles.lines}>
+              {lines.map(renderLine)}
+            </Card>
+          )
         )}
       </View>
     </StepPane>
@@ -139,6 +153,7 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
 const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start', flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
   keypad: { flexBasis: 300, flexGrow: 1, flexShrink: 1 },
-  lines: { flexBasis: 260, flexGrow: 1 },
+  lines: { flexBasis: 260, flexGrow: 1, flexShrink: 1 },
+  scrollingLines: { height: SCROLLING_LIST_HEIGHT },
   centred: { textAlign: 'center' },
 });

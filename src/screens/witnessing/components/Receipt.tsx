@@ -50,7 +50,7 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
   const items = changes.items.filter(
     (item) => item.openDiscrepancies > 0 || (plan.lists?.(item) ?? true),
   );
-  const itemList = stands && items.length > 0 && <ReceiptItems items={items} />;
+  const hasDiscrepancy = stands && opened.length > 0;
 
   const review = (discrepancyId?: string): void =>
     openPlace(inCustody({ screen: 'Discrepancies', params: { discrepancyId } }));
@@ -59,7 +59,11 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
     <StepPane>
       <Stack style={styles.receipt}>
         <Stack gap="sm" role="status" style={styles.head}>
-          <IconNode icon={icon} tone={tone} size={wide ? 72 : 56} />
+          <IconNode
+            icon={hasDiscrepancy ? 'alert' : icon}
+            tone={hasDiscrepancy ? 'amber' : tone}
+            size={wide ? 72 : 56}
+          />
           <Text
             role="heading"
             aria-level={2}
@@ -94,7 +98,7 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
             onPress={() => navigation.dispatch(StackActions.replace('Outbox'))}
           />
         )}
-        {stands && opened.length > 0 && (
+        {hasDiscrepancy && (
           <Notice
             tone="amber"
             title={`${countText(opened.length, 'discrepancy', 'discrepancies')} opened`}
@@ -102,14 +106,12 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
             onPress={() => review(opened[0]?.id)}
           />
         )}
-        {wide && itemList}
-        {/* Away from the corner that the last button had, where a double tap would land. */}
-        <ButtonBar style={styles.buttons}>
+        {/* Not in the footer, where a double tap on the last step's button would land. */}
+        <ButtonBar isStretched>
           {stands && plan.followUp?.(changes)}
           <Button label="Done" onPress={() => navigation.goBack()} style={styles.done} />
         </ButtonBar>
-        {/* On a phone the list would push the buttons out of view. */}
-        {!wide && itemList}
+        {stands && items.length > 0 && <ReceiptItems items={items} discrepancies={opened} />}
       </Stack>
     </StepPane>
   );
@@ -120,11 +122,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginVertical: 'auto',
     maxWidth: sizes.sheet - space.xxl,
-    paddingBottom: space.md,
     width: '100%',
   },
   head: { alignItems: 'center' },
   centred: { textAlign: 'center' },
-  buttons: { justifyContent: 'center' },
   done: { minWidth: 140 },
 });

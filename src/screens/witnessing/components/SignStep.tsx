@@ -59,8 +59,7 @@ export function SignStep({
   return (
     <StepPane
       still={drawing}
-      // On a phone the pad, and its own message, can be out of view.
-      problem={!wide && tried && !draft.signature ? 'Sign in the box first.' : flow.failure}
+      problem={flow.failure}
       secondary={
         onSomeoneElse && (
           <Button

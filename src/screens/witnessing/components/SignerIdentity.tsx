@@ -13,6 +13,8 @@ import { space } from '../../../theme/theme';
 import type { SignerDraft } from '../logic/flowState';
 
 const LONG_NAME = 24;
+/** In a narrow pane, a longer name takes the full width and the photos wrap below it. */
+const MAX_NAME_LENGTH_BESIDE_PHOTOS = 48;
 
 interface Props {
   role: string;
@@ -42,7 +44,13 @@ export function SignerIdentity({ role, person, draft, onPhoto, photoError }: Pro
 
   return (
     <View style={[styles.identity, { gap: wide ? space.md : space.sm }]}>
-      <Stack gap="xs" style={styles.words}>
+      <Stack
+        gap="xs"
+        style={[
+          styles.words,
+          person.name.length > MAX_NAME_LENGTH_BESIDE_PHOTOS && styles.wideWords,
+        ]}
+      >
         <Text variant="caps">{role}</Text>
         <Text
           role="heading"
@@ -51,7 +59,7 @@ export function SignerIdentity({ role, person, draft, onPhoto, photoError }: Pro
         >
           {person.name}
         </Text>
-        <Text variant="caption">
+        <Text variant="caption" numberOfLines={2}>
           {dotted(ROLE_LABELS[person.role], units.get(person.unitId ?? '')?.name)}
         </Text>
         <Pill {...proofOf(draft)} />
@@ -83,7 +91,8 @@ export function SignerIdentity({ role, person, draft, onPhoto, photoError }: Pro
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row' },
+  identity: { flexDirection: 'row', flexWrap: 'wrap' },
   words: { alignSelf: 'center', flex: 1 },
+  wideWords: { minWidth: 320 },
   below: { marginTop: space.xs, textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -6,6 +6,7 @@ import {
   ButtonBar,
   type ButtonProps,
   FormScrollView,
+  type FormScrollViewHandle,
   Notice,
   Stack,
   Text,
@@ -41,9 +42,20 @@ export function StepPane({
 }: StepPaneProps): ReactElement {
   const wide = useIsWide();
   const padding = wide ? space.lg : space.md;
+  const scrollView = useRef<FormScrollViewHandle>(null);
+  const pressPrimary = (): void => {
+    primary?.onPress();
+    // An error that is already showing may have been scrolled out of view.
+    scrollView.current?.scrollToFirstError();
+  };
+
   return (
     <>
-      <FormScrollView scrollEnabled={!still} contentContainerStyle={[styles.body, { padding }]}>
+      <FormScrollView
+        ref={scrollView}
+        scrollEnabled={!still}
+        contentContainerStyle={[styles.body, { padding }]}
+      >
         {title ? (
           <Stack gap="xs">
             <Text role="heading" aria-level={2} variant={wide ? 'title' : 'heading'}>
@@ -65,14 +77,20 @@ export function StepPane({
         <View
           style={[
             styles.footer,
-            !wide && styles.ruled,
-            { paddingHorizontal: padding, paddingBottom: padding },
+            { paddingHorizontal: padding, paddingVertical: wide ? space.md : space.gap },
           ]}
         >
           <Notice tone="red" message={problem} />
           <ButtonBar style={styles.buttons}>
             {secondary}
-            {primary && <Button large {...primary} style={wide ? styles.atEnd : styles.filling} />}
+            {primary && (
+              <Button
+                large
+                {...primary}
+                onPress={pressPrimary}
+                style={wide ? styles.atEnd : styles.filling}
+              />
+            )}
           </ButtonBar>
         </View>
       ) : null}
@@ -81,10 +99,9 @@ export function StepPane({
 }
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1, gap: space.md, paddingBottom: space.sm },
-  footer: { gap: space.gap, paddingTop: space.sm },
-  ruled: { borderTopColor: palette.line, borderTopWidth: 1, paddingTop: space.gap },
+  body: { flexGrow: 1, gap: space.md, paddingBottom: space.md },
+  footer: { borderTopColor: palette.line, borderTopWidth: 1, gap: space.gap },
   buttons: { justifyContent: 'flex-start' },
   atEnd: { marginLeft: 'auto', minWidth: 180 },
-  filling: { flexGrow: 4 },
+  filling: { flexGrow: 4, paddingHorizontal: space.md },
 });

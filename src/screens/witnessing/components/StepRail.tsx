@@ -10,6 +10,9 @@ import type { FlowStep } from '../logic/plan';
 
 import { LevelList } from './LevelList';
 
+/** With more steps, rows are shorter so that the levels still fit on a landscape tablet. */
+const MAX_FULL_HEIGHT_STEPS = 7;
+
 interface Props {
   steps: FlowStep[];
   current: FlowStep | undefined;
@@ -39,6 +42,7 @@ export function StepRail({ steps, current, levels, compact }: Props): ReactEleme
   // Above a phone's keyboard, the step needs all the remaining height.
   if (compact && isKeyboardVisible) return null;
 
+  const isDense = !compact && steps.length > MAX_FULL_HEIGHT_STEPS;
   const stops = steps.map((step) => {
     const isCurrent = step === current;
     const summary = step.done ? step.summary : step.preview;
@@ -52,6 +56,7 @@ export function StepRail({ steps, current, levels, compact }: Props): ReactEleme
         onPress={step.reopen}
         style={({ pressed }) => [
           compact ? styles.dot : styles.stop,
+          isDense && styles.dense,
           isCurrent && !compact && styles.current,
           pressed && surfaces.pressed,
         ]}
@@ -63,7 +68,7 @@ export function StepRail({ steps, current, levels, compact }: Props): ReactEleme
               {step.title}
             </Text>
             {summary ? (
-              <Text variant="caption" numberOfLines={2}>
+              <Text variant="caption" numberOfLines={isDense ? 1 : 2}>
                 {summary}
               </Text>
             ) : null}
@@ -111,6 +116,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gap,
     paddingVertical: space.sm,
   },
+  dense: { minHeight: 54, paddingVertical: space.xs },
   current: { backgroundColor: palette.wash },
   currentNode: {
     alignItems: 'center',
