@@ -48,6 +48,11 @@ test('loss cases run on the Dashboard until they are filed or judged not signifi
   await button(page, 'Save').click();
   await expect(text(page, '“Found behind the tray”')).toBeVisible();
   await expect(text(page, 'No open cases')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Closed' }).click();
+  await button(page, /^4 vials of Fentanyl.*Filed/).click();
+  await page.getByRole('radio', { name: 'Open' }).click();
+  await expect(text(page, /^Form 106 filed on/)).toHaveCount(0);
 });
 
 test('verification passes, then names an edited item and opens it', async ({
@@ -68,12 +73,15 @@ test('verification passes, then names an edited item and opens it', async ({
   await button(page, 'Verify now').click();
   await expect(text(page, 'No edits found')).toBeVisible();
 
-  await runOnPostgres(`update items set qty_units = 7 where id = '${bag.id}'`, server.databaseUrl);
+  await runOnPostgres(
+    `update items set qty_units = 7, lot_no = 'B2' where id = '${bag.id}'`,
+    server.databaseUrl,
+  );
   await button(page, 'Verify now').click();
-  await button(
-    page,
-    new RegExp(`${bag.bagSeal}.*Its balance is 7, but its events give 10`),
-  ).click();
+  const failedItemRow = button(page, new RegExp(bag.bagSeal));
+  await expect(failedItemRow).toContainText('Its balance is 7, but its events give 10');
+  await expect(failedItemRow).toContainText('Its lot is B2');
+  await failedItemRow.click();
   await expect(text(page, 'This record failed verification')).toBeVisible();
 });
 

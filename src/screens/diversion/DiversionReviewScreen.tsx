@@ -17,7 +17,8 @@ export function DiversionReviewScreen(): ReactElement {
   const view = useReviewView();
   const csv = useCsvExport();
   const pdf = usePdfExport();
-  const { range, selected, select } = view;
+  const { range, search, people, selected, select } = view;
+  const isEmpty = !search && people.rows.length === 0;
   const request = { path: '/reports/diversion', params: { ...range } };
   const fileName = `diversion-review-${range.from}-to-${range.to}`;
 
@@ -33,6 +34,7 @@ export function DiversionReviewScreen(): ReactElement {
             variant="secondary"
             icon="grid-outline"
             label="Export CSV"
+            disabled={isEmpty}
             busy={csv.isPending}
             onPress={() => csv.mutate({ ...request, fileName }, SHOW_FAILURE)}
           />
@@ -40,6 +42,7 @@ export function DiversionReviewScreen(): ReactElement {
             compactOnPhone
             icon="share-outline"
             label="Export PDF"
+            disabled={isEmpty}
             busy={pdf.isPending}
             onPress={() => pdf.mutate(request, SHOW_FAILURE)}
           />
@@ -49,7 +52,11 @@ export function DiversionReviewScreen(): ReactElement {
       <SplitView
         list={<PeopleList {...view} />}
         detail={selected && <PersonPane key={selected.id} person={selected} range={range} />}
-        placeholder={{ icon: 'people-outline', title: 'Nobody selected', message: REVIEW_CAUTION }}
+        placeholder={{
+          icon: 'people-outline',
+          title: 'How to read this review',
+          message: REVIEW_CAUTION,
+        }}
         backLabel="Everyone"
         onBack={() => select()}
       />

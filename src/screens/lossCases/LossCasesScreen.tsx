@@ -25,7 +25,7 @@ export function LossCasesScreen({
         detail={selectedId ? <LossCasePane key={selectedId} caseId={selectedId} /> : null}
         placeholder={{
           icon: 'timer-outline',
-          title: 'No case selected',
+          title: 'When to tell the DEA',
           message:
             'A theft or significant loss needs written notice within one business day, and Form 106 within 45 days.',
         }}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Columns } from '../../components/directory/Columns';
-import { Page } from '../../components/shared';
+import { Card, LoadFailure, Page } from '../../components/shared';
 import { useVerification } from '../../hooks/verification/useVerification';
 
 import { BlindSpotsCard } from './components/BlindSpotsCard';
@@ -12,7 +12,7 @@ import { ResultCard } from './components/ResultCard';
 
 export function VerificationScreen(): ReactElement {
   const { goBack } = useNavigation();
-  const last = useVerification().data?.last;
+  const { data: status, error, refetch } = useVerification();
   return (
     <Page
       scroll
@@ -20,12 +20,20 @@ export function VerificationScreen(): ReactElement {
       subtitle="Check that no signed record was edited"
       onBack={goBack}
     >
-      <ResultCard />
-      {last?.sound === false && <FaultsCard result={last} />}
-      <Columns>
-        <CheckpointsCard />
-        <BlindSpotsCard />
-      </Columns>
+      {!status && error ? (
+        <Card>
+          <LoadFailure error={error} onRetry={refetch} />
+        </Card>
+      ) : (
+        <>
+          <ResultCard />
+          {status?.last?.sound === false && <FaultsCard result={status.last} />}
+          <Columns>
+            <CheckpointsCard />
+            <BlindSpotsCard />
+          </Columns>
+        </>
+      )}
     </Page>
   );
 }

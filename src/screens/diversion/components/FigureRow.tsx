@@ -55,7 +55,6 @@ export function FigureRow({
   return (
     <Pressable
       role="button"
-      disabled={hits === 0}
       onPress={onOpen}
       style={({ pressed }) => [styles.row, pressed && surfaces.pressed]}
     >
@@ -85,9 +84,7 @@ export function FigureRow({
           />
         )}
       </Stack>
-      <View style={hits === 0 && styles.unseen}>
-        <Icon name="chevron-forward" size={18} color={palette.muted} />
-      </View>
+      <Icon name="chevron-forward" size={18} color={palette.muted} />
     </Pressable>
   );
 }
@@ -109,5 +106,4 @@ const styles = StyleSheet.create({
   track: { backgroundColor: palette.page, borderRadius: radii.round, flex: 1 },
   fill: { borderRadius: radii.round, height: space.sm },
   rate: { minWidth: 44, textAlign: 'right' },
-  unseen: { opacity: 0 },
 });

@@ -1,14 +1,14 @@
 import type { ReviewedPerson, ReviewFigure } from '@vialtrail/core/contract/review';
 import type { DateRange } from '@vialtrail/core/records/ranges';
 import { HANDFUL, isRaised, READINGS } from '@vialtrail/core/review/measures';
-import { MEASURE_WORDS, REVIEW_CAUTION } from '@vialtrail/core/review/words';
+import { MEASURE_WORDS, REVIEW_CAUTION, sampleText } from '@vialtrail/core/review/words';
 import { ROLE_LABELS } from '@vialtrail/core/words/labels';
 import { dotted, listText, midSentence } from '@vialtrail/core/words/phrases';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StaffPhoto } from '../../../components/directory/StaffPhoto';
-import { Card, Inline, Notice, Text } from '../../../components/shared';
+import { Card, Inline, Notice, Row, Text } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { sizes } from '../../../theme/theme';
 
@@ -29,6 +29,8 @@ export function PersonPane({
   const measured = figures
     .filter(({ occasions }) => occasions > 0)
     .sort((a, b) => READINGS.indexOf(a.reading) - READINGS.indexOf(b.reading));
+  const nonZero = measured.filter(({ hits }) => hits > 0);
+  const zero = measured.filter(({ hits }) => hits === 0);
   const unmeasured = figures
     .filter(({ occasions }) => occasions === 0)
     .map(({ measure }) => midSentence(MEASURE_WORDS[measure].label));
@@ -52,12 +54,19 @@ export function PersonPane({
       </Inline>
       {isRaised(person) && <Notice tone="neutral" message={REVIEW_CAUTION} />}
       <Card flush>
-        {measured.map((figure) => (
+        {nonZero.map((figure) => (
           <FigureRow key={figure.measure} figure={figure} onOpen={() => setOpened(figure)} />
+        ))}
+        {zero.map((figure) => (
+          <Row
+            key={figure.measure}
+            title={MEASURE_WORDS[figure.measure].label}
+            subtitle={sampleText(figure)}
+          />
         ))}
       </Card>
       {unmeasured.length > 0 && (
-        <Text variant="caption">Nothing to measure for {listText(unmeasured)}.</Text>
+        <Text variant="caption">Nothing to measure in these months: {listText(unmeasured)}.</Text>
       )}
       <Text variant="caption">
         Peers have the same role, or any role where there are few. A figure is worth a review only

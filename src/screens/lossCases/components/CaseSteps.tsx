@@ -33,7 +33,7 @@ export function CaseSteps({ lossCase }: { lossCase: LossCaseDetail }): ReactElem
           return (
             <Row
               key={filing}
-              icon="timer"
+              icon="time"
               tone={pill.tone}
               title={LOSS_STEP_LABELS[filing]}
               subtitle={`${STEP_WORDS[filing].how}, by ${dateText(deadlines[filing], 'weekday')}`}

@@ -15,8 +15,9 @@ import {
   SectionHeading,
   Text,
 } from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
 import { usePdfExport } from '../../../hooks/reports/useReportExport';
-import { atItem, useOpenPlace } from '../../../navigation/places';
+import { atItem, inSettings, useOpenPlace } from '../../../navigation/places';
 
 const MOST_LINES = 30;
 
@@ -24,9 +25,11 @@ const needed = (label: string, value: string | null): Fact =>
   value ? { label, value } : { label, value: 'Not on file', tone: 'amber' };
 
 export function FormFacts({ lossCase }: { lossCase: LossCaseDetail }): ReactElement {
+  const { company } = useLedger();
   const pdf = usePdfExport();
   const openPlace = useOpenPlace();
   const { id: caseId, registrant, facts, lines } = lossCase;
+  const isCompanyRegistrant = registrant.deaNumber === company.deaNumber;
 
   return (
     <>
@@ -44,6 +47,15 @@ export function FormFacts({ lossCase }: { lossCase: LossCaseDetail }): ReactElem
         }
       />
       <Notice tone="red" title="Nothing was exported" message={pdf.error?.message} />
+      {!(registrant.address && registrant.deaNumber) && (
+        <Notice
+          tone="amber"
+          message="Form 106 needs your address and DEA number. Add what is missing."
+          onPress={() =>
+            openPlace(inSettings({ screen: isCompanyRegistrant ? 'Company' : 'Units' }))
+          }
+        />
+      )}
       <FactsStrip
         facts={[
           needed('Registrant', registrant.name),

@@ -22,7 +22,7 @@ const VIEWS = choicesOf({ open: 'Open', closed: 'Closed' });
 
 interface Props {
   selectedId: string | undefined;
-  onSelect: (id: string) => void;
+  onSelect: (id: string | undefined) => void;
 }
 
 export function LossCaseList({ selectedId, onSelect }: Props): ReactElement {
@@ -31,24 +31,28 @@ export function LossCaseList({ selectedId, onSelect }: Props): ReactElement {
   useSelectFirstRow({ rows: cases.rows, selectedId, onSelect });
   const unresolved = useOpenDiscrepancies().filter(suggestsLoss).length;
   const openPlace = useOpenPlace();
+  const changeStatus = (nextStatus: LossCase['status']): void => {
+    setStatus(nextStatus);
+    onSelect(undefined);
+  };
   const empty: Record<LossCase['status'], EmptyStateProps> = {
     open: {
       icon: 'checkmark-done',
       tone: 'green',
       title: 'No open cases',
       message: 'One opens when stock is reported missing or a shortage is written off.',
-      action: { label: 'See closed ones', onPress: () => setStatus('closed') },
+      action: { label: 'See closed ones', onPress: () => changeStatus('closed') },
     },
     closed: {
       title: 'None closed yet',
       message: 'Each one stays here with its filings or its reason.',
-      action: { label: 'See open ones', onPress: () => setStatus('open') },
+      action: { label: 'See open ones', onPress: () => changeStatus('open') },
     },
   };
 
   return (
     <Stack gap="gap" style={styles.pane}>
-      <FilterChips label="Show" options={VIEWS} value={status} onChange={setStatus} />
+      <FilterChips label="Show" options={VIEWS} value={status} onChange={changeStatus} />
       {unresolved > 0 && (
         <Notice
           tone="amber"

@@ -4,7 +4,7 @@ import { dateText, whenText } from '@vialtrail/core/words/dates';
 import { dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
 
-import { askToConfirm, IconButton, Row, showToast, Text } from '../../../components/shared';
+import { askToConfirm, Button, Row, showToast, Text } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useWithdrawMark } from '../../../hooks/lossCases/useLossCases';
 import { useNow } from '../../../hooks/useNow';
@@ -27,9 +27,9 @@ export function MarkRow({
   const deadline = step === 'notSignificant' ? mark.doneOn : lossCase.deadlines[step];
   const withdraw = async (): Promise<void> => {
     const isSure = await askToConfirm({
-      title: `Withdraw “${done}”?`,
+      title: `Undo “${done}”?`,
       message: 'The activity log keeps what was recorded, and that you withdrew it.',
-      confirmLabel: 'Withdraw',
+      confirmLabel: 'Undo',
     });
     if (isSure) withdrawal.mutate(step, { onError: ({ message }) => showToast(message, 'red') });
   };
@@ -45,10 +45,10 @@ export function MarkRow({
         mark.doneOn > deadline && `was due ${dateText(deadline, 'short')}`,
       )}
       trailing={
-        <IconButton
+        <Button
           variant="quiet"
-          icon="arrow-undo-outline"
-          label={`Withdraw: ${done}`}
+          label="Undo"
+          spokenLabel={`Undo: ${done}`}
           disabled={withdrawal.isPending}
           onPress={withdraw}
         />

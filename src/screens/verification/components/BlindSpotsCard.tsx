@@ -10,7 +10,7 @@ const BLIND_SPOTS = {
   'An old backup, or a stolen server secret':
     'Only a checkpoint code that you kept elsewhere shows these.',
   'Edits outside the chain of custody':
-    'Names, victims, kits, loss cases, report totals and the activity log.',
+    'Names, victims, kits, loss cases, the diversion review and the activity log.',
   'An edited result on this screen':
     'For an inspection, verify again while the investigator watches.',
 };

@@ -1,12 +1,13 @@
 import type { Fault, Verification } from '@vialtrail/core/contract/verification';
+import { groupBy } from '@vialtrail/core/stock/balances';
 import { dotted } from '@vialtrail/core/words/phrases';
-import { numberText } from '@vialtrail/core/words/quantities';
-import { type ReactElement, useState } from 'react';
+import { countText } from '@vialtrail/core/words/quantities';
+import type { ReactElement } from 'react';
 
-import { Button, Card, type IconName, Row } from '../../../components/shared';
+import { Card, type IconName, Row, Text, TruncatedRows } from '../../../components/shared';
 import { atItem, useOpenPlace } from '../../../navigation/places';
 
-const ROWS_AT_A_TIME = 25;
+const MAX_MESSAGES_PER_ROW = 4;
 
 const ICONS: Record<Fault['record'], IconName> = {
   event: 'document-text',
@@ -25,41 +26,49 @@ function titleOf({ record, id, itemId, drug, seal }: Fault): string {
   return dotted(drug, seal) || 'An item that is no longer on record';
 }
 
+function FaultRow({ faults }: { faults: Fault[] }): ReactElement | null {
+  const openPlace = useOpenPlace();
+  const [firstFault] = faults;
+  if (!firstFault) return null;
+
+  const { record, itemId, seal } = firstFault;
+  const openItem = itemId && seal ? () => openPlace(atItem(itemId)) : undefined;
+  const messages = faults.slice(0, MAX_MESSAGES_PER_ROW).map(({ message }) => message);
+  const hiddenCount = faults.length - messages.length;
+  return (
+    <Row
+      icon={ICONS[record]}
+      tone="red"
+      title={titleOf(firstFault)}
+      subtitle={messages.join('\n')}
+      chevron={openItem !== undefined}
+      onPress={openItem}
+    >
+      {hiddenCount > 0 && (
+        <Text variant="label" tone="red">
+          {countText(hiddenCount, 'more problem')}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
 export function FaultsCard({
   result: { faults, faultCount },
 }: {
   result: Verification;
 }): ReactElement {
-  const openPlace = useOpenPlace();
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const faultsByRecord = groupBy(faults, ({ itemId, record, id }) => itemId ?? `${record} ${id}`);
   return (
     <Card
       flush
       heading="Records that failed"
-      aside={faultCount > faults.length && `The first ${numberText(faults.length)}`}
+      aside={faultCount > faults.length && `The first ${countText(faults.length, 'problem')}`}
     >
-      {faults.slice(0, shown).map((fault, index) => {
-        const { record, itemId, seal, message } = fault;
-        const open = itemId && seal ? () => openPlace(atItem(itemId)) : undefined;
-        return (
-          <Row
-            key={index}
-            icon={ICONS[record]}
-            tone="red"
-            title={titleOf(fault)}
-            subtitle={message}
-            chevron={open !== undefined}
-            onPress={open}
-          />
-        );
-      })}
-      {faults.length > shown && (
-        <Button
-          variant="quiet"
-          label="Show more"
-          onPress={() => setShown(shown + ROWS_AT_A_TIME)}
-        />
-      )}
+      <TruncatedRows
+        rows={[...faultsByRecord]}
+        renderRow={([key, recordFaults]) => <FaultRow key={key} faults={recordFaults} />}
+      />
     </Card>
   );
 }

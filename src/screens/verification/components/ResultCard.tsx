@@ -12,7 +12,6 @@ import {
   type IconName,
   IconNode,
   Inline,
-  LoadFailure,
   Notice,
   Skeleton,
   Text,
@@ -70,11 +69,13 @@ function Coverage({ result }: { result: Verification }): ReactElement {
 }
 
 export function ResultCard(): ReactElement {
-  const { data: status, error, refetch } = useVerification();
+  const { data: status, error } = useVerification();
   const start = useStartVerification();
   if (!status)
     return (
-      <Card>{error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton rows={2} />}</Card>
+      <Card flush>
+        <Skeleton rows={2} />
+      </Card>
     );
 
   const { title, message, ...node } = verdictOf(status);
