@@ -11,6 +11,7 @@ import { ChoiceChips, FieldRow, NumberField, Select, TextField, useFormFields } 
 
 import { BarcodeEditor } from './BarcodeEditor';
 import { RecordSheet, type SheetEvents } from './RecordSheet';
+import { StrengthSuggestion } from './StrengthSuggestion';
 
 /** Tablets in a pharmacy, vials on an ambulance. */
 function usualForm(drugs: Iterable<Drug>): DrugForm {
@@ -53,7 +54,7 @@ export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElemen
       fields={{ ...values, packageBarcode: values.barcodes[0]?.code ?? '' }}
     >
       <FieldRow>
-        <TextField label="Name" maxLength={LIMITS.name} {...form.field('name')} />
+        <TextField autoFocus={!drug} label="Name" maxLength={LIMITS.name} {...form.field('name')} />
         <TextField
           label="Concentration"
           placeholder="Such as 100 mcg/2 mL"
@@ -75,6 +76,13 @@ export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElemen
           {...form.field('form')}
         />
       </FieldRow>
+      {values.amountPerUnit === null && (
+        <StrengthSuggestion
+          concentration={values.concentration}
+          drugForm={values.form}
+          onAccept={form.change}
+        />
+      )}
       <FieldRow>
         <NumberField
           optional
@@ -84,15 +92,14 @@ export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElemen
           suffix={values.amountUnit ?? undefined}
           {...form.field('amountPerUnit')}
         />
-        <NumberField optional decimal label="Volume" suffix="mL" {...form.field('volumeMl')} />
-      </FieldRow>
-      {values.amountPerUnit !== null && (
         <ChoiceChips
           label="That amount is in"
           options={AMOUNT_UNITS.map((value) => ({ value, label: value }))}
+          disabled={values.amountPerUnit === null}
           {...form.field('amountUnit')}
         />
-      )}
+      </FieldRow>
+      <NumberField optional decimal label="Volume" suffix="mL" {...form.field('volumeMl')} />
       <BarcodeEditor drugForm={values.form} {...form.field('barcodes')} />
     </RecordSheet>
   );

@@ -1,0 +1,25 @@
+import { expect, test } from 'vitest';
+
+import { parseStrength } from '../../src/components/directory/parseStrength';
+
+test.each([
+  ['100 mcg/2 mL', 100, 'mcg', 2],
+  ['2,500 mcg/250 mL', 2500, 'mcg', 250],
+  [' 0.5MG / 0.5ml ', 0.5, 'mg', 0.5],
+  ['5 mg', 5, 'mg', null],
+])('parses "%s"', (concentration, amountPerUnit, amountUnit, volumeMl) => {
+  expect(parseStrength(concentration)).toEqual({ amountPerUnit, amountUnit, volumeMl });
+});
+
+test.each([
+  '50 mcg/mL',
+  '25 mcg/h',
+  '5 mg/325 mg',
+  '8/2 mg',
+  '5 mg/5 mL/h',
+  '0,125 mg',
+  '0 mg',
+  '',
+])('returns null for "%s"', (concentration) => {
+  expect(parseStrength(concentration)).toBeNull();
+});
