@@ -1,6 +1,7 @@
 import {
   type NavigationProp,
   type RouteProp,
+  StackActions,
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
@@ -16,7 +17,6 @@ import {
   type RowProps,
   SearchField,
   SplitView,
-  useIsWide,
   useSelectFirstRow,
   Card,
   EmptyState,
@@ -68,7 +68,6 @@ export function DirectoryPage<Entry extends { id: string }>({
 }: Props<Entry>): ReactElement {
   const navigation = useNavigation<NavigationProp<Routes>>();
   const adding = useRoute<RouteProp<Routes>>().params?.add;
-  const wide = useIsWide();
   const [search, setSearch] = useState('');
   const [editing, setEditing] = useState<Entry>();
 
@@ -90,14 +89,13 @@ export function DirectoryPage<Entry extends { id: string }>({
     <Page
       title={title}
       subtitle={subtitle}
-      onBack={navigation.goBack}
+      // Links from other tabs can leave unrelated screens in the stack.
+      onBack={() => navigation.dispatch(StackActions.popToTop())}
       actions={
-        (wide || !shown) && (
-          <>
-            {actions}
-            <Button compactOnPhone icon="add" label={addLabel} onPress={add} />
-          </>
-        )
+        <>
+          {actions}
+          <Button compactOnPhone icon="add" label={addLabel} onPress={add} />
+        </>
       }
     >
       {records.size === 0 ? (

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '../../theme/theme';
+import { space, textStyles } from '../../theme/theme';
 import { Button, Card, type Fact, FactsStrip, IconButton, Text, useIsWide } from '../shared';
+
+const LONG_TITLE_LENGTH = 40;
 
 interface Props {
   title: string;
@@ -29,7 +31,12 @@ export function RecordCard({
       <View style={styles.header}>
         {picture}
         <View style={styles.words}>
-          <Text role="heading" aria-level={2} variant="heading">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
+          >
             {title}
           </Text>
           <Text variant="caption">{subtitle}</Text>
@@ -45,6 +52,7 @@ export function RecordCard({
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: space.md },
+  header: { alignItems: 'center', flexDirection: 'row', gap: space.gap },
   words: { flex: 1 },
+  longTitle: { fontSize: textStyles.lead.fontSize, lineHeight: 22 },
 });

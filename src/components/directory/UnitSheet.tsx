@@ -51,7 +51,7 @@ export function UnitSheet({ unit, ...events }: SheetEvents<Unit> & { unit?: Unit
         address: address.trim() || null,
       }}
     >
-      <TextField label="Name" maxLength={LIMITS.name} {...form.field('name')} />
+      <TextField autoFocus={!unit} label="Name" maxLength={LIMITS.name} {...form.field('name')} />
       <FieldRow>
         <Select
           label="Type"

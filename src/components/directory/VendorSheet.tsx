@@ -34,6 +34,7 @@ export function VendorSheet({ vendor, ...events }: Props): ReactElement {
       fields={{ ...form.values, address: address.trim() || null }}
     >
       <TextField
+        autoFocus={!vendor}
         label="Name"
         autoCapitalize="words"
         maxLength={LIMITS.name}
@@ -49,7 +50,10 @@ export function VendorSheet({ vendor, ...events }: Props): ReactElement {
           {...form.field('contactRole')}
         />
       </FieldRow>
-      <AddressField hint="Federal records of a receipt print it." {...form.field('address')} />
+      <AddressField
+        hint="Printed on the federal record of each delivery."
+        {...form.field('address')}
+      />
     </RecordSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { LIMITS } from '@vialtrail/core/limits';
 import {
   CAPABILITIES,
@@ -34,6 +34,7 @@ import {
   TextField,
 } from '../../components/shared';
 import { useLedger } from '../../hooks/ledger/useLedger';
+import type { SettingsRoutes } from '../../navigation/routes';
 
 import { ProfileFields } from './components/ProfileFields';
 import { SaveBar } from './components/SaveBar';
@@ -54,18 +55,20 @@ const CAPABILITY_HINTS: Record<Capability, string> = {
   parLevels: 'See what is low, with a pick list',
 };
 
-export function CompanyScreen(): ReactElement {
-  const navigation = useNavigation();
+export function CompanyScreen({
+  navigation,
+}: NativeStackScreenProps<SettingsRoutes, 'Company'>): ReactElement {
   const { words } = useLedger().company.policy;
   const { field, change, values, dirty, failure, saving, save } = useCompanyForm();
   useLeaveQuestion(dirty, askToDiscard);
+  const hasKits = values.capabilities.includes('kits');
 
   return (
     <Page
       scroll
       title="Company"
       subtitle="Your profile, and how you work"
-      onBack={navigation.goBack}
+      onBack={navigation.popToTop}
       footer={
         dirty && <SaveBar label="Save changes" failure={failure} busy={saving} onPress={save} />
       }
@@ -81,11 +84,13 @@ export function CompanyScreen(): ReactElement {
               hint="Transfers, waste and breakage always do."
               {...field('countNeedsWitness')}
             />
-            <RhythmField
-              label={`${capitalised(words.kits)} are counted`}
-              hint="Each unit has its own schedule, under Units."
-              {...field('kitCountEveryHours')}
-            />
+            {hasKits && (
+              <RhythmField
+                label={`${capitalised(words.kits)} are counted`}
+                hint="Each unit has its own schedule, under Units."
+                {...field('kitCountEveryHours')}
+              />
+            )}
           </Card>
           <Card heading="Doses">
             <NumberField
@@ -102,10 +107,12 @@ export function CompanyScreen(): ReactElement {
             </Field>
           </Card>
           <Card heading="Your terms">
-            <FieldRow>
-              <TextField {...WORD} label="Your word for a kit" {...field('kit')} />
-              <TextField {...WORD} label="Plural" {...field('kits')} />
-            </FieldRow>
+            {hasKits && (
+              <FieldRow>
+                <TextField {...WORD} label="Your word for a kit" {...field('kit')} />
+                <TextField {...WORD} label="Plural" {...field('kits')} />
+              </FieldRow>
+            )}
             <TextField
               {...WORD}
               label="Your name for a dose’s reference number"
@@ -125,7 +132,7 @@ export function CompanyScreen(): ReactElement {
           <Card heading="Dashboard panels" aside="Shown in this order">
             <TickList ordered all={PANELS} labels={panelLabels(words)} {...field('panels')} />
           </Card>
-          <Card heading="Unit types" aside="Offered first">
+          <Card heading="Unit types" aside="Listed first for a new unit">
             <Inline>
               {UNIT_TYPES.map((type) => {
                 const selected = values.unitTypes.includes(type);

@@ -31,6 +31,16 @@ const BLANK = {
   starters: NO_STARTERS,
 };
 
+const NO_SETUP_TEXT = {
+  title: 'Start with a typical setup',
+  message: 'Choose your kind of organization to see suggested units and drugs.',
+};
+
+const NO_STARTERS_TEXT = {
+  title: 'Start with empty lists',
+  message: 'A checklist on the Dashboard leads you through units, staff, vendors and drugs.',
+};
+
 export function CompanySetupScreen(): ReactElement {
   const form = useFormFields(BLANK);
   const [setup, setSetup] = useState<Setup | null>(null);
@@ -76,17 +86,12 @@ export function CompanySetupScreen(): ReactElement {
           <ProfileFields field={form.field} />
         </Card>
       </Columns>
-      {!setup && (
-        <Card flush style={styles.level}>
-          <EmptyState
-            icon="list-outline"
-            title="Start with a typical setup"
-            message="Choose your kind of organization to see suggested units and drugs."
-          />
-        </Card>
-      )}
-      {setup && hasStarters(allStarters(setup)) && (
+      {setup && hasStarters(allStarters(setup)) ? (
         <StarterLists setup={setup} {...form.field('starters')} />
+      ) : (
+        <Card flush style={styles.level}>
+          <EmptyState icon="list-outline" {...(setup ? NO_STARTERS_TEXT : NO_SETUP_TEXT)} />
+        </Card>
       )}
     </Page>
   );

@@ -30,7 +30,7 @@ export function DrugsScreen(): ReactElement {
       addLabel="Add drug"
       searchHint="Name, strength or barcode"
       empty={{
-        icon: 'medkit-outline',
+        icon: 'flask-outline',
         title: 'No drugs yet',
         message: 'List each strength and form that you stock as its own drug.',
         addLabel: 'Add your first drug',

@@ -48,7 +48,7 @@ export function SettingsHomeScreen({ navigation }: Props): ReactElement {
               {...linkTo('Vendors', vendors)}
             />
             <Row
-              icon="medkit"
+              icon="flask"
               title="Drugs"
               subtitle="Strengths and barcodes"
               {...linkTo('Drugs', drugs)}

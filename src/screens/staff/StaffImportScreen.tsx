@@ -46,10 +46,10 @@ export function StaffImportScreen(): ReactElement {
           }}
         />
       </Card>
-      <Card flush heading="Columns" aside="In any order">
+      <Card flush heading="Column headings" aside="In any order">
         <Row title="Name" subtitle="As it should read on custody records" />
-        <Row title="Role" subtitle="“Field” or “Admin”" />
-        <Row title="Unit" subtitle="The name of a unit that you have already added" />
+        <Row title="Role" subtitle="“Field staff” or “Administrator”" />
+        <Row title="Unit" subtitle="A unit that you have already added, or empty for none" />
         <Row title="User ID" subtitle="Made for you where it is missing" meta="Optional" />
       </Card>
     </Page>

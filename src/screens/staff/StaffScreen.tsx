@@ -17,9 +17,14 @@ import { StaffSheet } from './components/StaffSheet';
 
 type Props = NativeStackScreenProps<SettingsRoutes, 'Staff'>;
 
+interface IssuedCredentials {
+  person: CredentialedStaff;
+  isNewAccount: boolean;
+}
+
 export function StaffScreen({ navigation, route }: Props): ReactElement {
   const { account, staff, units } = useLedger();
-  const [credentials, setCredentials] = useState<CredentialedStaff | null>(null);
+  const [credentials, setCredentials] = useState<IssuedCredentials | null>(null);
 
   const rowOf = useCallback(
     (person: Staff): DirectoryRow => ({
@@ -32,6 +37,11 @@ export function StaffScreen({ navigation, route }: Props): ReactElement {
     }),
     [account.id, units],
   );
+
+  const addAnotherPerson = (): void => {
+    setCredentials(null);
+    navigation.setParams({ add: true });
+  };
 
   return (
     <>
@@ -55,7 +65,11 @@ export function StaffScreen({ navigation, route }: Props): ReactElement {
         selectedId={route.params?.staffId}
         onSelect={(staffId) => navigation.setParams({ staffId })}
         renderDetail={(person, onEdit) => (
-          <StaffDetail person={person} onEdit={onEdit} onCredentials={setCredentials} />
+          <StaffDetail
+            person={person}
+            onEdit={onEdit}
+            onCredentials={(issued) => setCredentials({ person: issued, isNewAccount: false })}
+          />
         )}
         renderSheet={(person, { onClose, onSaved }) => (
           <StaffSheet
@@ -63,14 +77,19 @@ export function StaffScreen({ navigation, route }: Props): ReactElement {
             onClose={onClose}
             onSaved={(saved) => {
               onSaved?.(saved);
-              if ('temporaryPassword' in saved) setCredentials(saved);
+              if ('temporaryPassword' in saved)
+                setCredentials({ person: saved, isNewAccount: true });
               else showToast('Changes saved');
             }}
           />
         )}
       />
       {credentials && (
-        <CredentialsSheet person={credentials} onClose={() => setCredentials(null)} />
+        <CredentialsSheet
+          person={credentials.person}
+          onClose={() => setCredentials(null)}
+          onAddAnother={credentials.isNewAccount ? addAnotherPerson : undefined}
+        />
       )}
     </>
   );

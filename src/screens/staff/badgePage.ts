@@ -9,6 +9,8 @@ import { palette } from '../../theme/theme';
 
 export type BadgeHolder = Staff & Badge & { temporaryPassword?: string };
 
+const LONG_NAME_LENGTH = 50;
+
 // The badge is the size of an ID card. The password is on a slip of its own, to be cut off.
 const CSS = `
   .person { display: flex; gap: 0.25in; margin-bottom: 0.2in; break-inside: avoid; }
@@ -16,7 +18,7 @@ const CSS = `
   .badge header { padding: 0.06in 0.14in; background: ${palette.accent}; color: ${palette.card}; font-size: 9pt; font-weight: 600; }
   .badge header, .slip h2 { flex: none; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
   .identity { flex: 1; display: flex; align-items: center; justify-content: space-between; padding: 0 0.04in 0.04in 0.14in; }
-  .identity h2 { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 6; overflow: hidden; }
+  .identity .long-name { font-size: 7.5pt; }
   .slip { padding: 0.14in; border-style: dashed; }
   .qr { flex: none; width: 1.5in; text-align: center; }
   .qr svg { display: block; }
@@ -43,7 +45,7 @@ async function cardsOf(person: BadgeHolder, companyName: string): Promise<Html> 
       <header>${companyName}</header>
       <div class="identity">
         <div>
-          <h2>${name}</h2>
+          <h2 class="${name.length > LONG_NAME_LENGTH ? 'long-name' : ''}">${name}</h2>
           <p>${ROLE_LABELS[role]}</p>
         </div>
         <div class="qr">${await qrSvg(qr)}<code>${badge}</code></div>

@@ -36,7 +36,7 @@ function rowOf({ name, type, active }: Unit): DirectoryRow {
 }
 
 export function UnitsScreen(): ReactElement {
-  const { units } = useLedger();
+  const { company, units } = useLedger();
   const [selectedId, setSelectedId] = useState<string>();
   return (
     <DirectoryPage
@@ -62,7 +62,7 @@ export function UnitsScreen(): ReactElement {
           subtitle={dotted(UNIT_TYPE_LABELS[unit.type], unit.address, !unit.active && 'Inactive')}
           facts={[
             { label: 'Counted', value: rhythmText(unit.countEveryHours) },
-            { label: 'DEA number', value: unit.deaNumber ?? 'The company’s' },
+            { label: 'DEA number', value: unit.deaNumber ?? company.deaNumber ?? 'Not on file' },
           ]}
           onEdit={onEdit}
         >

@@ -37,7 +37,7 @@ export function VendorsScreen(): ReactElement {
           title={vendor.name}
           subtitle={vendor.address ?? 'No address yet'}
           facts={[
-            { label: 'DEA or registration', value: vendor.registrationNo },
+            { label: 'Registration', value: vendor.registrationNo },
             { label: 'Contact role', value: vendor.contactRole },
           ]}
           onEdit={onEdit}

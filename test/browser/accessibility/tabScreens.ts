@@ -74,7 +74,7 @@ export const SETTINGS_SCREENS: ScreenChecks = {
   },
   async StaffScreen(page) {
     await openTab(page, 'Settings', 'Staff');
-    await checkAccessibility(page.getByText('Stock they hold'));
+    await checkAccessibility(page.getByText('Stock held'));
     await checkSheet(button(page, 'Add staff'));
     await checkSheet(button(page, 'Badge'));
   },

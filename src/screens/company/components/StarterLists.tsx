@@ -1,7 +1,7 @@
 import type { Starters } from '@vialtrail/core/contract/company';
 import type { Setup } from '@vialtrail/core/contract/setups';
 import { SCHEDULE_LABELS, UNIT_TYPE_LABELS } from '@vialtrail/core/words/labels';
-import { dotted, drugLabel, midSentence } from '@vialtrail/core/words/phrases';
+import { capitalised, dotted, drugLabel, midSentence } from '@vialtrail/core/words/phrases';
 import { formNoun } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
@@ -67,7 +67,7 @@ export function StarterLists({ setup, value: ticked, onChange }: Props): ReactEl
           </Stack>
           {setup.kits.length > 0 && (
             <Stack gap="xs">
-              <SectionHeading title={setup.policy.words.kits} />
+              <SectionHeading title={capitalised(setup.policy.words.kits)} />
               {setup.kits.map(({ key, name, homeUnit, par }) => (
                 <CheckRow
                   key={key}

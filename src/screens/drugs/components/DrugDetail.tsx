@@ -31,7 +31,7 @@ export function DrugDetail({ drug, onEdit }: { drug: Drug; onEdit: () => void })
         { label: 'Counted in', value: DRUG_FORM_LABELS[drug.form] },
         {
           label: `In one ${drug.form}`,
-          value: drug.amountPerUnit ? amountText(drug.amountPerUnit, drug) : null,
+          value: drug.amountPerUnit ? amountText(drug.amountPerUnit, drug) : 'Not set',
         },
       ]}
       onEdit={onEdit}

@@ -5,6 +5,7 @@ import { StaffPhoto } from '../../../components/directory/StaffPhoto';
 import { askToConfirm, Card, Row } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useSignOut } from '../../../hooks/session/useSignOut';
+import { inSettings, useOpenPlace } from '../../../navigation/places';
 import { useUnsentCount } from '../hooks/useUnsentCount';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -13,6 +14,7 @@ import { PasswordSheet } from './PasswordSheet';
 export function AccountCard(): ReactElement {
   const { account } = useLedger();
   const unsent = useUnsentCount();
+  const openPlace = useOpenPlace();
   const signOut = useSignOut();
   const [sheet, setSheet] = useState<'password' | 'delete' | null>(null);
 
@@ -31,9 +33,11 @@ export function AccountCard(): ReactElement {
   return (
     <Card flush heading="Your account">
       <Row
+        chevron
         leading={<StaffPhoto person={account} />}
         title={account.name}
-        subtitle={`User ID ${account.userId}`}
+        subtitle={`User ID ${account.userId} · your photo and badge`}
+        onPress={() => openPlace(inSettings({ screen: 'Staff', params: { staffId: account.id } }))}
       />
       <Row chevron icon="key" title="Change password" onPress={() => setSheet('password')} />
       <Row chevron icon="log-out" title="Sign out" onPress={askToSignOut} />

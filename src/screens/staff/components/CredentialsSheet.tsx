@@ -9,9 +9,11 @@ import { PrintButton } from './PrintButton';
 interface Props {
   person: CredentialedStaff;
   onClose: () => void;
+  /** Given for a new account, and not for a password reset. */
+  onAddAnother?: () => void;
 }
 
-export function CredentialsSheet({ person, onClose }: Props): ReactElement {
+export function CredentialsSheet({ person, onClose, onAddAnother }: Props): ReactElement {
   // A stray tap beside the sheet must not lose the password.
   const askToClose = async (): Promise<void> => {
     const question = {
@@ -25,12 +27,15 @@ export function CredentialsSheet({ person, onClose }: Props): ReactElement {
 
   return (
     <Sheet
-      title={person.name}
-      subtitle="Sign-in details and badge"
+      title="Sign-in details and badge"
+      subtitle={person.name}
       onClose={askToClose}
       footer={
         <>
           <PrintButton variant="secondary" label="Print" people={[person]} />
+          {onAddAnother && (
+            <Button variant="secondary" label="Add another" onPress={onAddAnother} />
+          )}
           <Button label="Done" onPress={onClose} />
         </>
       }

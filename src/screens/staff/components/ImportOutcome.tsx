@@ -88,7 +88,7 @@ export function ImportOutcome({ fileName, run, total, skipped }: Props): ReactEl
           tone="green"
           title={dotted(
             `${countText(created.length, 'account')} created`,
-            errors.length > 0 && `${countText(errors.length, 'row')} skipped`,
+            errors.length > 0 && countText(errors.length, 'row with an error', 'rows with errors'),
           )}
           message="The temporary passwords are shown only this once. Print them before you leave."
         />

@@ -75,6 +75,7 @@ export function StaffSheet({ person, onClose, onSaved }: Props): ReactElement {
       footer={<Button icon="checkmark" label="Save" busy={saving.isPending} onPress={save} />}
     >
       <TextField
+        autoFocus={!person}
         label="Name"
         autoCapitalize="words"
         maxLength={LIMITS.name}
@@ -110,7 +111,7 @@ export function StaffSheet({ person, onClose, onSaved }: Props): ReactElement {
         onCapture={(photo) => form.change({ newPhoto: photo })}
         onRemove={() => form.change({ newPhoto: null, photoUrl: null })}
       />
-      {!isSelf && (
+      {person && !isSelf && (
         <SwitchRow
           label="Active"
           hint="Turning this off signs them out immediately, and their badge stops working."
