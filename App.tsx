@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ModalHost } from './src/components/shared';
 import type { Device } from './src/device/device';
 import { DeviceContext } from './src/device/useDevice';
+import { ErrorBoundary } from './src/navigation/ErrorBoundary';
 import { Gate } from './src/navigation/Gate';
 import type { Notifier } from './src/sync/alerts/notifier';
 import { ServicesProvider } from './src/sync/ServicesProvider';
@@ -32,11 +33,13 @@ export function App(props: Props): ReactElement {
         <StatusBar style="dark" />
         <DeviceContext value={props.device}>
           <ServicesProvider {...props}>
-            <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-              <ModalHost>
-                <Gate />
-              </ModalHost>
-            </NavigationContainer>
+            <ErrorBoundary>
+              <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+                <ModalHost>
+                  <Gate />
+                </ModalHost>
+              </NavigationContainer>
+            </ErrorBoundary>
           </ServicesProvider>
         </DeviceContext>
       </SafeAreaProvider>
