@@ -56,7 +56,7 @@ export function renderChart(chart: ReportChart): Html | null {
   return html`<figure>
     <figcaption>
       <h2>${chart.title}</h2>
-      ${legend}
+      ${legend.length > 1 && legend}
     </figcaption>
     <div class="plot">${gridlines}${bars}</div>
     <div class="bar-labels ${barsPerLabel === 1 && 'centered'}">${labels}</div>

@@ -54,6 +54,12 @@ const columnSchema = z.object({
   under: z.boolean().optional().describe("Shares the previous column's cell, except in a CSV"),
   quietZero: z.boolean().optional().describe('A zero says only that nothing happened'),
   prefix: z.string().optional().describe('Goes before the value, except in a CSV'),
+  collapsedPrefix: z
+    .string()
+    .optional()
+    .describe(
+      'If set, a screen too narrow for the table shows the column as `under`, with this prefix',
+    ),
 });
 export type ReportColumn = z.infer<typeof columnSchema>;
 

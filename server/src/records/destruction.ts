@@ -29,7 +29,7 @@ export const destructionRecord = defineReport({
       column.text('method', 'Method', { width: 150 }),
       column.text('manner', 'Manner', { under: true }),
       column.text('note', 'Reason', { under: true }),
-      column.text('place', 'Place or recipient', { width: 170 }),
+      column.text('place', 'Place or recipient', { width: 170, collapsedPrefix: '' }),
       column.text('partyAddress', 'Their address', { under: true }),
       column.text('partyNumber', 'Their DEA number', { under: true, prefix: 'DEA ' }),
       column.text('orderNo', 'Order number', { under: true, prefix: 'Order ' }),

@@ -22,7 +22,7 @@ import { locationNumbered, recordHeading } from './registration';
 
 export const RECONCILIATION_TABLE = {
   title: 'Reconciliation',
-  note: 'Opening + in − out = closing. Counted is each item’s last signed count, with what was recorded after it. The date is that of the oldest of those counts.',
+  note: 'Opening + in − out = closing. “Counted” is each item’s last signed count, adjusted for later entries. The date is the oldest of those counts.',
   columns: [
     column.text('drug', 'Drug', { width: 170 }),
     column.text('form', 'Form', { under: true }),

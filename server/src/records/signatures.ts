@@ -5,7 +5,7 @@ import { column } from '../reports/machinery/columns';
 export const SIGNATURE_COLUMNS = [
   column.text('actor', 'Signed by', { width: 150 }),
   column.picture('signatureUrl', 'Signature', { under: true }),
-  column.text('witness', 'Witness', { width: 150 }),
+  column.text('witness', 'Witness', { width: 150, collapsedPrefix: 'With ' }),
   column.picture('witnessSignatureUrl', 'Witness’s signature', { under: true }),
 ];
 

@@ -16,8 +16,8 @@ interface Props {
   onPress?: () => void;
 }
 
-function spoken({ groups, timeZone }: TableLayout, row: ReportRow): string {
-  return groups
+function getSpokenLabel({ spokenGroups, timeZone }: TableLayout, row: ReportRow): string {
+  return spokenGroups
     .map((group) => ({ label: group[0].label, ...cellOf(group, row, timeZone) }))
     .filter((cell) => cell.text)
     .map(({ label, text, detail }) => `${label} ${text} ${detail}`.trim())
@@ -30,7 +30,7 @@ export function ReportTableRow({ layout, row, onPress }: Props): ReactElement {
     const Cells = layout.fits ? ColumnCells : StackedCells;
     const parts = [row, ...linesOf(row, layout.groups)];
     return {
-      label: parts.map((part) => spoken(layout, part)).join('. '),
+      label: parts.map((part) => getSpokenLabel(layout, part)).join('. '),
       cells: parts.map((part, index) => (
         <Cells key={index} layout={layout} row={part} isLine={index > 0} />
       )),

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   wrap: { alignItems: 'baseline', columnGap: space.gap, flexDirection: 'row', flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
   shrink: { flexShrink: 1 },
-  other: { flexBasis: 370, flexShrink: 1, marginTop: 2 },
+  other: { flexBasis: 370, flexGrow: 1, flexShrink: 1, marginTop: 2 },
 });

@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minWidth: sizes.target,
     paddingHorizontal: space.md,
+    paddingVertical: space.sm,
   },
   selected: { backgroundColor: palette.wash, borderColor: palette.accent },
   label: { flexShrink: 1 },

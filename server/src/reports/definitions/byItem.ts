@@ -57,7 +57,7 @@ export const custodyByItem = defineReport({
   query: rangeQuery,
   table: {
     title: 'Items, most recently handled first',
-    note: 'Other is what was wasted, broken, lost, split off or disposed of. The holder and what is left are as of the last day.',
+    note: '“Other” is what was wasted, broken, lost, split off or disposed of. The holder and what is left are as of the last day.',
     empty: 'No stock was handled in this range',
     columns: [
       column.text('drug', 'Item', { width: 180 }),

@@ -52,7 +52,7 @@ export const custodyByUser = defineReport({
   query: rangeQuery,
   table: {
     title: 'People',
-    note: 'Signed and Witnessed count entries. The other figures are whole units.',
+    note: '“Signed” and “Witnessed” are numbers of entries. The other figures are whole units.',
     empty: 'Nobody signed anything in this range',
     columns: [
       column.text('name', 'Person', { width: 150 }),

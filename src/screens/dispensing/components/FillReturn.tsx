@@ -57,7 +57,10 @@ export function FillReturn({ parts }: { parts: [DosePart, ...DosePart[]] }): Rea
         confirmLabel: 'Confirm return',
         receipt: {
           title: 'Returned to stock',
-          message: 'It keeps its lot and expiry, under a label of its own.',
+          message:
+            parts.length > 1
+              ? 'What came from each bottle keeps its lot and expiry, under a new label.'
+              : 'It keeps its lot and expiry, under a new label.',
           followUp: ({ items }) => <PrintLabelsButton items={items} />,
         },
       }}

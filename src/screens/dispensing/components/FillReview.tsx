@@ -3,7 +3,7 @@ import { dateText } from '@vialtrail/core/words/dates';
 import { fillName } from '@vialtrail/core/words/fills';
 import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { countText, numberText, quantityText } from '@vialtrail/core/words/quantities';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { toggled } from '../../../components/directory/toggled';
@@ -23,7 +23,6 @@ import { useLedger } from '../../../hooks/ledger/useLedger';
 import { space } from '../../../theme/theme';
 
 import { FillErrorRow } from './FillErrorRow';
-import { LinkNdcSheet } from './LinkNdcSheet';
 
 const NODES: Record<PreviewedFill['standing'], Pick<RowProps, 'icon' | 'tone'>> = {
   new: { icon: 'receipt', tone: 'green' },
@@ -39,12 +38,19 @@ interface Props {
   insisted: number[];
   onInsist: (lines: number[]) => void;
   onReread: (file: FillFile) => void;
+  onLink: (ndc: string) => void;
 }
 
-export function FillReview({ file, preview, insisted, onInsist, onReread }: Props): ReactElement {
+export function FillReview({
+  file,
+  preview,
+  insisted,
+  onInsist,
+  onReread,
+  onLink,
+}: Props): ReactElement {
   const { drugs } = useLedger();
   const { units } = useHolderChoices();
-  const [linking, setLinking] = useState<string | null>(null);
   const { rows, errors } = preview;
   const having = (standing: PreviewedFill['standing']): PreviewedFill[] =>
     rows.filter((row) => row.standing === standing);
@@ -110,17 +116,10 @@ export function FillReview({ file, preview, insisted, onInsist, onReread }: Prop
         rows={[...errors, ...counted, ...fresh, ...repeated]}
         keyOf={({ line }) => String(line)}
         renderRow={(row) =>
-          'message' in row ? <FillErrorRow error={row} onLink={setLinking} /> : fillRow(row)
+          'message' in row ? <FillErrorRow error={row} onLink={onLink} /> : fillRow(row)
         }
         empty={{ title: 'This file lists no fills', message: 'Choose another.' }}
       />
-      {linking ? (
-        <LinkNdcSheet
-          ndc={linking}
-          onLinked={() => onReread(file)}
-          onClose={() => setLinking(null)}
-        />
-      ) : null}
     </>
   );
 }

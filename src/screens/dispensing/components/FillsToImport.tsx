@@ -13,6 +13,7 @@ import { attest, plain, signerOf, SignStep, standingPart, useFlow } from '../../
 
 import { FillReview } from './FillReview';
 import { ImportedFills } from './ImportedFills';
+import { LinkNdcSheet } from './LinkNdcSheet';
 
 interface Props {
   file: FillFile;
@@ -29,6 +30,7 @@ export function FillsToImport({ file, preview, onReread, onChooseAgain }: Props)
   const run = useFillImport();
   const [insisted, setInsisted] = useState<number[]>([]);
   const [isSigning, setIsSigning] = useState(false);
+  const [ndcToLink, setNdcToLink] = useState<string | null>(null);
 
   const rows = preview.rows
     .filter(({ standing, line }) => standing === 'new' || insisted.includes(line))
@@ -92,7 +94,12 @@ export function FillsToImport({ file, preview, onReread, onChooseAgain }: Props)
       }
     >
       {run.data ? (
-        <ImportedFills outcome={run.data} signedFor={rows.length} unread={preview.errors} />
+        <ImportedFills
+          outcome={run.data}
+          signedFor={rows.length}
+          unread={preview.errors}
+          onLink={setNdcToLink}
+        />
       ) : (
         <FillReview
           file={file}
@@ -100,6 +107,14 @@ export function FillsToImport({ file, preview, onReread, onChooseAgain }: Props)
           insisted={insisted}
           onInsist={setInsisted}
           onReread={onReread}
+          onLink={setNdcToLink}
+        />
+      )}
+      {ndcToLink !== null && (
+        <LinkNdcSheet
+          ndc={ndcToLink}
+          onLinked={() => onReread(file)}
+          onClose={() => setNdcToLink(null)}
         />
       )}
     </Page>

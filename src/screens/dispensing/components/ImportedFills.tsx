@@ -3,16 +3,18 @@ import { countText, numberText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { ListCard, Notice } from '../../../components/shared';
-import { LineErrorRow } from '../../staff/components/LineErrorRow';
+
+import { FillErrorRow } from './FillErrorRow';
 
 interface Props {
   outcome: FillsImported;
   signedFor: number;
   /** The rows that the preview had already set aside. */
   unread: FillError[];
+  onLink: (ndc: string) => void;
 }
 
-export function ImportedFills({ outcome, signedFor, unread }: Props): ReactElement {
+export function ImportedFills({ outcome, signedFor, unread, onLink }: Props): ReactElement {
   const { imported } = outcome;
   const errors = [...outcome.errors, ...unread];
   const overtaken = signedFor - imported - outcome.errors.length;
@@ -32,7 +34,7 @@ export function ImportedFills({ outcome, signedFor, unread }: Props): ReactEleme
         heading={errors.length > 0 ? 'Fix these, then import the file again' : undefined}
         rows={errors}
         keyOf={({ line }) => String(line)}
-        renderRow={(error) => <LineErrorRow error={error} />}
+        renderRow={(error) => <FillErrorRow error={error} onLink={onLink} />}
         empty={{
           icon: 'checkmark-done',
           tone: 'green',

@@ -56,6 +56,7 @@ export function PrescriptionStep({
           maxLength={LIMITS.name}
           {...form.field('reference')}
         />
+        <NumberField label="Quantity" suffix={formNoun(drugForm)} {...form.field('qty')} />
         <NumberField
           label="Fill number"
           hint="0 for the first, 1 for a first refill."
@@ -63,7 +64,6 @@ export function PrescriptionStep({
           selectTextOnFocus
           {...form.field('fillNo')}
         />
-        <NumberField label="Quantity" suffix={formNoun(drugForm)} {...form.field('qty')} />
       </FieldRow>
       {draws.length > 0 && lacking === 0 && (
         <Card flush heading="Take it from">

@@ -3,10 +3,12 @@ import { dayTotalsText } from '@vialtrail/core/records/dayTotals';
 import { clockText, dateText } from '@vialtrail/core/words/dates';
 import type { ReactElement } from 'react';
 
-import { ListCard, Row } from '../../../components/shared';
+import { ListCard, Row, Text } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useDailyReports } from '../../../hooks/reports/useReport';
 import { inSettings, useOpenPlace } from '../../../navigation/places';
+
+import { ListHeader } from './ListHeader';
 
 function needsReview({ lost, discrepancies, lateEntries, selfResolved }: DailyReport): boolean {
   return lost + discrepancies + lateEntries + selfResolved > 0;
@@ -18,8 +20,12 @@ export function DailyReportList({ onOpen }: { onOpen: (date: string) => void }):
   const time = clockText(useLedger().company.reportTime);
   return (
     <ListCard
-      heading="Daily reports"
-      aside={`Made each day at ${time}`}
+      header={
+        <ListHeader
+          title="Daily reports"
+          subtitle={<Text variant="caption">Made each day at {time}</Text>}
+        />
+      }
       rows={reports.rows}
       loading={reports.isLoading}
       keyOf={(report) => report.id}

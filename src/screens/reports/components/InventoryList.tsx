@@ -1,16 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Inventory } from '@vialtrail/core/contract/reports';
 import { INVENTORY_MOMENT_LABELS } from '@vialtrail/core/records/inventory';
 import { dateText } from '@vialtrail/core/words/dates';
 import { capitalised, dotted } from '@vialtrail/core/words/phrases';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, Inline, ListCard, Row, Stack, Text } from '../../../components/shared';
+import { Button, ListCard, Row, Text } from '../../../components/shared';
 import { useInventories } from '../../../hooks/reports/useInventories';
 import { useToday } from '../../../hooks/useNow';
-import { palette, space } from '../../../theme/theme';
 import type { ReportChoices } from '../hooks/useReportChoices';
 
+import { ListHeader } from './ListHeader';
 import { LocationFilter, RegistrantNotice } from './ReportFilters';
 import { TakeInventorySheet } from './TakeInventorySheet';
 
@@ -33,25 +33,26 @@ function NextDue({ latest }: { latest: Inventory | undefined }): ReactElement {
 export function InventoryList({ choices, onOpen }: Props): ReactElement {
   const inventories = useInventories(choices.location);
   const [taking, setTaking] = useState(false);
+  // The sheet is hidden during a count that it starts, and shown again afterward.
+  const isFocused = useIsFocused();
   const location = choices.locations.find(({ key }) => key === choices.location);
 
   return (
     <>
       <ListCard
         header={
-          <Stack gap="gap" style={styles.header}>
-            <Inline gap="gap">
-              <View style={styles.words}>
-                <Text role="heading" aria-level={2} variant="heading">
-                  Inventories
-                </Text>
-                <NextDue latest={inventories.rows[0]} />
-              </View>
-              <Button icon="add" label="Take inventory" onPress={() => setTaking(true)} />
-              <LocationFilter {...choices} />
-            </Inline>
+          <ListHeader
+            title="Inventories"
+            subtitle={<NextDue latest={inventories.rows[0]} />}
+            actions={
+              <>
+                <Button icon="add" label="Take inventory" onPress={() => setTaking(true)} />
+                <LocationFilter {...choices} />
+              </>
+            }
+          >
             <RegistrantNotice {...choices} />
-          </Stack>
+          </ListHeader>
         }
         rows={inventories.rows}
         loading={inventories.isLoading}
@@ -74,14 +75,9 @@ export function InventoryList({ choices, onOpen }: Props): ReactElement {
         onEndReached={inventories.loadMore}
         loadingMore={inventories.isLoadingMore}
       />
-      {taking && location && (
+      {taking && isFocused && location && (
         <TakeInventorySheet location={location} onTaken={onOpen} onClose={() => setTaking(false)} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { borderBottomColor: palette.line, borderBottomWidth: 1, padding: space.inset },
-  words: { flexBasis: 180, flexGrow: 1, flexShrink: 1 },
-});

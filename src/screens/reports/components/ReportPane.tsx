@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { RangePicker, useRange } from '../../../components/reports/RangePicker';
 import { ReportView } from '../../../components/reports/ReportView';
-import { Inline, useIsWide } from '../../../components/shared';
+import { Inline, Stack, useIsWide } from '../../../components/shared';
 import {
   ACTIVITY,
   DAILY_REPORTS,
@@ -32,8 +33,9 @@ export function ReportPane({ listing, stored, open, choices }: Props): ReactElem
   const { title, path } = listing;
   const { schedule, location, drugId, staffId, change } = choices;
   const range = useRange(choices.range);
+  const isWide = useIsWide();
   // On a phone the split view has its own way back.
-  const onBack = useIsWide() ? () => open(listing) : undefined;
+  const onBack = isWide ? () => open(listing) : undefined;
   const rangePicker = (
     <RangePicker value={choices.range} onChange={(next) => change({ range: next })} />
   );
@@ -86,12 +88,19 @@ export function ReportPane({ listing, stored, open, choices }: Props): ReactElem
         open(ACTIVITY);
       }}
     >
-      {rangePicker}
-      {isActivity && (
-        <Inline>
-          <PersonFilter {...choices} />
-        </Inline>
-      )}
+      <Stack gap="gap" style={isWide && styles.filterRow}>
+        {rangePicker}
+        {isActivity && (
+          <Inline style={styles.personFilter}>
+            <PersonFilter {...choices} />
+          </Inline>
+        )}
+      </Stack>
     </ReportView>
   );
 }
+
+const styles = StyleSheet.create({
+  filterRow: { flexDirection: 'row', flexWrap: 'wrap' },
+  personFilter: { maxWidth: '100%' },
+});

@@ -78,10 +78,7 @@ export function TakeInventorySheet({ location, onTaken, onClose }: Props): React
                   subtitle={detail}
                   value="Count"
                   chevron
-                  onPress={() => {
-                    onClose();
-                    navigate('Count', target);
-                  }}
+                  onPress={() => navigate('Count', target)}
                 />
               )}
             />
