@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ScheduleGroup } from '@vialtrail/core/records/schedules';
 import type { ItemState, ReceiptSource } from '@vialtrail/core/vocabulary';
 
 /** React Navigation wants an index signature, which a mapped type has and an interface lacks. */
@@ -17,7 +18,7 @@ export type CustodyRoutes = Routes<{
 }>;
 
 export type ReportsRoutes = Routes<{
-  ReportsHome: { report?: string; date?: string } | undefined;
+  ReportsHome: { report?: string; date?: string; schedule?: ScheduleGroup } | undefined;
   LossCases: { caseId?: string } | undefined;
   Verification: undefined;
   DiversionReview: undefined;

@@ -82,3 +82,17 @@ test('two years of Schedule II records export whole, with users’ text as text'
   ]);
   expect(inventory.pictures).toBe(1);
 });
+
+test('a report menu that overflows offers to scroll to its last report', async ({
+  page,
+  server,
+}) => {
+  const { admin } = await arrangeCustody(server);
+  await page.setViewportSize({ width: 1180, height: 700 });
+  await openSignedIn(page, admin);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+
+  await page.getByRole('button', { name: 'More reports' }).click();
+
+  await expect(page.getByRole('button', { name: 'Destruction record' })).toBeInViewport();
+});

@@ -48,7 +48,7 @@ function PickerChip({ title, options, value = '', onChange }: PickerProps): Reac
 
 const byLabel = (a: Choice<string>, b: Choice<string>): number => naturalOrder(a.label, b.label);
 
-export function ScheduleFilter({ schedule, change }: ReportChoices): ReactElement {
+export function ScheduleFilter({ schedule, setSchedule }: ReportChoices): ReactElement {
   return (
     <Inline role="radiogroup" aria-label="Schedules">
       {SCHEDULE_GROUPS.map((group) => (
@@ -57,7 +57,7 @@ export function ScheduleFilter({ schedule, change }: ReportChoices): ReactElemen
           role="radio"
           label={SCHEDULE_GROUP_LABELS[group]}
           selected={group === schedule}
-          onPress={() => change({ schedule: group, drugId: undefined })}
+          onPress={() => setSchedule(group)}
         />
       ))}
     </Inline>
