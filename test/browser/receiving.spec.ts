@@ -155,3 +155,16 @@ test('a hospital restock does not inherit the default vendor and unit', async ({
   await expect(button(page, 'Hospital: Choose')).toBeVisible();
   await expect(button(page, 'Unit: Choose')).toBeVisible();
 });
+
+test('scanning a pack of a recalled lot shows a warning', async ({ page, custody }) => {
+  const { admin, drug } = custody;
+  await admin.patch(`/drugs/${drug.id}`, { barcodes: [{ code: GTIN, packCount: 25 }] });
+  await custody.receive({ lotNo: 'A1905' });
+  await admin.post(`/drugs/${drug.id}/recalls`, { lotNo: 'A1905', recalled: true });
+  await openSignedIn(page, admin);
+
+  await button(page, 'Receive').click();
+  await enterPack(page, `(01)${GTIN}(17)680331(10)A1905`);
+
+  await expect(page.getByText('Lot A1905 is recalled')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import type { Entry } from '@vialtrail/core/contract/actions';
 import type { Drug } from '@vialtrail/core/contract/directory';
 import type { Item } from '@vialtrail/core/contract/stock';
 import { isOwnLabel, ownLabel } from '@vialtrail/core/custody/seals';
+import { normalizeLotNo } from '@vialtrail/core/stock/recalls';
 import type { ReceiptSource } from '@vialtrail/core/vocabulary';
 import { naturalOrder } from '@vialtrail/core/words/search';
 
@@ -73,8 +74,7 @@ export function getDistinctDrugs(lines: ReceiptLine[]): Drug[] {
   return [...new Map(lines.map(({ drug }) => [drug.id, drug])).values()];
 }
 
-export const getLotKey = ({ drugId, lotNo }: Lot): string =>
-  `${drugId} ${lotNo.trim().toUpperCase()}`;
+export const getLotKey = ({ drugId, lotNo }: Lot): string => `${drugId} ${normalizeLotNo(lotNo)}`;
 
 /** The number after the drug's highest control number in `items` and `lines`. Empty if it has none. */
 export function suggestFirstNumber(

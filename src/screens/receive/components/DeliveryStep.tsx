@@ -56,7 +56,6 @@ export function DeliveryStep({ form, lines }: Props): ReactElement {
   return (
     <FormStep
       title="From where, and to whom?"
-      problem={form.failure}
       validate={() =>
         form.check({
           vendorId: hasSupplier(source) && !vendorId && `Choose the ${supplier}`,

@@ -1,9 +1,11 @@
 import { isPastExpiry } from '@vialtrail/core/custody/expiry';
 import { LIMITS } from '@vialtrail/core/limits';
+import { findRecall } from '@vialtrail/core/stock/recalls';
 import type { ReactElement } from 'react';
 
 import { DateField } from '../../../components/capture/DateField';
 import { Button, FieldRow, type FormFields, Notice, TextField } from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useToday } from '../../../hooks/useNow';
 import { FormStep } from '../../witnessing';
 import type { Lot } from '../receiptFields';
@@ -15,7 +17,9 @@ interface Props {
 
 export function LotStep({ form, onCancel }: Props): ReactElement {
   const today = useToday();
-  const { lotNo, expiry } = form.values;
+  const { drugs } = useLedger();
+  const { drugId, lotNo, expiry } = form.values;
+  const recall = findRecall(drugs.get(drugId ?? ''), lotNo);
   const isThisCentury = /^20\d\d-/.test(expiry);
 
   return (
@@ -39,6 +43,13 @@ export function LotStep({ form, onCancel }: Props): ReactElement {
         />
         <DateField label="Expiry date" {...form.field('expiry')} />
       </FieldRow>
+      {recall && (
+        <Notice
+          tone="red"
+          title={`Lot ${recall.lotNo} is recalled`}
+          message="If you take it in, keep it apart from usable stock and return it under Recall."
+        />
+      )}
       {isThisCentury && isPastExpiry(expiry, today) && (
         <Notice
           tone="amber"

@@ -89,7 +89,6 @@ export function PackingStep({ receipt, draft, onContinue }: Props): ReactElement
     <StepPane
       title={ways.length > 1 ? 'How is it kept?' : 'Seal the bags'}
       hint={WAYS.find(({ value }) => value === way)?.hint}
-      problem={form.failure}
       secondary={
         hasList ? (
           <Button variant="secondary" label="Cancel" onPress={receipt.cancelDraft} />

@@ -1,5 +1,6 @@
 import type { Policy } from '@vialtrail/core/contract/company';
 import { isPastExpiry } from '@vialtrail/core/custody/expiry';
+import { findRecall } from '@vialtrail/core/stock/recalls';
 import { useState } from 'react';
 
 import { askToDiscard, type FormFields, useFormFields } from '../../../components/shared';
@@ -70,7 +71,10 @@ export function useReceiptLines(flow: Flow): ReceiptLines {
         unsealed: packing.unsealed.map((bag) => ({ ...bag, qty: bag.qty ?? lot.packCount })),
       });
       flow.pass('pack');
-      if (lot.lotNo && !isPastExpiry(lot.expiry, today)) flow.pass('lot');
+      const hasWarning =
+        isPastExpiry(lot.expiry, today) ||
+        findRecall(drugs.get(lot.drugId ?? ''), lot.lotNo) !== undefined;
+      if (lot.lotNo && !hasWarning) flow.pass('lot');
       else flow.reopen('lot');
     },
     commitDraft() {
