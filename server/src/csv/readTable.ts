@@ -78,8 +78,9 @@ function checkHeader(keys: string[], columns: Column[]): void {
   const required = columns.filter(({ optional }) => !optional);
   const missing = required.filter((column) => placesOf(column, keys).length === 0);
   if (missing.length > 0) {
+    const expected = missing.length === required.length ? 'these' : named(required);
     throw unreadable(
-      `This file has no column headed ${named(missing)}. Give it a header row with ${named(required)}.`,
+      `This file has no column headed ${named(missing)}. Give it a header row with ${expected}.`,
     );
   }
   const doubled = columns.filter((column) => placesOf(column, keys).length > 1);

@@ -4,7 +4,15 @@ import { numberText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { chooseDocument } from '../../components/capture/chooseDocument';
-import { Card, EmptyState, Notice, Page, Row } from '../../components/shared';
+import {
+  Card,
+  EmptyState,
+  LoadFailure,
+  Notice,
+  Page,
+  Row,
+  Skeleton,
+} from '../../components/shared';
 import { useFillPreview } from '../../hooks/doses/useFillImport';
 import { useSyncStatus } from '../../hooks/ledger/useSyncStatus';
 
@@ -15,9 +23,23 @@ export function FillImportScreen(): ReactElement {
   const navigation = useNavigation();
   const { online } = useSyncStatus();
   const preview = useFillPreview();
-  const { variables: file, data } = preview;
+  const { variables: file, data, error } = preview;
+  const isRetryable = error !== null && (error.unreachable || error.status >= 500);
   const choose = (): Promise<void> => chooseDocument(preview.mutate);
 
+  if (file && (preview.isPending || isRetryable)) {
+    return (
+      <Page scroll narrow title="Import fills" subtitle={file.name} onBack={preview.reset}>
+        <Card flush>
+          {error ? (
+            <LoadFailure error={error} onRetry={() => preview.mutate(file)} />
+          ) : (
+            <Skeleton />
+          )}
+        </Card>
+      </Page>
+    );
+  }
   if (file && data?.dateQuestion) {
     return (
       <Page scroll narrow title="Import fills" subtitle={file.name} onBack={preview.reset}>
@@ -47,7 +69,7 @@ export function FillImportScreen(): ReactElement {
           message="Importing needs the server. Dispense still works without a connection."
         />
       )}
-      <Notice tone="red" title={file?.name} message={preview.error?.message} />
+      <Notice tone="red" title={file?.name} message={error?.message} />
       <Card>
         <EmptyState
           icon="document-attach-outline"
@@ -56,7 +78,6 @@ export function FillImportScreen(): ReactElement {
           action={{
             variant: 'primary',
             label: 'Choose a CSV file',
-            busy: preview.isPending,
             onPress: choose,
           }}
         />
