@@ -1,7 +1,15 @@
 import { expect, test } from 'vitest';
 
-import { agoText, clockText, dateText, exactTimeText, whenText } from '../src/words/dates';
+import {
+  agoText,
+  clockText,
+  dateText,
+  exactTimeText,
+  formatDay,
+  whenText,
+} from '../src/words/dates';
 import { actionHeadline, eventByline, eventHeadline } from '../src/words/events';
+import { eventParticulars } from '../src/words/particulars';
 import { listText, midSentence } from '../src/words/phrases';
 import { amountText, differenceText, quantityText } from '../src/words/quantities';
 import { matcherFor } from '../src/words/search';
@@ -27,6 +35,8 @@ test.each([
   [whenText('2027-01-01T05:00:00.000Z', ZONE, NOW), 'Dec 31, 2026, 11:00 PM'],
   [exactTimeText('2027-11-07T06:30:00.000Z', ZONE), 'November 7, 2027, 1:30:00 AM CDT'],
   [exactTimeText('2027-11-07T07:30:00.000Z', ZONE), 'November 7, 2027, 1:30:00 AM CST'],
+  [formatDay('2027-01-07', '2027-01-07'), 'Today'],
+  [formatDay('2026-12-30', '2027-01-07'), 'Dec 30, 2026'],
   [agoText('2027-01-08T03:10:00.000Z', NOW), '2 hours ago'],
   [agoText('2027-01-08T05:35:00.000Z', NOW), 'just now'],
 ])('writes $1', (written, expected) => {
@@ -101,6 +111,18 @@ test.each([
   const world = worldWithBag();
   const newestFirst = world.act(entries(world)).changes.events.map(named).reverse();
   expect([actionHeadline(newestFirst), eventHeadline(newestFirst[0])]).toEqual([action, event]);
+});
+
+test.each([
+  [9, 'Counted twice'],
+  [8, 'First counted 8'],
+])('a count of 9 after a first count of %i reads "%s"', (firstCountedQty, expected) => {
+  const world = worldWithBag();
+  const entry = world.counted('count', 'bag', { countedQty: 9, firstCountedQty });
+  const [event] = world.act(entry).changes.events;
+  expect(
+    eventParticulars(named(event), { reference: 'Run number', kit: 'box', kits: 'boxes' }),
+  ).toBe(expected);
 });
 
 test('a hand-over names the admin who stood in for an absent custodian', () => {

@@ -46,7 +46,9 @@ async function giveDose(crew: Crew, call: number): Promise<string> {
   if (stock.length === 0) return 'No dose: hand this account some stock first';
   const item = inTurn(stock, call);
   const drug = await crew.api.call<Drug>('GET', `/drugs/${item.drugId}`);
-  const share = crew.partner ? 0.5 : 1;
+  // Without a partner, the first dose leaves the admin a record to complete and a remainder to waste.
+  const isUnfinished = !crew.partner && call === 0;
+  const share = crew.partner || isUnfinished ? 0.5 : 1;
   const { doses } = await send(
     crew,
     [crew.self],
@@ -58,7 +60,7 @@ async function giveDose(crew: Crew, call: number): Promise<string> {
         amount: drug.amountPerUnit ? Number((drug.amountPerUnit * share).toFixed(3)) : undefined,
         victimId: crew.victim?.id,
         reference: String(randomInt(10_000, 100_000)),
-        authorisedBy: 'Dr. Okafor',
+        authorisedBy: isUnfinished ? undefined : 'Dr. Okafor',
         orderType: 'standing',
       },
     ],

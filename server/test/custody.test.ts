@@ -166,6 +166,14 @@ describe('the chain of custody', () => {
     ]);
   });
 
+  test('a restock alert totals the numbered vials of a drug', async () => {
+    const vials = [1, 2].map(() => agency.receipt({ source: 'hospital_restock', qty: 1 }));
+    await agency.record(vials);
+    expect(noticesAbout(vials[0].itemId)).toMatchObject([
+      { body: '2 vials of Fentanyl 100 mcg/2 mL' },
+    ]);
+  });
+
   test('leaving a wrong count is logged and alerted once, however often it is sent', async () => {
     const { admin, medic } = agency;
     const bag = await agency.receive();
@@ -177,10 +185,7 @@ describe('the chain of custody', () => {
     expect((await medic.post('/abandoned-counts', { ...left, queued: true })).status).toBe(201);
 
     expect(noticesAbout(bag.id)).toMatchObject([{ kind: 'count_abandoned' }]);
-    const logged = (await admin.read('/activity')).rows.filter(({ summary }) =>
-      summary.includes(bag.bagSeal),
-    );
-    expect(logged).toMatchObject([
+    expect((await admin.read(`/activity?itemId=${bag.id}`)).rows).toMatchObject([
       { actorId: medic.id, summary: expect.stringContaining('counted 8') },
     ]);
   });

@@ -142,6 +142,15 @@ test('doses come with their names, by lot and while incomplete', async () => {
   expect(await all('/doses?incomplete=true')).toEqual([]);
 });
 
+test('a fill says whether it was returned to stock', async () => {
+  const bottle = await agency.receive();
+  const [fill] = (await agency.record([{ ...dose(bottle), type: 'dispensed' }])).doses;
+  expect(await agency.admin.read(`/doses/${fill.id}`)).toMatchObject({ returned: false });
+
+  await agency.receive({ itemId: fill.id, source: 'return_to_stock', qty: 1 });
+  expect(await agency.admin.read(`/doses/${fill.id}`)).toMatchObject({ returned: true });
+});
+
 test('a discrepancy lists who handled the stock since its last good count, and nobody else', async () => {
   const { admin, medic, partner } = agency;
   const [nurse, latecomer] = [

@@ -39,6 +39,24 @@ test('a victim is hidden from other field staff and from other companies', async
   }
 });
 
+test.each([
+  ['t-20', ['T-200']],
+  ['stair', ['T-1']],
+  ['%%%', []],
+])('a search for %s matches part of a tag or location', async (search, expectedTags) => {
+  const { admin } = await arrangeAgency(server);
+  await admin.create('/victims', { ...VICTIM, status: 'closed' });
+  await admin.create('/victims', {
+    ...VICTIM,
+    tag: 'T-200',
+    locationText: 'Bus',
+    status: 'closed',
+  });
+
+  const { rows } = await admin.read(`/victims?status=closed&search=${encodeURIComponent(search)}`);
+  expect(rows.map(({ tag }) => tag)).toEqual(expectedTags);
+});
+
 test('a victim lists the drugs given, and a held dose until it is reviewed', async () => {
   const { admin, medic, receive, record, attempt, resolve, drug } = await arrangeCustody(server);
   const item = await receive({ qty: 1 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 import { addDays } from '@vialtrail/core/time';
 
@@ -98,6 +100,30 @@ test("a scanned item's timeline shows each step with its evidence, and outlasts 
       0,
     );
   }
+});
+
+test("an abandoned count's alert opens it on the item's timeline", async ({
+  page,
+  agency,
+  server,
+}) => {
+  const { admin, medic, receive } = await equip(agency, server.clock);
+  const counts = [{ itemId: (await receive()).id, expected: 10, counted: 8 }];
+  await medic.create('/abandoned-counts', {
+    id: randomUUID(),
+    deviceId: 'tablet',
+    at: server.clock.now(),
+    counts,
+  });
+  await openSignedIn(page, admin);
+
+  await tap(page, /^Alerts/);
+  await page.getByRole('button', { name: /^A count was left.*Today/ }).click();
+
+  await expect(page.getByRole('article')).toHaveText([
+    /Count left unfinished.*Morgan Medic.*expected 10, counted 8/,
+    /10 vials received/,
+  ]);
 });
 
 for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {

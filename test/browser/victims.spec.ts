@@ -44,7 +44,7 @@ test("a victim's doses lead to their events, a held one awaits review, and the r
   ).toBeVisible();
   await page.getByRole('button', { name: /75 mcg \(1.5 mL\).*Morgan Medic/ }).click();
   await expect(page.getByRole('article', { name: '75 mcg given' })).toBeVisible();
-  await page.getByRole('button', { name: 'Open the item' }).click();
+  await page.getByRole('button', { name: 'Chain of custody' }).click();
   await page.getByRole('button', { name: 'Open the victim' }).click();
 
   await page.getByRole('button', { name: 'Close record' }).click();
@@ -52,4 +52,21 @@ test("a victim's doses lead to their events, a held one awaits review, and the r
   await expect(page.getByText('No open victims')).toBeVisible();
   await page.getByRole('radio', { name: 'Closed' }).click();
   await expect(page.getByRole('button', { name: /T-7.*Fentanyl/ })).toBeVisible();
+});
+
+test('a search continues in the closed records', async ({ page, agency }) => {
+  for (const tag of ['T-100', 'T-200'])
+    await agency.admin.create('/victims', {
+      tag,
+      triage: 'red',
+      locationText: '',
+      status: 'closed',
+    });
+  await openSignedIn(page, agency.admin);
+  await page.getByRole('tab', { name: 'Victims' }).click();
+
+  await page.getByPlaceholder('Tag or place').fill('t-1');
+  await page.getByRole('button', { name: 'Search closed records' }).click();
+
+  await expect(page.getByRole('button', { name: /^T-/ })).toHaveText([/T-100/]);
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { id, instant } from './common';
+import { id, instant, pageQuery } from './common';
 
 export const activitySchema = z.object({
   id: z.int(),
@@ -13,3 +13,7 @@ export const activitySchema = z.object({
   detail: z.string().nullable().describe('What follows the action in `summary`'),
 });
 export type Activity = z.infer<typeof activitySchema>;
+
+export const activityQuery = pageQuery.extend({
+  itemId: id.optional().describe('Only the abandoned counts of this item'),
+});

@@ -65,6 +65,7 @@ export const namedDoseSchema = doseSchema.extend({
   lotNo: z.string(),
   bagSeal: z.string(),
   victimTag: z.string().nullable(),
+  returned: z.boolean().describe('Whether the fill was returned to stock'),
 });
 export type NamedDose = z.infer<typeof namedDoseSchema>;
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { LIMITS } from '../limits';
 import { TRIAGES, VICTIM_STATUSES } from '../vocabulary';
 
-import { code, id, instant, note, pageQuery } from './common';
+import { code, id, instant, note, pageQuery, text } from './common';
 import { doseSchema } from './stock';
 
 const victimFields = z.object({
@@ -36,6 +37,7 @@ export const victimQuery = pageQuery.extend({
     .enum([...VICTIM_STATUSES, 'open'])
     .optional()
     .describe('`open` is all but closed'),
+  search: text(LIMITS.name).optional().describe('Part of a tag or a location'),
 });
 
 export const victimChangeSchema = victimFields.partial();

@@ -8,7 +8,7 @@ export function partsKey({ id, actionId, drugId, fillKey, paperwork }: Dose): st
 }
 
 /** Gives each fill once, as its first record with the quantity of them all. */
-export function joinParts(doses: Iterable<Dose>): Dose[] {
+export function joinParts<Part extends Dose>(doses: Iterable<Part>): Part[] {
   return [...groupBy(doses, partsKey).values()].map((parts) =>
     parts.reduce((whole, part) => ({ ...whole, qty: whole.qty + part.qty })),
   );

@@ -68,6 +68,13 @@ export function whenText(instant: string, timeZone: string, now: string): string
   return stampText(instant, timeZone, now);
 }
 
+/** "Today", "Yesterday", "Jan 4", with the year if it is not that of `today` */
+export function formatDay(date: string, today: string): string {
+  if (date === today) return 'Today';
+  if (date === addDays(today, -1)) return 'Yesterday';
+  return dateText(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
+}
+
 /** "5 minutes", "26 hours", "3 days" */
 export function durationText(ms: number): string {
   if (ms >= 2 * DAY_MS) return countText(Math.floor(ms / DAY_MS), 'day');

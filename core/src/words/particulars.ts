@@ -11,6 +11,16 @@ import {
 import { dotted } from './phrases';
 import { numberText, quantityText } from './quantities';
 
+function describeRecount({
+  countedQty,
+  details: { firstCountedQty },
+}: CustodyEvent): string | null {
+  if (firstCountedQty === undefined) return null;
+  return firstCountedQty === countedQty
+    ? 'Counted twice'
+    : `First counted ${numberText(firstCountedQty)}`;
+}
+
 /** All else that an event records, for the line under its headline and byline. */
 export function eventParticulars(
   event: CustodyEvent,
@@ -45,7 +55,7 @@ export function eventParticulars(
     details.previousExpiry &&
       details.expiry &&
       `Expiry ${dateText(details.previousExpiry)} corrected to ${dateText(details.expiry)}`,
-    details.firstCountedQty !== undefined && `First counted ${numberText(details.firstCountedQty)}`,
+    describeRecount(event),
     type === 'resolved' &&
       event.delta !== 0 &&
       `Record changed from ${numberText(event.balance - event.delta)} to ${numberText(event.balance)}`,

@@ -10,6 +10,7 @@ export interface Deed {
   topic: Activity['topic'];
   did: string;
   staffId?: string;
+  itemId?: string;
   detail?: string;
 }
 

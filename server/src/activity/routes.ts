@@ -1,8 +1,9 @@
-import { type Activity, activitySchema } from '@vialtrail/core/contract/activity';
-import { pageOf, pageQuery } from '@vialtrail/core/contract/common';
+import { type Activity, activityQuery, activitySchema } from '@vialtrail/core/contract/activity';
+import { pageOf } from '@vialtrail/core/contract/common';
 import { and, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
+import { equalIfGiven } from '../db/filters';
 import { keyset } from '../db/paging';
 import type { Feature } from '../http/feature';
 import type { StaffRow } from '../staff/queries';
@@ -32,7 +33,7 @@ export const activityRoutes: Feature = async (app, { db }) => {
     {
       schema: {
         summary: 'Changes to staff, access and the catalog, newest first',
-        querystring: pageQuery,
+        querystring: activityQuery,
         response: { 200: pageOf(activitySchema) },
       },
     },
@@ -42,7 +43,13 @@ export const activityRoutes: Feature = async (app, { db }) => {
         .from(activity)
         .leftJoin(actors, eq(actors.id, activity.actorId))
         .leftJoin(staff, eq(staff.id, activity.staffId))
-        .where(and(eq(activity.companyId, caller.companyId), newestFirst.after(query.cursor)))
+        .where(
+          and(
+            eq(activity.companyId, caller.companyId),
+            ...equalIfGiven(activity, query, ['itemId']),
+            newestFirst.after(query.cursor),
+          ),
+        )
         .orderBy(...newestFirst.orderBy)
         .limit(query.limit + 1);
       const lines = rows.map((row) => ({

@@ -1,4 +1,5 @@
 import type { Activity } from '@vialtrail/core/contract/activity';
+import { isNotNull } from 'drizzle-orm';
 import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { companies } from '../company/tables';
@@ -17,7 +18,12 @@ export const activity = pgTable(
     actorId: uuid().references(() => staff.id),
     did: text().notNull(),
     staffId: uuid().references(() => staff.id),
+    /** Set for an abandoned count. It has no foreign key, whose lock could deadlock with an action. */
+    itemId: uuid(),
     detail: text(),
   },
-  (table) => [index('activity_by_company').on(table.companyId, table.id)],
+  (table) => [
+    index('activity_by_company').on(table.companyId, table.id),
+    index('activity_by_item').on(table.itemId, table.id).where(isNotNull(table.itemId)),
+  ],
 );

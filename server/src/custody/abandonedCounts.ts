@@ -3,7 +3,7 @@ import { refusal } from '@vialtrail/core/custody/refusals';
 import { dotted } from '@vialtrail/core/words/phrases';
 import { and, eq } from 'drizzle-orm';
 
-import { logActivity } from '../activity/log';
+import { type Deed, logActivity } from '../activity/log';
 import { inTransaction, type Transaction } from '../db/connection';
 import { found } from '../http/errors';
 import { notifyAdmins } from '../notifications/notify';
@@ -75,11 +75,13 @@ export async function recordAbandonedCount(
 
     const lines = await describeCounts(tx, companyId, count);
     const first = found(lines, 'item');
-    await logActivity(tx, { companyId, staffId: madeBy }, now, {
+    const logEntries = lines.map(({ itemId, text }): Deed => ({
       topic: 'stock',
       did: 'left a count that did not match',
-      detail: lines.map(({ text }) => text).join('; '),
-    });
+      itemId,
+      detail: text,
+    }));
+    await logActivity(tx, { companyId, staffId: madeBy }, now, ...logEntries);
     return notifyAdmins(tx, services, companyId, [
       {
         kind: 'count_abandoned',

@@ -2,7 +2,8 @@ import type { Discrepancy, Recorded } from '@vialtrail/core/contract/discrepanci
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { Facts } from '@vialtrail/core/custody/facts';
 import { getSigningUnit } from '@vialtrail/core/custody/holders';
-import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
+import { groupBy } from '@vialtrail/core/stock/balances';
+import { dotted, drugLabel, listText } from '@vialtrail/core/words/phrases';
 import { countText, quantityText } from '@vialtrail/core/words/quantities';
 
 import type { Notice } from '../notifications/notify';
@@ -60,10 +61,13 @@ function restockNotice({ events }: Recorded): Notice | undefined {
   const receipts = events.filter(({ details }) => details.source === 'hospital_restock');
   const [event] = receipts;
   if (!event) return undefined;
+  const drugTotals = [...groupBy(receipts, ({ drugId }) => drugId).values()]
+    .map((group) => group.reduce((total, { qty }) => ({ ...total, qty: total.qty + qty })))
+    .map((total) => `${quantityText(total.qty, total.form)} of ${drugLabel(total)}`);
   return {
     kind: 'hospital_restock',
     title: `A hospital restocked ${event.unitName}`,
-    body: andOthers(`${quantityText(event.qty, event.form)} of ${drugLabel(event)}`, receipts),
+    body: listText(drugTotals),
     ...about(event),
   };
 }

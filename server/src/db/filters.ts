@@ -1,4 +1,4 @@
-import { eq, not, type SQL } from 'drizzle-orm';
+import { eq, not, or, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 /** An equality for each of these fields that the query gives. */
@@ -16,4 +16,16 @@ export function equalIfGiven<Field extends string>(
 export function whether(wanted: boolean | undefined, condition: SQL): SQL | undefined {
   if (wanted === undefined) return undefined;
   return wanted ? condition : not(condition);
+}
+
+export function escapeLike(text: string): string {
+  return text.replace(/[\\%_]/g, '\\$&');
+}
+
+/** A case-insensitive substring match that a trigram index on `expression` can serve. */
+export function containsText(expression: SQL, search: string): SQL | undefined {
+  const prefix = `${escapeLike(search)}%`;
+  // The index finds one or two characters only at the start of a word.
+  const patterns = search.length < 3 ? [prefix, `% ${prefix}`] : [`%${prefix}`];
+  return or(...patterns.map((pattern) => sql`${expression} ilike ${pattern}`));
 }

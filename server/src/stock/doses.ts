@@ -6,6 +6,7 @@ import type {
   WasteOwedQuery,
 } from '@vialtrail/core/contract/history';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import type { Caller } from '../auth/access';
 import type { Queryable } from '../db/connection';
@@ -22,6 +23,8 @@ import { doses, items, searchable } from './tables';
 
 const newestFirst = keyset({ at: doses.at, id: doses.id }, 'desc');
 const oldestFirst = keyset({ at: doses.at, id: doses.id });
+// The item that a returned fill becomes has the id of the fill.
+const returnedItems = alias(items, 'returned_items');
 
 function selectNamedDoses(db: Queryable) {
   return (
@@ -37,12 +40,17 @@ function selectNamedDoses(db: Queryable) {
         lotNo: items.lotNo,
         bagSeal: items.bagSeal,
         victimTag: victims.tag,
+        returned: sql<boolean>`${returnedItems.id} is not null`,
       })
       .from(doses)
       .innerJoin(items, eq(items.id, doses.itemId))
       .innerJoin(staff, eq(staff.id, doses.staffId))
       .innerJoin(units, eq(units.id, doses.unitId))
       .innerJoin(drugs, eq(drugs.id, doses.drugId))
+      .leftJoin(
+        returnedItems,
+        and(eq(returnedItems.id, doses.id), eq(returnedItems.companyId, doses.companyId)),
+      )
       // A dose may arrive before its victim does, so its victim's id has never been checked.
       .leftJoin(
         victims,

@@ -5,7 +5,7 @@ import { and, eq, ilike, inArray, isNotNull, lt, or, type SQL, sql } from 'drizz
 
 import type { Caller } from '../auth/access';
 import type { Queryable } from '../db/connection';
-import { equalIfGiven, whether } from '../db/filters';
+import { containsText, equalIfGiven, escapeLike, whether } from '../db/filters';
 import { type Keyset, keyset } from '../db/paging';
 import { drugs } from '../directory/tables';
 import { found } from '../http/errors';
@@ -29,16 +29,13 @@ export function isOfLot(lotNo: string | undefined): SQL | undefined {
 }
 
 async function matches(db: Queryable, companyId: string, search: string): Promise<SQL | undefined> {
-  const start = `${search.replace(/[\\%_]/g, '\\$&')}%`;
-  // The index finds one or two characters only at the start of a word.
-  const patterns = search.length < 3 ? [start, `% ${start}`] : [`%${start}`];
   // Read first, so that the planner knows whether any drug matches at all.
   const named = await db
     .select({ id: drugs.id })
     .from(drugs)
-    .where(and(eq(drugs.companyId, companyId), ilike(drugs.name, `%${start}`)));
+    .where(and(eq(drugs.companyId, companyId), ilike(drugs.name, `%${escapeLike(search)}%`)));
   return or(
-    ...patterns.map((pattern) => sql`(${items.bagSeal} || ' ' || ${items.lotNo}) ilike ${pattern}`),
+    containsText(sql`(${items.bagSeal} || ' ' || ${items.lotNo})`, search),
     inArray(
       items.drugId,
       named.map(({ id }) => id),

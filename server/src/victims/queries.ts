@@ -1,10 +1,11 @@
 import type { Page } from '@vialtrail/core/contract/common';
 import type { Victim, victimQuery } from '@vialtrail/core/contract/victims';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import type { Caller } from '../auth/access';
 import type { Queryable } from '../db/connection';
+import { containsText } from '../db/filters';
 import { keyset } from '../db/paging';
 import { found } from '../http/errors';
 
@@ -22,14 +23,17 @@ export function visibleTo({ companyId, role, staffId }: Caller): SQL | undefined
 export async function listVictims(
   db: Queryable,
   caller: Caller,
-  { status, cursor, limit }: z.infer<typeof victimQuery>,
+  { status, search, cursor, limit }: z.infer<typeof victimQuery>,
 ): Promise<Page<Victim>> {
   const ofStatus =
     status && inArray(victims.status, status === 'open' ? ['active', 'transported'] : [status]);
+  const matchesSearch = search
+    ? containsText(sql`(${victims.tag} || ' ' || ${victims.locationText})`, search)
+    : undefined;
   const rows = await db
     .select()
     .from(victims)
-    .where(and(visibleTo(caller), ofStatus, newestFirst.after(cursor)))
+    .where(and(visibleTo(caller), ofStatus, matchesSearch, newestFirst.after(cursor)))
     .orderBy(...newestFirst.orderBy)
     .limit(limit + 1);
   return newestFirst.page(rows, limit);

@@ -1,4 +1,5 @@
 import type { Triage, VictimStatus } from '@vialtrail/core/vocabulary';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { companies } from '../company/tables';
@@ -27,5 +28,8 @@ export const victims = pgTable(
     index('victims_by_status').on(table.companyId, table.status, table.updatedAt, table.id),
     index('victims_by_reporter').on(table.reportedBy, table.updatedAt, table.id),
     index('victims_changed').on(table.companyId, table.changed),
+    index('victims_search')
+      .using('gin', sql`(${table.tag} || ' ' || ${table.locationText}) gin_trgm_ops`)
+      .with({ gin_pending_list_limit: 256 }),
   ],
 );

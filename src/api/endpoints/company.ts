@@ -24,3 +24,7 @@ export async function patchCompany(change: CompanyChange): Promise<Company> {
 export async function fetchActivity(cursor?: string): Promise<Page<Activity>> {
   return (await client.get<Page<Activity>>('/activity', { params: { cursor } })).data;
 }
+
+export async function fetchItemActivity(itemId: string, cursor?: string): Promise<Page<Activity>> {
+  return (await client.get<Page<Activity>>('/activity', { params: { itemId, cursor } })).data;
+}

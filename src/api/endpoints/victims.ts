@@ -6,9 +6,10 @@ import { client } from '../client';
 
 export async function fetchVictims(
   status: 'open' | 'closed',
+  search: string,
   cursor?: string,
 ): Promise<Page<TreatedVictim>> {
-  const params = { status, cursor, limit: LIMITS.pageRows };
+  const params = { status, search: search || undefined, cursor, limit: LIMITS.pageRows };
   return (await client.get<Page<TreatedVictim>>('/victims', { params })).data;
 }
 

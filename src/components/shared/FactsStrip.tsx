@@ -13,9 +13,12 @@ export interface Fact {
 }
 
 const LONG_VALUE_LENGTH = 32;
+const COLUMN_COUNT = 4;
 
 export function FactsStrip({ facts }: { facts: readonly Fact[] }): ReactElement {
   const visibleFacts = facts.filter((fact) => fact.value);
+  // Zero-height cells fill the last row, so that its facts align with the columns above.
+  const fillerCount = visibleFacts.length > COLUMN_COUNT ? COLUMN_COUNT - 1 : 0;
   return (
     <View style={styles.strip}>
       {visibleFacts.map(({ label, value, tone }) => (
@@ -23,6 +26,7 @@ export function FactsStrip({ facts }: { facts: readonly Fact[] }): ReactElement 
           key={label}
           accessible
           style={[
+            styles.cell,
             styles.fact,
             visibleFacts.length === 3 && styles.narrowFact,
             (value?.length ?? 0) > LONG_VALUE_LENGTH && styles.wideFact,
@@ -34,6 +38,9 @@ export function FactsStrip({ facts }: { facts: readonly Fact[] }): ReactElement 
           </Text>
         </View>
       ))}
+      {Array.from({ length: fillerCount }, (_, index) => (
+        <View key={index} style={styles.cell} />
+      ))}
     </View>
   );
 }
@@ -43,10 +50,11 @@ const styles = StyleSheet.create({
     ...surfaces.well,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: space.gap,
-    paddingVertical: space.gap,
+    columnGap: space.gap,
+    paddingVertical: space.gap / 2,
   },
-  fact: { flexBasis: 124, flexGrow: 1, flexShrink: 1, gap: 2 },
+  cell: { flexBasis: 124, flexGrow: 1, flexShrink: 1 },
+  fact: { gap: 2, paddingVertical: space.gap / 2 },
   narrowFact: { flexBasis: 108 },
   wideFact: { flexBasis: 280 },
 });

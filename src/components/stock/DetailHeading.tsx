@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
   heading: { alignItems: 'center', flexDirection: 'row', gap: space.md },
   words: { flex: 1 },
   title: { rowGap: 0 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -21,6 +21,16 @@ const FLAG_TONES: Partial<Record<EventFlag, Tone>> = {
   from_expired_stock: 'red',
 };
 
+/** Flags that share one pill when both signers have them. */
+const FLAG_PAIRS: { actorFlag: EventFlag; witnessFlag: EventFlag; label: string }[] = [
+  { actorFlag: 'actor_badge_typed', witnessFlag: 'witness_badge_typed', label: 'Badges typed' },
+  {
+    actorFlag: 'actor_photo_from_library',
+    witnessFlag: 'witness_photo_from_library',
+    label: 'Photos from library',
+  },
+];
+
 function pillsOf(event: CustodyEvent): PillProps[] {
   const flags = new Set(event.flags);
   const pills: PillProps[] = isPending(event) ? [PENDING_PILL] : [];
@@ -30,6 +40,12 @@ function pillsOf(event: CustodyEvent): PillProps[] {
   if (event.countedQty !== null && event.type !== 'count') {
     pills.push({ label: countedText(event), tone: flags.has('count_mismatch') ? 'red' : 'green' });
     flags.delete('count_mismatch');
+  }
+  for (const { actorFlag, witnessFlag, label } of FLAG_PAIRS) {
+    if (!flags.has(actorFlag) || !flags.has(witnessFlag)) continue;
+    pills.push({ label, tone: 'amber' });
+    flags.delete(actorFlag);
+    flags.delete(witnessFlag);
   }
   for (const flag of flags)
     pills.push({ label: EVENT_FLAG_LABELS[flag], tone: FLAG_TONES[flag] ?? 'amber' });

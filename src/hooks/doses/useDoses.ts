@@ -10,8 +10,11 @@ import { useLedger } from '../ledger/useLedger';
 import { useEvents } from '../stock/useEvents';
 import { type Paged, usePagedQuery } from '../usePagedQuery';
 
+/** `returned` is absent from pending rows, and from rows that version 0.1.0 cached. */
+export type ListedDose = Dose & { returned?: boolean };
+
 /** Doses and fills, newest first, with the outbox's work applied. A reference narrows them. */
-export function useDoses(reference = '', enabled = true): Paged<Dose> {
+export function useDoses(reference = '', enabled = true): Paged<ListedDose> {
   const { pendingDoses } = useLedger();
   const key = referenceKey(reference);
   const recorded = usePagedQuery({

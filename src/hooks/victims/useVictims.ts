@@ -12,10 +12,11 @@ import { closeVictim, fetchVictim, fetchVictims } from '../../api/endpoints/vict
 import { useRefreshLedger } from '../ledger/useRefreshLedger';
 import { type Paged, usePagedQuery } from '../usePagedQuery';
 
-export function useVictims(status: 'open' | 'closed'): Paged<TreatedVictim> {
+export function useVictims(status: 'open' | 'closed', search = ''): Paged<TreatedVictim> {
   return usePagedQuery({
-    queryKey: ['victims', 'list', status],
-    fetchPage: (cursor) => fetchVictims(status, cursor),
+    queryKey: ['victims', 'list', status, search],
+    fetchPage: (cursor) => fetchVictims(status, search, cursor),
+    meta: { persist: !search },
   });
 }
 

@@ -50,7 +50,20 @@ export function DosesScreen({
         ) || (onlyFills ? 'Typed and imported' : 'All accounted for')
       }
       onBack={navigation.goBack}
-      actions={<Button compactOnPhone {...action} />}
+      actions={
+        <>
+          {capabilities.includes('fillImport') && (
+            <Button
+              compactOnPhone
+              variant="secondary"
+              icon="document-attach-outline"
+              label="Import"
+              onPress={() => navigation.navigate('FillImport')}
+            />
+          )}
+          <Button compactOnPhone {...action} />
+        </>
+      }
     >
       <SplitView
         list={

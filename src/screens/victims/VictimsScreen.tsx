@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { Page, SplitView } from '../../components/shared';
+import { Page, SplitView, useIsWide } from '../../components/shared';
 import { LivePill } from '../../components/stock/LivePill';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { useActiveVictims } from '../../hooks/victims/useActiveVictims';
@@ -17,6 +17,7 @@ export function VictimsScreen({
 }: BottomTabScreenProps<TabRoutes, 'Victims'>): ReactElement {
   const open = useLedger().victims.size;
   const active = useActiveVictims().total;
+  const wide = useIsWide();
   const selectedId = route.params?.victimId;
   const select = (victimId?: string): void => navigation.setParams({ victimId });
 
@@ -26,10 +27,15 @@ export function VictimsScreen({
       subtitle={`${active} active · ${open - active} transported`}
       actions={<LivePill />}
     >
-      <TriageTotals />
+      {(wide || !selectedId) && <TriageTotals />}
       <SplitView
         list={<VictimList selectedId={selectedId} onSelect={select} />}
         detail={selectedId ? <VictimDetail key={selectedId} victimId={selectedId} /> : null}
+        placeholder={{
+          icon: 'person-outline',
+          title: 'Victim details',
+          message: 'See where each one is, and the drugs they were given.',
+        }}
         backLabel="All victims"
         onBack={() => select()}
       />

@@ -11,6 +11,7 @@ import { amountText, doseText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { dosePill } from '../../../components/doses/dosePill';
 import {
   Button,
   Card,
@@ -19,13 +20,13 @@ import {
   Inline,
   Pill,
   SectionHeading,
+  useIsWide,
 } from '../../../components/shared';
 import { DetailHeading } from '../../../components/stock/DetailHeading';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useItem } from '../../../hooks/stock/useItems';
 import { useNow } from '../../../hooks/useNow';
 import { atItem, useOpenPlace } from '../../../navigation/places';
-import { dosePill } from '../dosePill';
 
 import { DoseHistory } from './DoseHistory';
 
@@ -39,6 +40,7 @@ export function DoseDetail({ dose, drug, victimTag }: Props): ReactElement {
   const ledger = useLedger();
   const now = useNow();
   const { navigate } = useNavigation();
+  const wide = useIsWide();
   const openPlace = useOpenPlace();
   const { id: doseId, itemId, victimId, owed, missing, paperwork } = dose;
   const { item } = useItem(itemId);
@@ -95,7 +97,7 @@ export function DoseDetail({ dose, drug, victimTag }: Props): ReactElement {
               label="Waste the rest"
               icon="trash-outline"
               onPress={() => navigate('WasteRemainder', { doseId })}
-              style={styles.button}
+              style={wide ? styles.button : styles.fullWidthButton}
             />
             <Button
               variant="secondary"
@@ -142,4 +144,5 @@ export function DoseDetail({ dose, drug, victimTag }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
+  fullWidthButton: { width: '100%' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Notice, Skeleton } from '../../../components/shared';
+import { LoadFailure, Skeleton } from '../../../components/shared';
 import { Timeline } from '../../../components/stock/Timeline';
 import { useDoseEvents } from '../../../hooks/doses/useDoses';
 
@@ -13,13 +14,9 @@ export function DoseHistory({ doseId }: { doseId: string }): ReactElement {
       <Timeline events={rows} />
       {isLoading && !hasOriginal && <Skeleton rows={2} />}
       {error && !hasOriginal && (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
-          title={error.message}
-          message="The original record shows once the server can be reached."
-          onPress={refetch}
-        />
+        <View>
+          <LoadFailure error={error} onRetry={refetch} />
+        </View>
       )}
     </>
   );

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AwaitedRecord } from '../../../components/doses/AwaitedRecord';
+import { dosePill } from '../../../components/doses/dosePill';
 import {
   Button,
   Card,
@@ -24,7 +25,6 @@ import { useIsReturned, useParts } from '../../../hooks/doses/useFill';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useNow } from '../../../hooks/useNow';
 import { atItem, useOpenPlace } from '../../../navigation/places';
-import { dosePill } from '../dosePill';
 
 import { DoseHistory } from './DoseHistory';
 
@@ -78,17 +78,18 @@ export function FillDetail({ dose, drug }: { dose: Dose; drug: Drug }): ReactEle
           onPress={() => navigate('Amend', { itemId, doseId })}
           style={styles.button}
         />
-        <Button
-          variant="secondary"
-          label={isReturned ? 'Open the returned stock' : 'Chain of custody'}
-          onPress={() => openPlace(atItem(isReturned ? doseId : itemId))}
-          style={styles.button}
-        />
       </Inline>
       <SectionHeading title="The record" />
       {parts.map((part) => (
         <DoseHistory key={part.dose.id} doseId={part.dose.id} />
       ))}
+      <Inline>
+        <Button
+          variant="secondary"
+          label={isReturned ? 'Open the returned stock' : 'Chain of custody'}
+          onPress={() => openPlace(atItem(isReturned ? doseId : itemId))}
+        />
+      </Inline>
     </Card>
   );
 }

@@ -1,28 +1,19 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ListCard, LoadFailure, Skeleton } from '../../../components/shared';
+import { Card, ListCard, LoadFailure, Skeleton, Text } from '../../../components/shared';
 import { TimelineEntry } from '../../../components/stock/Timeline';
-import { joinHandOvers } from '../../../components/stock/timelineEvents';
-import { useLedger } from '../../../hooks/ledger/useLedger';
-import { useEvents } from '../../../hooks/stock/useEvents';
+import { TimelineRow } from '../../../components/stock/TimelineRow';
 import { useItem } from '../../../hooks/stock/useItems';
 import { space } from '../../../theme/theme';
+import { isEvent, useItemTimeline } from '../hooks/useItemTimeline';
 
 import { EventLinks } from './EventLinks';
 import { ItemSummary } from './ItemSummary';
 
 export function ItemDetail({ itemId }: { itemId: string }): ReactElement {
   const { item, error, retry } = useItem(itemId);
-  const { pendingEvents } = useLedger();
-  const recorded = useEvents({ itemId });
-  const events = useMemo(() => {
-    const synced = new Set(recorded.rows.map((event) => event.actionId));
-    const pending = pendingEvents.filter(
-      (event) => event.itemId === itemId && !synced.has(event.actionId),
-    );
-    return joinHandOvers([...pending, ...recorded.rows]);
-  }, [itemId, pendingEvents, recorded.rows]);
+  const timeline = useItemTimeline(itemId);
 
   if (!item) {
     return (
@@ -32,21 +23,37 @@ export function ItemDetail({ itemId }: { itemId: string }): ReactElement {
   return (
     <ListCard
       header={<ItemSummary item={item} />}
-      rows={events}
-      loading={recorded.isLoading}
-      keyOf={(event) => event.id}
-      renderRow={(event, index) => (
-        <View style={styles.entry}>
-          <TimelineEntry event={event} last={index === events.length - 1}>
-            <EventLinks event={event} />
-          </TimelineEntry>
-        </View>
-      )}
+      rows={timeline.rows}
+      loading={timeline.isLoading}
+      keyOf={(record) => String(record.id)}
+      renderRow={(record, index) => {
+        const isLast = index === timeline.rows.length - 1;
+        return (
+          <View style={styles.entry}>
+            {isEvent(record) ? (
+              <TimelineEntry event={record} isLast={isLast}>
+                <EventLinks event={record} />
+              </TimelineEntry>
+            ) : (
+              <TimelineRow
+                icon="calculator"
+                tone="amber"
+                headline="Count left unfinished"
+                byline={record.actorName}
+                at={record.at}
+                isLast={isLast}
+              >
+                <Text variant="caption">{record.detail}</Text>
+              </TimelineRow>
+            )}
+          </View>
+        );
+      }}
       empty={{ icon: 'time-outline', title: 'Its history is on its way' }}
-      error={recorded.error}
-      onRetry={recorded.refetch}
-      onEndReached={recorded.loadMore}
-      loadingMore={recorded.isLoadingMore}
+      error={timeline.error}
+      onRetry={timeline.refetch}
+      onEndReached={timeline.loadMore}
+      loadingMore={timeline.isLoadingMore}
     />
   );
 }

@@ -53,7 +53,7 @@ export function StockListPane({ list: { rows, paging }, view, onChange }: Props)
     return {
       icon: 'cube-outline',
       title: 'No stock on hand',
-      message: 'Each bag that you receive starts its own chain of custody here.',
+      message: 'Each bag, bottle or vial that you receive starts its own chain of custody here.',
       action: { label: 'Receive a delivery', onPress: () => navigate('Receive') },
     };
   };

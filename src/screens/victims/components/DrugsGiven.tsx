@@ -1,28 +1,26 @@
 import type { Dose } from '@vialtrail/core/contract/stock';
-import type { HeldDose, TreatedVictim } from '@vialtrail/core/contract/victims';
+import type { HeldDose } from '@vialtrail/core/contract/victims';
 import { whenText } from '@vialtrail/core/words/dates';
 import { dotted } from '@vialtrail/core/words/phrases';
 import { doseText } from '@vialtrail/core/words/quantities';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { Card, Row, type RowProps, Text } from '../../../components/shared';
+import { dosePill } from '../../../components/doses/dosePill';
+import { Card, Row, type RowProps } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useNow } from '../../../hooks/useNow';
 import { inCustody, useOpenPlace } from '../../../navigation/places';
 
-import { DoseEventsSheet } from './DoseEventsSheet';
+interface Props {
+  doses: Dose[];
+  heldDoses: HeldDose[];
+}
 
-export function DrugsGiven({
-  victim: { doses, heldDoses },
-}: {
-  victim: TreatedVictim;
-}): ReactElement {
-  const { company, drugs, staff } = useLedger();
+export function DrugsGiven({ doses, heldDoses }: Props): ReactElement {
+  const ledger = useLedger();
   const now = useNow();
   const open = useOpenPlace();
-  const [shown, setShown] = useState<Dose | null>(null);
-  if (doses.length + heldDoses.length === 0)
-    return <Text tone="neutral">None has been recorded.</Text>;
+  const { company, drugs, staff } = ledger;
 
   const wordsOf = (dose: Dose | HeldDose): RowProps => ({
     title: doseText(dose, drugs.get(dose.drugId)),
@@ -37,8 +35,10 @@ export function DrugsGiven({
           chevron
           icon="pulse"
           tone="green"
-          pill={dose.owed > 0 ? { label: 'Waste owed', tone: 'amber' } : undefined}
-          onPress={() => setShown(dose)}
+          pill={dosePill(dose, ledger, now)}
+          onPress={() =>
+            open(inCustody({ screen: 'Doses', params: { view: 'all', doseId: dose.id } }))
+          }
         />
       ))}
       {heldDoses.map((dose, index) => (
@@ -56,7 +56,6 @@ export function DrugsGiven({
           }
         />
       ))}
-      {shown && <DoseEventsSheet dose={shown} onClose={() => setShown(null)} />}
     </Card>
   );
 }

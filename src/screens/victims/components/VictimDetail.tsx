@@ -2,7 +2,7 @@ import { whenText } from '@vialtrail/core/words/dates';
 import { TRIAGE_LABELS, TRIAGE_MEANINGS, VICTIM_STATUS_LABELS } from '@vialtrail/core/words/labels';
 import { capitalised, dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   askToConfirm,
@@ -21,7 +21,8 @@ import {
 } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useNow } from '../../../hooks/useNow';
-import { useCloseVictim, useVictim } from '../../../hooks/victims/useVictims';
+import { useCloseVictim, useVictim, useVictims } from '../../../hooks/victims/useVictims';
+import { useVictimDoses } from '../hooks/useVictimDoses';
 import { TRIAGE_TONES } from '../triageTones';
 
 import { DrugsGiven } from './DrugsGiven';
@@ -29,7 +30,12 @@ import { DrugsGiven } from './DrugsGiven';
 export function VictimDetail({ victimId }: { victimId: string }): ReactElement {
   const { company, staff, victims } = useLedger();
   const now = useNow();
-  const { data: treated, error, refetch } = useVictim(victimId);
+  const { data, error, refetch } = useVictim(victimId);
+  const listed = useVictims('open').rows.find(({ id }) => id === victimId);
+  const treated = data ?? listed;
+  const doses = useVictimDoses(victimId, treated?.doses);
+  const heldDoses = treated?.heldDoses ?? [];
+  const hasDoses = doses.length + heldDoses.length > 0;
   const closing = useCloseVictim();
   const victim = victims.get(victimId) ?? treated;
   const meanwhile = error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton rows={2} />;
@@ -82,12 +88,14 @@ export function VictimDetail({ victimId }: { victimId: string }): ReactElement {
         ]}
       />
       <SectionHeading title="Drugs given" />
-      {treated ? <DrugsGiven victim={treated} /> : meanwhile}
+      {hasDoses && <DrugsGiven doses={doses} heldDoses={heldDoses} />}
+      {treated && !hasDoses && <Text tone="neutral">None has been recorded.</Text>}
+      {!treated && <View>{meanwhile}</View>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   words: { flexBasis: 220, flexGrow: 1, flexShrink: 1 },
-  tag: { flexShrink: 1 },
+  tag: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -36,16 +36,11 @@ const WHEN_EMPTY = {
     title: 'No closed records',
     message: 'Records that you close are kept here.',
   },
-  searched: {
-    icon: 'search',
-    title: 'No open victim matches',
-    message: 'Check the tag, or look under Closed.',
-  },
 } satisfies Record<string, EmptyStateProps>;
 
 interface Props {
   selectedId: string | undefined;
-  onSelect: (victimId: string) => void;
+  onSelect: (victimId?: string) => void;
 }
 
 export function VictimList({ selectedId, onSelect }: Props): ReactElement {
@@ -55,6 +50,17 @@ export function VictimList({ selectedId, onSelect }: Props): ReactElement {
   const [search, setSearch] = useState('');
   const list = useVictimList(view, search);
   useSelectFirstRow({ rows: list.rows, selectedId, onSelect, isFiltered: search !== '' });
+
+  const changeView = (nextView: typeof view): void => {
+    setView(nextView);
+    onSelect(undefined);
+  };
+  const otherView = view === 'open' ? 'closed' : 'open';
+  const noMatchState: EmptyStateProps = {
+    icon: 'search',
+    title: `No ${view} record matches`,
+    action: { label: `Search ${otherView} records`, onPress: () => changeView(otherView) },
+  };
 
   const renderVictim = ({ doses = [], heldDoses = [], ...victim }: ListedVictim): ReactElement => {
     const given = dotted(
@@ -86,15 +92,13 @@ export function VictimList({ selectedId, onSelect }: Props): ReactElement {
   return (
     <>
       <Inline>
-        <FilterChips label="Records to show" options={VIEWS} value={view} onChange={setView} />
-        {view === 'open' && (
-          <SearchField
-            placeholder="Tag or place"
-            value={search}
-            onChange={setSearch}
-            style={styles.search}
-          />
-        )}
+        <FilterChips label="Records to show" options={VIEWS} value={view} onChange={changeView} />
+        <SearchField
+          placeholder="Tag or place"
+          value={search}
+          onChange={setSearch}
+          style={styles.search}
+        />
       </Inline>
       <ListCard
         scrollKey={`${view} ${search}`}
@@ -102,7 +106,7 @@ export function VictimList({ selectedId, onSelect }: Props): ReactElement {
         loading={list.isLoading}
         keyOf={(victim) => victim.id}
         renderRow={renderVictim}
-        empty={WHEN_EMPTY[view === 'open' && search ? 'searched' : view]}
+        empty={search ? noMatchState : WHEN_EMPTY[view]}
         error={list.error}
         onRetry={list.refetch}
         onEndReached={list.loadMore}

@@ -20,7 +20,7 @@ function mostUrgentFirst(a: Victim, b: Victim): number {
 
 export function useVictimList(status: 'open' | 'closed', search: string): Paged<ListedVictim> {
   const { victims } = useLedger();
-  const treated = useVictims(status);
+  const treated = useVictims(status, status === 'closed' ? search.trim() : '');
   const open = useMemo(() => {
     const withDoses = new Map(treated.rows.map((victim) => [victim.id, victim]));
     const matches = matcherFor(search);

@@ -1,9 +1,9 @@
 import type { Dose } from '@vialtrail/core/contract/stock';
 import { isWasteOverdue } from '@vialtrail/core/stock/deadlines';
 
-import type { PillProps } from '../../components/shared';
-import { PENDING_PILL } from '../../components/stock/pills';
 import type { Ledger } from '../../sync/ledger/ledger';
+import type { PillProps } from '../shared';
+import { PENDING_PILL } from '../stock/pills';
 
 /** What most needs attention about a dose, if anything does. */
 export function dosePill(dose: Dose, ledger: Ledger, now: string): PillProps | undefined {
