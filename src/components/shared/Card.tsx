@@ -57,7 +57,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
-  header: { justifyContent: 'center', minHeight: 52, paddingHorizontal: space.inset },
+  header: {
+    justifyContent: 'center',
+    minHeight: 52,
+    paddingHorizontal: space.inset,
+    paddingVertical: space.gap,
+  },
   ruled: { borderBottomColor: palette.line, borderBottomWidth: 1 },
   heading: {
     alignItems: 'center',

@@ -60,7 +60,7 @@ export function CountScreen({
       plan={{
         title: name ? `Count ${name}` : 'Count',
         subtitle: unit
-          ? dotted(drug && unit.name, 'Include expired and quarantined stock')
+          ? dotted(drug && unit.name, 'Include expired, recalled and quarantined stock')
           : (stock && whereabouts(ledger, stock)) || undefined,
         steps: [
           capabilities.includes('fillImport') && {

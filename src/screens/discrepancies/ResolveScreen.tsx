@@ -1,10 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { isLoss } from '@vialtrail/core/custody/losses';
 import { CAUSE_LABELS } from '@vialtrail/core/words/labels';
 import { dotted, midSentence } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
 
+import { Button } from '../../components/shared';
 import { itemWords } from '../../components/stock/itemWords';
 import { useLedger } from '../../hooks/ledger/useLedger';
+import { inReports, useOpenPlace } from '../../navigation/places';
 import type { RootRoutes } from '../../navigation/routes';
 import {
   attest,
@@ -30,7 +33,7 @@ const WORDS = {
   apply: {
     title: 'Apply held action',
     deed: 'apply the held action, with its original time and signers',
-    effect: 'The action goes on the record as it was signed, and the stock follows it.',
+    effect: 'The action goes on the record as it was signed.',
     done: 'Held action applied',
   },
   dismiss: {
@@ -46,8 +49,9 @@ export function ResolveScreen({
 }: NativeStackScreenProps<RootRoutes, 'Resolve'>): ReactElement {
   const ledger = useLedger();
   const flow = useFlow();
+  const open = useOpenPlace();
   const draft = useResolution(params);
-  const { discrepancy, heldAction, form, fields, changes, refusal, correction } = draft;
+  const { discrepancy, heldAction, form, fields, changes, refusal, correction, newHolder } = draft;
   const words = WORDS[params.heldAction ?? 'resolve'];
   const stock = discrepancy && itemWords(discrepancy.item, ledger);
   const cause = draft.recounts.length > 0 && CAUSE_LABELS[form.values.cause];
@@ -58,7 +62,7 @@ export function ResolveScreen({
       party: 'actor',
       role: 'Reviewer',
       person: ledger.account,
-      statement: attest`I reviewed ${discrepancy?.item.bagSeal} and ${plain(words.deed)}. The record ${outcome}.${cause && attest` Cause: ${midSentence(cause)}.`}`,
+      statement: attest`I reviewed ${discrepancy?.item.bagSeal} and ${plain(words.deed)}. The record ${outcome}.${newHolder && attest` The stock goes to ${newHolder}.`}${cause && attest` Cause: ${midSentence(cause)}.`}`,
       draft: flow.signers.actor,
     },
     fields,
@@ -87,7 +91,12 @@ export function ResolveScreen({
     title: 'Findings',
     icon: 'document-text',
     summary: dotted(cause, fields.note),
-    body: <FindingsStep draft={draft} effect={words.effect} />,
+    body: (
+      <FindingsStep
+        draft={draft}
+        effect={newHolder ? `${words.effect} The stock goes to ${newHolder}.` : words.effect}
+      />
+    ),
   } as const;
   const isOwnCase = changes?.discrepancies.some(({ selfResolved }) => selfResolved);
 
@@ -125,7 +134,18 @@ export function ResolveScreen({
         signatures: [signature !== undefined],
       }}
       changes={changes}
-      receipt={{ title: words.done }}
+      receipt={{
+        title: words.done,
+        message: correction && `The record changed ${correction}.`,
+        followUp: ({ events }) =>
+          events.some(isLoss) && (
+            <Button
+              variant="secondary"
+              label="Review the loss"
+              onPress={() => open(inReports({ screen: 'LossCases' }))}
+            />
+          ),
+      }}
       dirty={form.dirty}
     />
   );

@@ -4,6 +4,7 @@ import { countText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/shared';
+import { itemWords } from '../../components/stock/itemWords';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import type { RootRoutes } from '../../navigation/routes';
 import { LOSS_KINDS } from '../loss/lossKinds';
@@ -18,7 +19,9 @@ export function ConfirmExpiryScreen({
   const flow = useFlow();
   const items = params.itemIds.flatMap((id) => ledger.items.get(id) ?? []);
   const { actor, confirmLabel, outcome } = LOSS_KINDS.expired;
-  const [many, drugs] = [countText(items.length, 'item'), drugsIn(items, ledger)];
+  const drugs = drugsIn(items, ledger);
+  const onlyItem = items.length === 1 ? items[0] : undefined;
+  const quantity = onlyItem ? itemWords(onlyItem, ledger).value : countText(items.length, 'item');
 
   return (
     <WitnessingFlow
@@ -29,10 +32,10 @@ export function ConfirmExpiryScreen({
         steps: [],
         outline: [{ type: 'expired' }],
         entries: items.map((item) => ({ type: 'expired', ...placeOf(item) })),
-        actor: { role: 'Administrator', statement: () => actor(`${many} of ${drugs}`) },
+        actor: { role: 'Administrator', statement: () => actor(`${quantity} of ${drugs}`) },
         confirmLabel,
         receipt: {
-          title: `${many} ${outcome}`,
+          title: `${quantity} ${outcome}`,
           message: 'Keep it apart from usable stock. It is counted until it is disposed of.',
           followUp: () => (
             <Button

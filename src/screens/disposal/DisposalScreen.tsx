@@ -10,6 +10,7 @@ import { ActionHistory } from '../../components/stock/ActionHistory';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { useToday } from '../../hooks/useNow';
 import { useOpenPlace } from '../../navigation/places';
+import { space } from '../../theme/theme';
 
 import { StockToClear } from './components/StockToClear';
 
@@ -44,6 +45,7 @@ export function DisposalScreen(): ReactElement {
       <Stack gap="gap" style={styles.fill}>
         <FilterChips<Stage>
           label="Stage"
+          parentPadding={space.md}
           options={[
             { value: 'pastDate', label: counted('Past expiry', pastDate) },
             { value: 'awaiting', label: counted('Awaiting disposal', awaiting) },

@@ -5,8 +5,9 @@ import { dotted } from '@vialtrail/core/words/phrases';
 import { numberText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
-import { useFormFields } from '../../components/shared';
+import { Button, useFormFields } from '../../components/shared';
 import { useLedger } from '../../hooks/ledger/useLedger';
+import { inReports, useOpenPlace } from '../../navigation/places';
 import type { RootRoutes } from '../../navigation/routes';
 import { drugsIn } from '../picking/pickWords';
 import { attest, plain, useFlow, WitnessingFlow } from '../witnessing';
@@ -20,6 +21,7 @@ export function DisposeScreen({
   const { itemIds, recall } = params;
   const ledger = useLedger();
   const flow = useFlow();
+  const open = useOpenPlace();
   const items = itemIds
     .flatMap((id) => ledger.items.get(id) ?? [])
     .filter(({ qtyUnits }) => qtyUnits > 0);
@@ -79,7 +81,16 @@ export function DisposeScreen({
         confirmLabel: destroyed ? 'Confirm destruction' : 'Confirm release',
         receipt: {
           title: destroyed ? 'Destruction recorded' : `Released to ${party}`,
-          message: 'Its record can be printed from Reports.',
+          followUp: () => (
+            <Button
+              variant="secondary"
+              icon="document-text-outline"
+              label="Destruction record"
+              onPress={() =>
+                open(inReports({ screen: 'ReportsHome', params: { report: 'destruction' } }))
+              }
+            />
+          ),
         },
         dirty: form.dirty,
       }}

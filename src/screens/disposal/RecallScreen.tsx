@@ -41,7 +41,7 @@ function LotFinder({ linkedLotNo }: { linkedLotNo: string }): ReactElement {
             empty={{
               icon: 'search',
               title: search ? 'No such lot is on the record' : 'No stock on hand',
-              message: 'A lot that is used up is found by its whole number.',
+              message: 'To find a lot that is used up, type its full number.',
             }}
             renderRow={({ key, lotNo, drug, qty, recall }) => (
               <Row

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { listText } from '@vialtrail/core/words/phrases';
 import { countText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
@@ -44,7 +45,11 @@ export function RestockScreen({
   const choices =
     low.length > 0 ? (
       <>
-        <Card flush heading="Below par" aside={`${deliveries.length} of ${low.length} selected`}>
+        <Card
+          flush
+          heading="Units below par"
+          aside={`${deliveries.length} of ${low.length} selected`}
+        >
           <TruncatedRows
             rows={low}
             isPinned={({ unit }) => unit.id === route.params?.unitId}
@@ -59,21 +64,17 @@ export function RestockScreen({
             )}
           />
         </Card>
-        <Card>
-          <Select
-            label="Take from"
-            hint="The earliest expiry goes first."
-            options={source.options}
-            emptyMessage="No unit has loose stock."
-            action={{
-              label: 'Receive stock',
-              icon: 'add',
-              onPress: () => navigation.navigate('Receive'),
-            }}
-            value={source.unitId}
-            onChange={source.choose}
-          />
-        </Card>
+        {from && (
+          <Card>
+            <Select
+              label="Take from"
+              hint="The earliest expiry goes first. Expired, recalled and quarantined stock is skipped."
+              options={source.options}
+              value={from.id}
+              onChange={source.choose}
+            />
+          </Card>
+        )}
       </>
     ) : (
       <Card>
@@ -86,15 +87,43 @@ export function RestockScreen({
         />
       </Card>
     );
-  const belowParCount = low.length + lowKits.length + (lowStore ? 1 : 0);
-  // The transit card goes in whichever column is shorter.
-  const isTransitOnLeft = wide && belowParCount > 0;
+  const pickList = from ? (
+    <DeliveryCards deliveries={deliveries} />
+  ) : (
+    <Card>
+      <EmptyState
+        title="No stock to send"
+        message="Receive some, and the pick list appears here."
+        action={{
+          label: 'Receive stock',
+          icon: 'add',
+          onPress: () => navigation.navigate('Receive'),
+        }}
+      />
+    </Card>
+  );
+  const otherCards = (
+    <>
+      <OtherShortfalls store={lowStore} kits={lowKits} />
+      <TransitCard />
+    </>
+  );
+  const hasPickList = low.length > 0;
+  // A pick list can be several screens long, so on a tablet nothing goes below it.
+  const areOtherCardsOnLeft = wide && hasPickList;
+
+  const { words } = ledger.company.policy;
+  const lowUnitCount = low.length + (lowStore ? 1 : 0);
+  const lowCounts = [
+    lowUnitCount > 0 && countText(lowUnitCount, 'unit'),
+    lowKits.length > 0 && countText(lowKits.length, words.kit, words.kits),
+  ].filter((text) => text !== false);
 
   return (
     <Page
       scroll
       title="Restock"
-      subtitle={`${belowParCount || 'None'} below par`}
+      subtitle={`${listText(lowCounts) || 'Nothing'} below par`}
       onBack={navigation.goBack}
       actions={
         from && toUnitIds.length > 0 ? (
@@ -126,12 +155,11 @@ export function RestockScreen({
       <Columns>
         <Stack>
           {choices}
-          {isTransitOnLeft && <TransitCard />}
+          {areOtherCardsOnLeft && otherCards}
         </Stack>
         <Stack>
-          <DeliveryCards deliveries={deliveries} />
-          <OtherShortfalls store={lowStore} kits={lowKits} />
-          {!isTransitOnLeft && <TransitCard />}
+          {hasPickList && pickList}
+          {!areOtherCardsOnLeft && otherCards}
         </Stack>
       </Columns>
     </Page>

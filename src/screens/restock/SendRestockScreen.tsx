@@ -106,8 +106,7 @@ export function SendRestockScreen({
         confirmLabel: 'Confirm release',
         receipt: {
           title: `${what} sent`,
-          message:
-            'Label each part. It is in transit until someone at the unit scans and accepts it.',
+          message: `${splits.length > 0 ? 'Print the new labels and attach them. ' : ''}Each delivery is in transit until someone at its unit scans and accepts it.`,
           lists: ({ releasedAt }) => releasedAt !== null,
           followUp: (changes) => <NewLabelsButton changes={changes} />,
         },

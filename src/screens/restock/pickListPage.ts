@@ -1,11 +1,11 @@
-import { dateTimeText } from '@vialtrail/core/words/dates';
+import { dateText, dateTimeText } from '@vialtrail/core/words/dates';
 import { dotted } from '@vialtrail/core/words/phrases';
 
 import { type Html, html } from '../../print/html';
 import { printPage } from '../../print/page';
 import type { Ledger } from '../../sync/ledger/ledger';
 import { palette } from '../../theme/theme';
-import { shelfWords, wantWords } from '../picking/pickWords';
+import { wantWords } from '../picking/pickWords';
 
 import type { Delivery } from './deliveries';
 
@@ -16,8 +16,10 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 5pt 4pt; border-bottom: 1px solid ${palette.line}; text-align: left; overflow-wrap: anywhere; }
 tr { break-inside: avoid; }
 .tick { width: 22pt; }
-.drug { width: 32%; }
-.take { width: 16%; text-align: right; font-weight: 700; }
+.drug { width: 30%; }
+.seal { width: 22%; }
+.expiry { width: 15%; }
+.take { width: 15%; text-align: right; font-weight: 700; }
 .box { width: 11pt; height: 11pt; border: 1px solid; }
 `;
 
@@ -27,7 +29,9 @@ function sectionOf({ unit, picks, unmet }: Delivery, drugs: Ledger['drugs']): Ht
     return html`<tr>
       <td><div class="box"></div></td>
       <td>${title}</td>
-      <td>${shelfWords(item)}</td>
+      <td>${item.bagSeal}</td>
+      <td>${item.lotNo}</td>
+      <td>${dateText(item.expiry)}</td>
       <td class="take">${value}</td>
     </tr>`;
   });
@@ -36,7 +40,7 @@ function sectionOf({ unit, picks, unmet }: Delivery, drugs: Ledger['drugs']): Ht
     return html`<tr class="muted">
       <td></td>
       <td>${title}</td>
-      <td colspan="2">Not enough in stock: ${value} short</td>
+      <td colspan="4">Not enough in stock: ${value} short</td>
     </tr>`;
   });
   return html`<h2>${unit.name}</h2>
@@ -45,7 +49,9 @@ function sectionOf({ unit, picks, unmet }: Delivery, drugs: Ledger['drugs']): Ht
         <tr>
           <th class="tick"></th>
           <th class="drug">Drug</th>
-          <th>From</th>
+          <th class="seal">Seal or label</th>
+          <th>Lot</th>
+          <th class="expiry">Expires</th>
           <th class="take">Take</th>
         </tr>
       </thead>

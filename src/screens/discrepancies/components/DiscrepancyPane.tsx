@@ -3,7 +3,7 @@ import { whenText } from '@vialtrail/core/words/dates';
 import { DISCREPANCY_KIND_LABELS } from '@vialtrail/core/words/labels';
 import { dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -14,8 +14,8 @@ import {
   Pill,
   SectionHeading,
   Skeleton,
-  Text,
 } from '../../../components/shared';
+import { DetailHeading } from '../../../components/stock/DetailHeading';
 import { itemWords } from '../../../components/stock/itemWords';
 import { Timeline } from '../../../components/stock/Timeline';
 import { useDiscrepancy } from '../../../hooks/discrepancies/useDiscrepancies';
@@ -56,22 +56,25 @@ export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): R
 
   return (
     <Card scroll>
-      <Inline gap="gap">
-        <View style={styles.title}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {title}
-          </Text>
-          <Text variant="caption">
-            {dotted(subtitle, `opened ${whenText(openedAt, ledger.company.timeZone, now)}`)}
-          </Text>
-        </View>
+      <DetailHeading
+        title={title}
+        subtitle={dotted(subtitle, `opened ${whenText(openedAt, ledger.company.timeZone, now)}`)}
+      >
         <Pill {...(resolution ? RESOLVED_PILL : discrepancyPill(discrepancy, form))} />
-      </Inline>
-      <Notice
-        tone={open ? 'amber' : 'neutral'}
-        title={DISCREPANCY_KIND_LABELS[kind]}
-        message={reason}
-      />
+      </DetailHeading>
+      {open && kind === 'held' ? (
+        <Notice
+          tone="amber"
+          title={reason ?? DISCREPANCY_KIND_LABELS.held}
+          message="This was signed, but is not on the record. Apply it if it is what happened, or dismiss it if the record is right."
+        />
+      ) : (
+        <Notice
+          tone={open ? 'amber' : 'neutral'}
+          title={DISCREPANCY_KIND_LABELS[kind]}
+          message={reason}
+        />
+      )}
       {kind !== 'held' && <Figures discrepancy={discrepancy} form={form} />}
       {open && detail?.held && <HeldComparison held={detail.held} item={item} />}
 
@@ -121,6 +124,5 @@ export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): R
 }
 
 const styles = StyleSheet.create({
-  title: { flexBasis: 200, flexGrow: 1, flexShrink: 1 },
   button: { flexGrow: 1 },
 });

@@ -26,7 +26,6 @@ export function FindingsStep({ draft, effect }: Props): ReactElement {
   return (
     <FormStep
       title="What did you find?"
-      problem={form.failure}
       validate={() =>
         form.check({
           counts: recounts.some(lacksCount) && 'Enter what is there now',
@@ -56,7 +55,13 @@ export function FindingsStep({ draft, effect }: Props): ReactElement {
       {recounts.length > 0 && (
         <ChoiceChips label="Cause" options={choicesOf(CAUSE_LABELS)} {...form.field('cause')} />
       )}
-      <TextField label="Note" multiline maxLength={LIMITS.note} {...form.field('note')} />
+      <TextField
+        label="Note"
+        placeholder="What you checked, and who you spoke to"
+        multiline
+        maxLength={LIMITS.note}
+        {...form.field('note')}
+      />
       {changes && (
         <Notice
           tone={correction ? 'amber' : 'blue'}

@@ -3,6 +3,7 @@ import type { Item } from '@vialtrail/core/contract/stock';
 import { stateOf } from '@vialtrail/core/custody/conditions';
 import { sealKey } from '@vialtrail/core/custody/seals';
 import { ITEM_STATE_LABELS } from '@vialtrail/core/words/labels';
+import { midSentence } from '@vialtrail/core/words/phrases';
 import { countText, quantityText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,16 +31,17 @@ export function HeldComparison({ held: { action, items }, item }: Props): ReactE
   const to = entry && 'toStaffId' in entry && holderWords(ledger, entry.toStaffId, entry.toUnitId);
   const deed = workHeadline({ kind: 'action', body: { ...action, entries } }, ledger);
 
+  const codeName = item.unsealed && !item.kitId ? 'Label' : 'Seal';
+
   const lines = [
-    { said: to ? `${deed}, to ${to}` : deed, record: ITEM_STATE_LABELS[stateAside(item)] },
     {
-      said: `Held by ${holderWords(ledger, entry?.fromStaffId, entry?.fromUnitId)}`,
-      record: `Held by ${holderWords(ledger, item.custodianId, item.unitId)}`,
+      said: `From ${holderWords(ledger, entry?.fromStaffId, entry?.fromUnitId)}`,
+      record: `With ${holderWords(ledger, item.custodianId, item.unitId)}`,
       differs: entry?.fromStaffId !== item.custodianId || entry.fromUnitId !== item.unitId,
     },
     {
-      said: scanned ? `Seal ${scanned}` : 'Seal not scanned',
-      record: `Seal ${sameSeal ?? seals.find(Boolean)}`,
+      said: `${codeName} ${scanned ?? 'not scanned'}`,
+      record: `${codeName} ${sameSeal ?? seals.find(Boolean)}`,
       differs: scanned !== undefined && !sameSeal,
     },
     {
@@ -47,19 +49,20 @@ export function HeldComparison({ held: { action, items }, item }: Props): ReactE
         entry?.countedQty === undefined
           ? 'Not counted'
           : `Counted ${quantityText(entry.countedQty, form)}`,
-      record: `${quantityText(item.qtyUnits, form)} on hand`,
+      record: `${quantityText(item.qtyUnits, form)}, ${midSentence(ITEM_STATE_LABELS[stateAside(item)])}`,
     },
   ];
 
   return (
     <>
       <Stack gap="gap" style={surfaces.well}>
+        <Text variant="strong">{to ? `${deed}, to ${to}` : deed}</Text>
         <View style={styles.line}>
           <Text variant="caps" style={styles.cell}>
-            The held action
+            As signed
           </Text>
           <Text variant="caps" style={styles.cell}>
-            The record says
+            On the record
           </Text>
         </View>
         {lines.map(({ said, record, differs }) => (

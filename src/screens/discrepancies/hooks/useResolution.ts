@@ -13,7 +13,9 @@ import {
   useDiscrepancy,
 } from '../../../hooks/discrepancies/useDiscrepancies';
 import { useFacts } from '../../../hooks/ledger/useFacts';
+import { useLedger } from '../../../hooks/ledger/useLedger';
 import type { RootRoutes } from '../../../navigation/routes';
+import { holderWords } from '../../transfer/shipments';
 import { verdictOf } from '../../witnessing';
 
 interface Findings {
@@ -40,12 +42,15 @@ export interface ResolutionDraft {
   refusal: Refusal | null;
   /** "from 10 to 9". Empty where no balance changes. */
   correction: string;
+  /** "Ann at Medic 1". Empty where no item changes custodian or unit. */
+  newHolder: string;
 }
 
 export function useResolution({
   discrepancyId,
   heldAction: choice,
 }: RootRoutes['Resolve']): ResolutionDraft {
+  const ledger = useLedger();
   const facts = useFacts()();
   const { open, detail } = useDiscrepancy(discrepancyId);
   const form = useFormFields<Findings>({ note: '', cause: 'unexplained', counts: {} });
@@ -91,6 +96,13 @@ export function useResolution({
     return before === qtyUnits ? [] : [all.length > 1 ? `${words} for ${bagSeal}` : words];
   });
 
+  const newHolders = (verdict.changes?.items ?? [])
+    .filter(({ id, custodianId, unitId }) => {
+      const before = items.get(id);
+      return before && (before.custodianId !== custodianId || before.unitId !== unitId);
+    })
+    .map(({ custodianId, unitId }) => holderWords(ledger, custodianId, unitId));
+
   return {
     ...verdict,
     discrepancy: open,
@@ -100,5 +112,6 @@ export function useResolution({
     needsFreshCount: recounts.length > 0 && standing === null,
     fields,
     correction: listText(moves),
+    newHolder: listText([...new Set(newHolders)]),
   };
 }

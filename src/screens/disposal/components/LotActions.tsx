@@ -67,7 +67,7 @@ export function LotActions({ lot, ticks }: { lot: Lot; ticks: Ticks }): ReactEle
       {isUnsaved && (
         <Notice
           tone="red"
-          title={recall ? 'The recall was not lifted' : 'The lot is not marked yet'}
+          title={recall ? 'The recall was not lifted' : 'The lot was not marked'}
           message={recallSave.error?.message}
         />
       )}

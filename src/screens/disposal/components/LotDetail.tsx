@@ -7,7 +7,15 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sortedBy } from '../../../components/directory/sortedBy';
-import { FactsStrip, FilterChips, ListCard, Pill, Row, Stack } from '../../../components/shared';
+import {
+  FactsStrip,
+  FilterChips,
+  ListCard,
+  Pill,
+  Row,
+  SectionHeading,
+  Stack,
+} from '../../../components/shared';
 import { DetailHeading } from '../../../components/stock/DetailHeading';
 import { ItemRow } from '../../../components/stock/ItemRow';
 import { getLocationText } from '../../../components/stock/itemWords';
@@ -17,13 +25,14 @@ import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useItems } from '../../../hooks/stock/useItems';
 import { useNow } from '../../../hooks/useNow';
 import type { Paged } from '../../../hooks/usePagedQuery';
-import { atItem, useOpenPlace } from '../../../navigation/places';
+import { atItem, inCustody, useOpenPlace } from '../../../navigation/places';
 import { space } from '../../../theme/theme';
 import { holderWords } from '../../transfer/shipments';
 import type { Lot } from '../hooks/useLots';
 import { useTicks } from '../hooks/useTicks';
 
 import { LotActions } from './LotActions';
+import { SelectAllButton } from './SelectAllButton';
 import { TickedItemRow } from './TickedItemRow';
 
 type Part = 'onHand' | 'doses' | 'gone';
@@ -74,6 +83,7 @@ export function LotDetail({ lot }: { lot: Lot }): ReactElement {
       <LotActions lot={lot} ticks={ticks} />
       <FilterChips<Part>
         label="Show"
+        parentPadding={space.inset}
         options={[
           { value: 'onHand', label: `On hand (${numberText(onHand.length)})` },
           { value: 'doses', label: tallied('Doses', doses) },
@@ -82,6 +92,12 @@ export function LotDetail({ lot }: { lot: Lot }): ReactElement {
         value={part}
         onChange={setPart}
       />
+      {part === 'onHand' && onHand.filter(ticks.isAllowed).length > 1 && (
+        <SectionHeading
+          title={`${numberText(ticks.ids.length)} selected to return`}
+          aside={<SelectAllButton variant="quiet" ticks={ticks} />}
+        />
+      )}
     </Stack>
   );
   const listOf = <Entry extends { id: string }>(paged: Paged<Entry>) => ({
@@ -107,11 +123,13 @@ export function LotDetail({ lot }: { lot: Lot }): ReactElement {
                 paperwork.reference,
                 paperwork.patientRef,
                 dose.victimTag && `tag ${dose.victimTag}`,
-              ) || 'No reference'
+              ) || `${company.policy.words.reference} missing`
             }
             subtitle={dotted(doseText(dose, drug), holderWords(ledger, dose.staffId, dose.unitId))}
             meta={stampText(dose.at, company.timeZone, now)}
-            onPress={() => open(atItem(dose.itemId))}
+            onPress={() =>
+              open(inCustody({ screen: 'Doses', params: { view: 'all', doseId: dose.id } }))
+            }
           />
         )}
       />
@@ -121,7 +139,7 @@ export function LotDetail({ lot }: { lot: Lot }): ReactElement {
     return (
       <ListCard
         {...listOf(gone)}
-        empty={{ title: 'No item of this lot is used up' }}
+        empty={{ title: 'No item of this lot is used up or returned' }}
         renderRow={(item) => (
           <ItemRow item={item} value={undefined} onPress={() => open(atItem(item.id))} />
         )}

@@ -4,13 +4,13 @@ import { dateText } from '@vialtrail/core/words/dates';
 import { dotted } from '@vialtrail/core/words/phrases';
 import { countText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button, ButtonBar, type EmptyStateProps, ListCard } from '../../../components/shared';
 import { itemWords } from '../../../components/stock/itemWords';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useTicks } from '../hooks/useTicks';
 
+import { SelectAllButton } from './SelectAllButton';
 import { TickedItemRow } from './TickedItemRow';
 
 interface Props {
@@ -26,7 +26,6 @@ interface Props {
 export function StockToClear({ items, move, verb, empty, onGo }: Props): ReactElement {
   const ledger = useLedger();
   const ticks = useTicks(items, move);
-  const none = ticks.ids.length === 0;
   return (
     <>
       <ListCard
@@ -35,19 +34,19 @@ export function StockToClear({ items, move, verb, empty, onGo }: Props): ReactEl
         empty={empty}
         renderRow={(item) => {
           const { title, subtitle } = itemWords(item, ledger);
-          const hint = dotted(subtitle, `lot ${item.lotNo}`, `expiry ${dateText(item.expiry)}`);
+          const hint = dotted(
+            subtitle,
+            `lot ${item.lotNo}`,
+            `expiry date ${dateText(item.expiry)}`,
+          );
           return <TickedItemRow item={item} label={title} hint={hint} ticks={ticks} />;
         }}
       />
       {items.length > 0 && (
-        <ButtonBar style={styles.buttons}>
+        <ButtonBar>
+          {items.length > 1 && <SelectAllButton variant="secondary" ticks={ticks} />}
           <Button
-            variant="secondary"
-            label={none ? 'Select all' : 'Select none'}
-            onPress={() => ticks.tickAll(none)}
-          />
-          <Button
-            disabled={none}
+            disabled={ticks.ids.length === 0}
             label={`${verb} ${countText(ticks.ids.length, 'item')}`}
             onPress={() => onGo(ticks.ids)}
           />
@@ -56,7 +55,3 @@ export function StockToClear({ items, move, verb, empty, onGo }: Props): ReactEl
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { justifyContent: 'space-between' },
-});

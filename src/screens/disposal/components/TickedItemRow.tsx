@@ -1,16 +1,14 @@
 import type { Item } from '@vialtrail/core/contract/stock';
-import { dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Pill, Text } from '../../../components/shared';
+import { Icon, IconButton, Pill, Row, Text } from '../../../components/shared';
 import { itemWords } from '../../../components/stock/itemWords';
-import { itemPill, PENDING_PILL } from '../../../components/stock/pills';
+import { PENDING_PILL } from '../../../components/stock/pills';
 import { TickRow } from '../../../components/stock/TickRow';
 import { useLedger } from '../../../hooks/ledger/useLedger';
-import { useToday } from '../../../hooks/useNow';
-import { atItem, useOpenPlace } from '../../../navigation/places';
-import { space } from '../../../theme/theme';
+import { atItem, inCustody, useOpenPlace } from '../../../navigation/places';
+import { palette, space } from '../../../theme/theme';
 import type { Ticks } from '../hooks/useTicks';
 
 interface Props {
@@ -20,23 +18,45 @@ interface Props {
   ticks: Ticks;
 }
 
+/** A quarantined or in-transit item. It opens the screen on which it can be unblocked. */
+function BlockedItemRow({ item, label, hint }: Omit<Props, 'ticks'>): ReactElement {
+  const ledger = useLedger();
+  const open = useOpenPlace();
+  const discrepancyId = ledger.openDiscrepancies.get(item.id)?.[0]?.id;
+  const target = discrepancyId
+    ? inCustody({ screen: 'Discrepancies', params: { discrepancyId } })
+    : atItem(item.id);
+  return (
+    <Row
+      chevron
+      leading={<Icon name="remove-circle-outline" size={26} color={palette.muted} />}
+      title={label}
+      subtitle={hint}
+      value={itemWords(item, ledger).value}
+      onPress={() => open(target)}
+    >
+      <Text variant="label" tone={discrepancyId ? 'red' : 'blue'}>
+        {discrepancyId
+          ? 'Quarantined: resolve it first'
+          : 'In transit: accept or take it back first'}
+      </Text>
+    </Row>
+  );
+}
+
 export function TickedItemRow({ item, label, hint, ticks }: Props): ReactElement {
   const ledger = useLedger();
-  const today = useToday();
   const open = useOpenPlace();
-  const allowed = ticks.isAllowed(item);
-  const advice = item.openDiscrepancies > 0 ? 'resolve it first' : 'accept it first';
+  if (!ticks.isAllowed(item)) return <BlockedItemRow item={item} label={label} hint={hint} />;
   return (
     <TickRow
       label={label}
-      hint={dotted(hint, !allowed && advice)}
-      disabled={!allowed}
+      hint={hint}
       value={ticks.isTicked(item)}
       onChange={(ticked) => ticks.tick(item.id, ticked)}
     >
       <View style={styles.figures}>
         <Text variant="strong">{itemWords(item, ledger).value}</Text>
-        {!allowed && <Pill {...itemPill(item, ledger.drugs, today)} />}
         {ledger.pendingItemIds.has(item.id) && <Pill {...PENDING_PILL} />}
       </View>
       <IconButton
