@@ -116,6 +116,12 @@ test('a fill continues into the next bottle that is not recalled', () => {
   expect(order.map(({ lotNo }) => lotNo)).toEqual(['L1', 'L3']);
 });
 
+test('a fill that starts from a recalled bottle continues into the rest of its lot', () => {
+  const { world, stock } = stocked([{ qty: 5 }, { qty: 5 }]);
+  world.recallLot('fentanyl', 'L1');
+  expect(getDrawOrder(stock[0], stock, world.drugs)).toEqual(stock);
+});
+
 test.each([
   { planned: 10, counted: 10, left: 0, found: [] },
   { planned: 10, counted: 9, left: 1, found: [0] },

@@ -138,7 +138,10 @@ test('a hospital’s week', async ({ page, agency }) => {
     await field(page, 'Note').fill('Searched the cabinet and spoke to each nurse');
     await clickContinue(page);
     await signAs(page, admin, 'Resolve discrepancy');
-    await closeReceipt(page);
+    await expect(shown('The record changed from 14 to 13.')).toBeVisible();
+    await button(page, 'Review the loss').click();
+    await expect(page.getByRole('heading', { name: 'Loss cases' })).toBeVisible();
+    await button(page, 'Back').click();
   });
 
   await test.step('a recalled lot is traced, and what is left goes back', async () => {

@@ -69,7 +69,7 @@ export function SplitView({
         <View style={wide ? styles.pane : styles.over}>
           {detail}
           {!detail && placeholder && (
-            <Card style={styles.pane}>
+            <Card scroll>
               <EmptyState {...placeholder} />
             </Card>
           )}

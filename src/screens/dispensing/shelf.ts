@@ -15,8 +15,12 @@ export function bottlesAmong(items: Iterable<Item>, today: string): Item[] {
 /** The bottles of one drug at one unit are drawn on, and counted, together. */
 export const shelfOf = ({ drugId, unitId }: Item): string => `${drugId} ${unitId}`;
 
-/** `first`, then the other bottles of its drug at its unit that are not recalled. */
+/**
+ * `first`, then the other bottles of its drug at its unit. Recalled bottles are excluded unless
+ * `first` is recalled too: that fill has already happened and must be recordable in full.
+ */
 export function getDrawOrder(first: Item, bottles: Item[], drugs: DrugsById): Item[] {
   const others = bottles.filter((item) => item !== first && shelfOf(item) === shelfOf(first));
+  if (isRecalled(first, drugs)) return [first, ...others];
   return [first, ...others.filter((item) => !isRecalled(item, drugs))];
 }

@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { LIMITS } from '@vialtrail/core/limits';
 import { DISPOSAL_METHOD_LABELS } from '@vialtrail/core/words/labels';
-import { dotted } from '@vialtrail/core/words/phrases';
+import { dotted, listText } from '@vialtrail/core/words/phrases';
 import { numberText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
@@ -46,6 +46,12 @@ export function DisposeScreen({
   const party = ledger.vendors.get(vendorId ?? '')?.name;
   const share = qty ? `${numberText(qty)} of them` : 'all of it';
   const how = destroyed ? attest`${share} by ${manner.trim()}` : attest`${share} to ${party}`;
+  const kitIds = new Set(items.map(({ kitId }) => kitId));
+  const sealedKitNames = listText(
+    [...ledger.kits.values()]
+      .filter(({ id, seal }) => seal && kitIds.has(id))
+      .map(({ name }) => name),
+  );
 
   return (
     <WitnessingFlow
@@ -81,11 +87,12 @@ export function DisposeScreen({
         confirmLabel: destroyed ? 'Confirm destruction' : 'Confirm release',
         receipt: {
           title: destroyed ? 'Destruction recorded' : `Released to ${party}`,
+          message: sealedKitNames && `Now reseal whatever is left in ${sealedKitNames}.`,
           followUp: () => (
             <Button
               variant="secondary"
               icon="document-text-outline"
-              label="Destruction record"
+              label="View the record"
               onPress={() =>
                 open(inReports({ screen: 'ReportsHome', params: { report: 'destruction' } }))
               }

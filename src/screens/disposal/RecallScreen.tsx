@@ -35,7 +35,7 @@ function LotFinder({ linkedLotNo }: { linkedLotNo: string }): ReactElement {
             scrollKey={search}
             rows={lots}
             loading={loading}
-            error={lots.length === 0 ? error : null}
+            error={error}
             onRetry={retry}
             keyOf={({ key }) => key}
             empty={{

@@ -114,10 +114,13 @@ export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): R
         <Notice
           tone="neutral"
           icon="cloud-offline-outline"
-          title={error?.message}
-          message={`${kind === 'held' ? 'The held action' : 'Who handled this stock'} shows once the server can be reached.`}
-          onPress={error ? retry : undefined}
-        />
+          title={
+            error ? `The ${kind === 'held' ? 'held action' : 'evidence'} didn’t load` : undefined
+          }
+          message={error?.message ?? 'Once this has synced, you will see who handled the stock.'}
+        >
+          {error && <Button variant="secondary" icon="refresh" label="Retry" onPress={retry} />}
+        </Notice>
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { isRecalled } from '@vialtrail/core/stock/recalls';
 import { fillName } from '@vialtrail/core/words/fills';
 import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import { formatDrugQty, quantityText } from '@vialtrail/core/words/quantities';
@@ -33,6 +34,8 @@ export function FillFlow({ itemId, onAnother }: Props): ReactElement {
   const howMany = quantityText(qty ?? 0, drug?.form ?? 'unit');
   const what = drug && formatDrugQty(qty ?? 0, drug);
   const name = fillName(draft.fill);
+  const countScope =
+    first && isRecalled(first, drugs) ? 'every usable or recalled bottle' : 'every usable bottle';
   const hasCounted = hasSignedOrCounted(flow);
 
   const choose = (id: string | undefined, label?: Scan): void => {
@@ -75,7 +78,7 @@ export function FillFlow({ itemId, onAnother }: Props): ReactElement {
         entries: draft.entries,
         count: {
           always: backCount,
-          prompt: `Count what is left${draft.counted.length > 1 ? ', in every usable bottle' : ''}`,
+          prompt: `Count what is left${draft.counted.length > 1 ? `, in ${countScope}` : ''}`,
         },
         actor: {
           role: 'Pharmacist',

@@ -165,5 +165,5 @@ export function LotDetail({ lot }: { lot: Lot }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: space.inset, paddingBottom: space.sm },
+  summary: { padding: space.inset, paddingBottom: space.xs },
 });
