@@ -23,6 +23,7 @@ const dose = (itemId: string): Entry => ({
 });
 const action = (id: string, ...itemIds: string[]) =>
   signed(itemIds.map(dose), AVERY, undefined, id);
+const createWitnessedAction = () => signed([dose('bag')], AVERY, BLAKE, 'a');
 
 function setUp() {
   const disk = createDisk();
@@ -60,6 +61,36 @@ test('work and its pictures are on the disk before anything is sent', async () =
   expect(await (await start()).submit(...action('a', 'bag'))).toEqual({ outcome: 'recorded' });
   expect(storedAtUpload).toEqual([1, 1]);
   expect(posted()).toMatchObject([{ queued: false, actor: { signatureUrl: '/media/1' } }]);
+});
+
+test('pictures upload concurrently while someone waits', async () => {
+  const { upload, start } = setUp();
+  upload.mockReturnValue(new Promise(() => undefined));
+  void (await start()).submit(...createWitnessedAction());
+  await vi.advanceTimersByTimeAsync(0);
+  expect(upload).toHaveBeenCalledTimes(2);
+});
+
+test('after one upload fails, only that picture is uploaded again', async () => {
+  const { upload, start, posted } = setUp();
+  upload.mockRejectedValueOnce(noConnection());
+  await (await start()).submit(...createWitnessedAction());
+  await start();
+  expect(posted()).toMatchObject([
+    { actor: { signatureUrl: '/media/2' }, witness: { signatureUrl: '/media/1' } },
+  ]);
+});
+
+test('a retry uploads one picture at a time', async () => {
+  const { upload, start } = setUp();
+  upload.mockRejectedValue(noConnection());
+  const outbox = await start();
+  await outbox.submit(...createWitnessedAction());
+
+  upload.mockReset().mockReturnValue(new Promise(() => undefined));
+  void outbox.send();
+  await vi.advanceTimersByTimeAsync(0);
+  expect(upload).toHaveBeenCalledTimes(1);
 });
 
 test('a double tap is one action', async () => {

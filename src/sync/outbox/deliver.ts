@@ -45,12 +45,30 @@ export async function deliver(waiting: Parcel, delivery: Delivery): Promise<Verd
     if (!delivery.isSenderSignedIn()) throw noConnection();
   }
 
-  async function upload(name: string): Promise<void> {
+  async function uploadPicture(name: string): Promise<[name: string, url: string]> {
     const picture = await files.openPicture(name);
     if (!picture) throw new ApiError(422, PICTURE_MISSING);
     checkSender();
-    const url = await transport.upload(picture);
-    await save({ uploads: { ...parcel.uploads, [name]: url } });
+    return [name, await transport.upload(picture)];
+  }
+
+  /** Uploads concurrently. The URLs that arrive are stored even if another upload fails. */
+  async function uploadPictures(names: string[]): Promise<void> {
+    const results = await Promise.allSettled(names.map(uploadPicture));
+    const uploaded = results
+      .filter((result) => result.status === 'fulfilled')
+      .map(({ value }) => value);
+    if (uploaded.length > 0)
+      await save({ uploads: { ...parcel.uploads, ...Object.fromEntries(uploaded) } });
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+
+  async function uploadMissingPictures(): Promise<void> {
+    const names = parcel.pictures.filter((name) => !parcel.uploads[name]);
+    if (delivery.isAwaited()) return uploadPictures(names);
+    // Retries are sequential: on a slow link, concurrent uploads could all time out, every time.
+    for (const name of names) await uploadPictures([name]);
   }
 
   async function post(): Promise<void> {
@@ -71,7 +89,7 @@ export async function deliver(waiting: Parcel, delivery: Delivery): Promise<Verd
 
   let verdict: Verdict | null = { outcome: 'recorded' };
   try {
-    for (const name of parcel.pictures) if (!parcel.uploads[name]) await upload(name);
+    await uploadMissingPictures();
     if (!parcel.posted) await save({ posted: true });
     await post();
   } catch (error) {
