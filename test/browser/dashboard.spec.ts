@@ -11,9 +11,12 @@ test("the dashboard follows the field, lists a leaver's stock and opens an actio
   server,
 }) => {
   const { admin, medic, ambulance, receive, record } = await equip(agency, server.clock);
-  const bag = await receive({ toUnitId: ambulance.id, toStaffId: medic.id });
   const row = (name: RegExp) => page.getByRole('button', { name });
   await openSignedIn(page, admin);
+  await expect(page.getByText('Nothing has happened yet')).toBeVisible();
+  await expect(row(/No waste is owed/)).toBeHidden();
+
+  const bag = await receive({ toUnitId: ambulance.id, toStaffId: medic.id });
   await expect(row(/10 vials of fentanyl received/)).toBeVisible();
 
   await record([dose(bag, { amount: 75 })], { actor: medic });

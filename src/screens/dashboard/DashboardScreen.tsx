@@ -14,6 +14,7 @@ import { CountTiles } from './components/CountTiles';
 import { FirstRunCard } from './components/FirstRunCard';
 import { LossCasesCard } from './components/LossCasesCard';
 import { PanelCard } from './components/PanelCard';
+import { useHasReceivedStock } from './hooks/useHasReceivedStock';
 import { useOutlook } from './hooks/useOutlook';
 import { panelsOf } from './panels/panelsOf';
 
@@ -23,6 +24,7 @@ export function DashboardScreen(): ReactElement {
   const { navigate } = useNavigation();
   const outlook = useOutlook();
   const panels = useMemo(() => panelsOf(outlook), [outlook]);
+  const hasReceivedStock = useHasReceivedStock();
   const unread = useUnreadAlertCount();
   const wide = useIsWide();
   const { height, fontScale } = useWindowDimensions();
@@ -56,9 +58,7 @@ export function DashboardScreen(): ReactElement {
   const cards = (
     <>
       <LossCasesCard />
-      {panels.map((panel) => (
-        <PanelCard key={panel.title} panel={panel} last={inColumns && panel === panels.at(-1)} />
-      ))}
+      {hasReceivedStock && panels.map((panel) => <PanelCard key={panel.title} panel={panel} />)}
     </>
   );
 
@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   action: { flexGrow: 1 },
   columns: { flex: 1, flexDirection: 'row', gap: space.md },
   column: { borderRadius: radii.card, flex: 1 },
-  cards: { flexGrow: 1, gap: space.md },
+  cards: { gap: space.md },
 });

@@ -37,7 +37,9 @@ export function CountTile({ label, count, detail, icon, tone, place }: Props): R
       <Text variant="figure" maxFontSizeMultiplier={1.3}>
         {numberText(count)}
       </Text>
-      <Text variant="caption">{detail}</Text>
+      <Text variant="caption" numberOfLines={2}>
+        {detail}
+      </Text>
     </Pressable>
   );
 }

@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Card, Row, type RowProps } from '../../../components/shared';
+import { Button, Card, Row, type RowProps } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
-import { useLatestActions } from '../../../hooks/stock/useLatestActions';
 import { inSettings, useOpenPlace } from '../../../navigation/places';
+import { useHasReceivedStock } from '../hooks/useHasReceivedStock';
 
 /** Leads a new company up to its first receipt, and to a second person who can witness. */
 export function FirstRunCard(): ReactElement | null {
-  const { units, staff, vendors, drugs, items } = useLedger();
-  const history = useLatestActions();
+  const { units, staff, vendors, drugs } = useLedger();
   const { navigate } = useNavigation();
   const open = useOpenPlace();
-  const hasReceived = items.size > 0 || Boolean(history.data?.length);
+  const hasReceived = useHasReceivedStock();
   const hasWitness = staff.size > 1;
-  if (hasWitness && (hasReceived || history.isLoading)) return null;
+  if (hasWitness && hasReceived !== false) return null;
 
   const listed = (
     screen: 'Units' | 'Staff' | 'Vendors' | 'Drugs',
@@ -27,13 +26,13 @@ export function FirstRunCard(): ReactElement | null {
     {
       icon: 'business',
       title: 'Add your units',
-      subtitle: 'The places and vehicles that hold stock',
+      subtitle: 'Where stock is kept',
       ...listed('Units', units.size > 0),
     },
     {
       icon: 'people',
       title: 'Add your staff',
-      subtitle: 'Each gets a badge to sign and witness with',
+      subtitle: 'Each gets a badge to sign with',
       ...listed('Staff', hasWitness),
     },
     {
@@ -52,7 +51,7 @@ export function FirstRunCard(): ReactElement | null {
       icon: 'download',
       title: 'Receive your first stock',
       subtitle: 'A delivery, or what you already hold',
-      done: hasReceived,
+      done: hasReceived === true,
       onPress: () => navigate('Receive'),
     },
   ];
@@ -76,12 +75,9 @@ export function FirstRunCard(): ReactElement | null {
           <Row key={step.title} {...step} chevron />
         ),
       )}
-      <Row
-        chevron
-        icon="options"
-        tone="neutral"
-        title="Review company settings"
-        subtitle="Registration, counts and paperwork"
+      <Button
+        variant="quiet"
+        label="Review company settings"
         onPress={() => open(inSettings({ screen: 'Company' }))}
       />
     </Card>

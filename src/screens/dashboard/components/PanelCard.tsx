@@ -7,18 +7,12 @@ import { useOpenPlace } from '../../../navigation/places';
 import { space } from '../../../theme/theme';
 import type { TitledPanel } from '../panels/panel';
 
-interface Props {
-  panel: TitledPanel;
-  /** Takes up the rest of its column. */
-  last: boolean;
-}
-
-export function PanelCard({ panel, last }: Props): ReactElement {
+export function PanelCard({ panel }: { panel: TitledPanel }): ReactElement {
   const open = useOpenPlace();
   const { title, aside, rows, total, allClear, place } = panel;
   const unlisted = total - rows.length;
   return (
-    <Card flush heading={title} aside={total > 0 && aside} style={last && styles.grow}>
+    <Card flush heading={title} aside={total > 0 && aside}>
       {rows.map(({ id, place: target, ...row }) => (
         <Row key={id} {...row} onPress={() => open(target)} />
       ))}
@@ -48,6 +42,5 @@ export function PanelCard({ panel, last }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
   more: { padding: space.md, textAlign: 'center' },
 });

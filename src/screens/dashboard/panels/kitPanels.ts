@@ -53,7 +53,8 @@ export function kitsOut(outlook: Outlook): PanelContent {
   const out = statuses.filter(({ checkedOut }) => checkedOut);
   const isAnyPacked = statuses.some(({ condition }) => condition !== 'empty');
   return {
-    ...firstRows(out, (status) => rowOfKit(status, outlook)),
+    // Until a kit is packed, the empty ones are listed as the next thing to do.
+    ...firstRows(isAnyPacked ? out : statuses, (status) => rowOfKit(status, outlook)),
     aside: `${out.length} of ${statuses.length} checked out`,
     allClear: isAnyPacked ? 'None is checked out' : 'None is packed yet',
     place: inCustody({ screen: 'Kits' }),
