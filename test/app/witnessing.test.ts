@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { World } from '../../core/test/custody/world';
 import { numberRange } from '../../src/screens/receive/numberRange';
+import { withSeals } from '../../src/screens/witnessing/logic/entries';
 import { UNTOUCHED } from '../../src/screens/witnessing/logic/flowState';
 import { progressOf } from '../../src/screens/witnessing/logic/progress';
 import { attest, statementText } from '../../src/screens/witnessing/logic/statement';
@@ -101,6 +102,17 @@ describe('a blind count', () => {
     expect(counted.entries).toMatchObject([{ countedQty: 0 }, { countedQty: 90 }]);
     expect(statementText(counted.actor.statement)).toBe('I counted 90 tablets of oxycodone.');
   });
+});
+
+test('a split-off part is recorded as typed when its source’s seal was typed', () => {
+  const world = new World();
+  const tray = receive(world, { qty: 25 });
+  const seals = { [tray.id]: { code: tray.bagSeal, typed: true } };
+  const [, transfer] = withSeals(world.facts('chief', world.now), seals, [
+    { type: 'split', ...placeOf(tray), qty: 4, newItemId: 'part', newSeal: 'VT-1' },
+    { type: 'transfer_out', ...placeOf(tray), itemId: 'part' },
+  ]);
+  expect(transfer).toMatchObject({ scannedSeal: 'VT-1', sealTyped: true });
 });
 
 test('filling a box from a tray asks for the tray’s seal and the box’s count', () => {

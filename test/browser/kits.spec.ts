@@ -7,6 +7,7 @@ import {
   button,
   choose,
   closeReceipt,
+  describeLoss,
   enterCount,
   enterSeal,
   field,
@@ -75,6 +76,48 @@ test('a new pouch is filled, packed and unpacked offline, and it all arrives', a
   ]);
   expect(await custody.current(early)).toMatchObject({ kitId: null, state: 'in_stock' });
   expect((await admin.read('/custody-events?flag=seal_mismatch')).rows).toEqual([]);
+});
+
+test('Check out with no packed pouch links to the pouches', async ({ page, custody }) => {
+  await custody.receive();
+  await openSignedIn(page, custody.admin);
+
+  await openInCustody(page, 'Check out');
+  // A scan that matches nothing must not trigger the confirmation before leaving.
+  await enterSeal(page, 'UNKNOWN');
+  await button(page, /No pouch is packed/).click();
+  await expect(page.getByRole('heading', { name: 'Pouches', level: 1 })).toBeVisible();
+});
+
+test('another item’s label is not treated as a seal mismatch', async ({ page, custody }) => {
+  await custody.packKit([await custody.receive({ qty: 1 })], 'Pouch 9');
+  await custody.receive({ bagSeal: 'F-2', qty: 1, unsealed: true });
+  await openSignedIn(page, custody.admin);
+
+  await openKit(page, 'Pouches', 'Pouch 9');
+  await button(page, 'Hand over').click();
+  await enterSeal(page, 'F-2');
+  await expect(page.getByText('F-2 is another item')).toBeVisible();
+});
+
+test('a vial that broke in a pouch is chosen by its label, and a reseal is offered', async ({
+  page,
+  custody,
+}) => {
+  const receiveVial = (bagSeal: string) => custody.receive({ bagSeal, qty: 1, unsealed: true });
+  const [intact, broken] = [await receiveVial('F-1'), await receiveVial('F-2')];
+  const { kit } = await custody.packKit([intact, broken], 'Pouch 9');
+  await openSignedIn(page, custody.admin);
+
+  await button(page, 'Record loss').click();
+  await enterSeal(page, kit.seal);
+  await expect(page.getByRole('heading', { name: 'Which item?' })).toBeVisible();
+  await describeLoss(page, { seal: 'F-2', kind: 'Breakage', qty: 1, reason: 'Dropped' });
+  await signAs(page, custody.admin);
+  await signAs(page, custody.medic, 'Record breakage');
+  await expect(button(page, 'Reseal Pouch 9')).toBeVisible();
+  await closeReceipt(page);
+  expect(await custody.current(broken)).toMatchObject({ state: 'broken' });
 });
 
 test('a pouch whose holder is away is topped up, counted under its seal and emptied', async ({

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useFormFields } from '../../components/shared';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import type { RootRoutes } from '../../navigation/routes';
+import { LooseEnds } from '../doses/components/LooseEnds';
 import {
   attest,
   nameInSentence,
@@ -73,7 +74,10 @@ export function RecordLossScreen({
             attest`${kind.witness?.(what, actorName)}${counted && attest` I counted ${counted} left.`}`,
         },
         confirmLabel: kind.confirmLabel,
-        receipt: { title: `${units} ${kind.outcome}` },
+        receipt: {
+          title: `${units} ${kind.outcome}`,
+          followUp: (changes) => <LooseEnds changes={changes} />,
+        },
         dirty: form.dirty,
       }}
     />

@@ -18,9 +18,14 @@ export function wantWords(
   return { title: drug ? drugLabel(drug) : '', value: quantityText(qty, drug?.form ?? 'unit') };
 }
 
+/** "lot 39-118 · expires Mar 31, 2028" */
+export function getLotText({ lotNo, expiry }: Item): string {
+  return dotted(`lot ${lotNo}`, `expires ${dateText(expiry)}`);
+}
+
 /** "S-0412 · lot 39-118 · expires Mar 31, 2028" */
-export function shelfWords({ bagSeal, lotNo, expiry }: Item): string {
-  return dotted(bagSeal, `lot ${lotNo}`, `expires ${dateText(expiry)}`);
+export function shelfWords(item: Item): string {
+  return dotted(item.bagSeal, getLotText(item));
 }
 
 /** "Fentanyl · Ketamine · Lorazepam · 2 more". It omits balances, since a unit's count is blind. */

@@ -38,7 +38,7 @@ export function useResealing(opened: Item[]): Resealing {
     body: next && (
       <StepPane
         title={title}
-        hint={`Scan a new seal for what stays in ${next.bagSeal}.`}
+        hint={`Scan a new seal for what stays in ${next.bagSeal}. Put it on after the count.`}
         secondary={<Button variant="secondary" label="Reseal later" onPress={leaveTheRest} />}
       >
         <NewSealScanner

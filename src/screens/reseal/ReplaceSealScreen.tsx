@@ -80,7 +80,7 @@ export function ReplaceSealScreen({
               summary: oldSeal?.code ?? 'Missing or unreadable',
               done: oldSeal !== undefined,
               reopen: () => setOldSeal(undefined),
-              body: <OldSealStep onFound={setOldSeal} />,
+              body: <OldSealStep title={`Scan the old ${sealWord}`} onFound={setOldSeal} />,
             },
           {
             key: 'reason',

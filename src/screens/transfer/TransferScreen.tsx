@@ -30,7 +30,12 @@ export function TransferScreen({
 }: NativeStackScreenProps<RootRoutes, 'Transfer'>): ReactElement {
   const ledger = useLedger();
   const flow = useFlow();
-  const { stock, step } = useStock(flow, params, { move: 'transfer_out', kits: 'whole' });
+  const { stock, step } = useStock(flow, params, {
+    move: 'transfer_out',
+    kits: 'whole',
+    listsKitsOnly:
+      params?.purpose !== undefined && ledger.company.policy.capabilities.includes('kits'),
+  });
   const destination = useDestination(stock, params?.purpose);
   const { faceToFace, toStaffId, toUnitId, words: to } = destination;
 

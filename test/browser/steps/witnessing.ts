@@ -19,7 +19,8 @@ export const field = (page: Page, name: string | RegExp) =>
 
 export const clickContinue = (page: Page) => button(page, 'Continue').click();
 
-export const enterSeal = (page: Page, seal: string) => typeCode(field(page, 'Seal number'), seal);
+export const enterSeal = (page: Page, seal: string) =>
+  typeCode(field(page, /^(Seal|Label) number$/), seal);
 
 export const showBadge = (page: Page, { badge }: { badge: string }) =>
   typeCode(field(page, 'Badge code'), badge);

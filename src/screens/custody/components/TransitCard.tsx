@@ -29,13 +29,13 @@ function ShipmentRow({ items }: { items: Item[] }): ReactElement | null {
 
   return (
     <Row
-      title={contentsOf(items, ledger)}
-      subtitle={`From ${holderWords(ledger, first.custodianId, first.unitId)} to ${to}`}
+      title={`To ${to}`}
+      subtitle={`${contentsOf(items, ledger)}, from ${holderWords(ledger, first.custodianId, first.unitId)}`}
     >
       <Inline>
         <Text variant="caption">
           {dotted(
-            seals.size > 1 ? countText(seals.size, 'seal') : [...seals][0],
+            seals.size > 1 ? countText(seals.size, 'item') : [...seals][0],
             `sent ${agoText(first.releasedAt, now)}`,
           )}
         </Text>

@@ -29,6 +29,10 @@ export function FillToPar({ kit }: { kit: Kit }): ReactElement {
     [wants, source.stock, drugs, today],
   );
   const canPick = list.picks.length > 0;
+  const shortageMessage =
+    source.options.length > 1
+      ? 'None of this is in stock there. Choose another unit, or receive some.'
+      : 'None of this is in stock. Receive some first.';
 
   return (
     <PackingFlow
@@ -40,9 +44,7 @@ export function FillToPar({ kit }: { kit: Kit }): ReactElement {
       choosing={{
         title: 'Take these from stock',
         hint: 'The earliest expiry goes first.',
-        problem: canPick
-          ? null
-          : 'None of this is in stock there. Choose another unit, or receive some.',
+        problem: canPick ? null : shortageMessage,
         secondary: !canPick && (
           <Button
             variant="secondary"
@@ -54,13 +56,14 @@ export function FillToPar({ kit }: { kit: Kit }): ReactElement {
         validate: () => canPick,
         children: (
           <>
-            <Select
-              label="Take from"
-              options={source.options}
-              emptyMessage="No unit has loose stock. Receive some first."
-              value={source.unitId}
-              onChange={source.choose}
-            />
+            {source.unitId !== undefined && (
+              <Select
+                label="Take from"
+                options={source.options}
+                value={source.unitId}
+                onChange={source.choose}
+              />
+            )}
             <Card flush>
               <PickRows {...list} />
             </Card>

@@ -1,10 +1,12 @@
 import type { Entry } from '@vialtrail/core/contract/actions';
 import type { Item, Kit } from '@vialtrail/core/contract/stock';
 import { ownLabel, sealKey } from '@vialtrail/core/custody/seals';
+import { midSentence } from '@vialtrail/core/words/phrases';
 import { useState } from 'react';
 
 import type { Scan } from '../../../components/capture/Scanner';
 import { Notice } from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
 import { OldSealStep } from '../../reseal/components/OldSealStep';
 import { type Flow, NewSealScanner, type OwnStep, placeOf, StepPane } from '../../witnessing';
 import { isShut } from '../kitEntries';
@@ -19,6 +21,7 @@ interface KitSeal {
 
 /** Checks a kit's seal before it is cut, and puts a new one on what the kit then holds. */
 export function useKitSeal(flow: Flow, kit: Kit): KitSeal {
+  const kitWord = midSentence(useLedger().company.policy.words.kit);
   const [found, setFound] = useState<Scan | null>();
   const [newSeal, setNewSeal] = useState<Scan>();
   const shut = isShut(kit);
@@ -27,7 +30,7 @@ export function useKitSeal(flow: Flow, kit: Kit): KitSeal {
 
   const opening: OwnStep = {
     key: 'old seal',
-    title: 'Old seal',
+    title: `Old ${kitWord} seal`,
     icon: 'lock-open',
     summary: found
       ? `${found.code} ${mismatch ? 'doesn’t match' : 'matches'}`
@@ -35,7 +38,7 @@ export function useKitSeal(flow: Flow, kit: Kit): KitSeal {
     done: found !== undefined,
     flagged: mismatch,
     reopen: scanAgain,
-    body: <OldSealStep onFound={setFound} />,
+    body: <OldSealStep title={`Scan the ${kitWord}’s old seal`} onFound={setFound} />,
   };
 
   return {
@@ -43,7 +46,7 @@ export function useKitSeal(flow: Flow, kit: Kit): KitSeal {
     code: newSeal?.code,
     closing: (taken = []) => ({
       key: 'new seal',
-      title: 'New seal',
+      title: `New ${kitWord} seal`,
       icon: 'lock-closed',
       summary: newSeal?.code,
       done: newSeal !== undefined,

@@ -57,7 +57,7 @@ export function LossStep({ form, item, drugForm }: Props): ReactElement {
         <Notice
           tone={isDue ? 'blue' : 'amber'}
           title={`${isDue ? 'It expired on' : 'It is still good through'} ${dateText(item.expiry)}`}
-          message="All of it becomes unusable for good. It stays on hand, and in every count, until it is disposed of."
+          message="Once confirmed, none of it can be used. It stays on hand, and in every count, until it is disposed of."
         />
       ) : (
         <FieldRow>

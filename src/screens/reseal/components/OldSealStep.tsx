@@ -4,10 +4,15 @@ import { type Scan, Scanner } from '../../../components/capture/Scanner';
 import { Button } from '../../../components/shared';
 import { asSeal, StepPane } from '../../witnessing';
 
-export function OldSealStep({ onFound }: { onFound: (seal: Scan | null) => void }): ReactElement {
+interface Props {
+  title: string;
+  onFound: (seal: Scan | null) => void;
+}
+
+export function OldSealStep({ title, onFound }: Props): ReactElement {
   return (
     <StepPane
-      title="Scan the old seal"
+      title={title}
       hint="The number that you find is kept, even if it is not the one on the record."
       secondary={
         <Button

@@ -1,28 +1,45 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { refusal } from '@vialtrail/core/custody/refusals';
 import { sealKey } from '@vialtrail/core/custody/seals';
-import { dotted } from '@vialtrail/core/words/phrases';
+import { capitalised, dotted } from '@vialtrail/core/words/phrases';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 
 import { type Scan, Scanner } from '../../../components/capture/Scanner';
-import { Button, Card, ChoiceSheet, FactsStrip, Notice, Row } from '../../../components/shared';
+import {
+  Button,
+  Card,
+  ChoiceSheet,
+  FactsStrip,
+  Notice,
+  Row,
+  TruncatedRows,
+} from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import type { Flow } from '../hooks/useFlow';
-import { asSeal, getCommonSealWord, type Stock, stockById, whereabouts } from '../logic/stock';
+import {
+  asSeal,
+  findStockBySeal,
+  getCommonSealWord,
+  type Stock,
+  stockById,
+  whereabouts,
+} from '../logic/stock';
 
 import { StepPane } from './StepPane';
 
-const MOST_LISTED = 30;
+const PAGE_SIZE = 30;
 
 /** Checks the seal of each of the stock that is still `awaited`, in any order. */
 export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): ReactElement {
   const ledger = useLedger();
   const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);
+  const [error, setError] = useState<string | null>(null);
   const resealing = useRef<Stock | null>(null);
   const { straySeal, update } = flow;
   const only = awaited.length === 1 ? awaited[0] : undefined;
   const sealWord = getCommonSealWord(awaited);
+  const isOneBag = only?.kit === null && sealWord === 'seal';
 
   // Back from Replace seal, the seal that was just put on before a witness needs no second scan.
   useFocusEffect(
@@ -49,9 +66,15 @@ export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): R
     const scan = asSeal(raw);
     const isScanned = (seal?: string | null): boolean => sealKey(seal ?? '') === sealKey(scan.code);
     const match = awaited.find(({ seal }) => isScanned(seal));
-    if (match) update(({ seals }) => ({ seals: { ...seals, [match.id]: scan } }));
-    else if (!Object.values(flow.seals).some((seal) => isScanned(seal?.code)))
-      update(() => ({ straySeal: scan }));
+    setError(null);
+    if (match) return update(({ seals }) => ({ seals: { ...seals, [match.id]: scan } }));
+    if (Object.values(flow.seals).some((seal) => isScanned(seal?.code))) return;
+    // A badge or another item's label is a wrong scan, not a sign of tampering.
+    if (ledger.staffByBadge(scan.code))
+      return setError(`That is a badge. Scan the ${sealWord} first.`);
+    if (findStockBySeal(ledger, scan.code)?.sealWord === 'label')
+      return setError(`${scan.code} is another item. Scan ${only?.seal ?? 'one from the list'}.`);
+    update(() => ({ straySeal: scan }));
   };
 
   const chooser = choosing && (
@@ -89,6 +112,7 @@ export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): R
         <FactsStrip
           facts={[
             { label: 'Scanned', value: straySeal.code, tone: 'red' },
+            { label: 'Belongs to', value: findStockBySeal(ledger, straySeal.code)?.name },
             { label: 'On the record', value: only?.seal },
           ]}
         />
@@ -103,7 +127,7 @@ export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): R
 
   return (
     <StepPane
-      title={`Scan ${only ? 'the' : 'each'} ${sealWord}`}
+      title={isOneBag ? 'Scan the bag’s seal' : `Scan ${only ? 'the' : 'each'} ${sealWord}`}
       hint={only ? dotted(only.name, !only.kit && whereabouts(ledger, only)) : 'In any order.'}
       secondary={
         <Button
@@ -114,12 +138,21 @@ export function SealStep({ flow, awaited }: { flow: Flow; awaited: Stock[] }): R
         />
       }
     >
-      <Scanner label="Seal number" compact={!only} onScan={read} />
+      <Scanner
+        label={`${capitalised(sealWord)} number`}
+        compact={!only}
+        error={error}
+        onScan={read}
+      />
       {!only && (
         <Card flush heading="Still to scan" aside={String(awaited.length)}>
-          {awaited.slice(0, MOST_LISTED).map((stock) => (
-            <Row key={stock.id} title={stock.name} subtitle={whereabouts(ledger, stock)} />
-          ))}
+          <TruncatedRows
+            rows={awaited}
+            pageSize={PAGE_SIZE}
+            renderRow={(stock) => (
+              <Row key={stock.id} title={stock.name} subtitle={whereabouts(ledger, stock)} />
+            )}
+          />
         </Card>
       )}
       {chooser}

@@ -1,25 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
-import { byEarliestExpiry } from '@vialtrail/core/stock/picking';
 import { isRecalled } from '@vialtrail/core/stock/recalls';
 import { dotted } from '@vialtrail/core/words/phrases';
 import { type ReactElement, useState } from 'react';
 
 import { type Scan, Scanner } from '../../../components/capture/Scanner';
-import { sortedBy } from '../../../components/directory/sortedBy';
-import { Button, Card, type Choice, ChoiceSheet, Row } from '../../../components/shared';
-import { RECALLED_PILL } from '../../../components/stock/pills';
+import { Button, type Choice, ChoiceSheet } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
-import { shelfWords } from '../../picking/pickWords';
 import type { Flow } from '../hooks/useFlow';
 import { asSeal, type Stock, stockById, whereabouts } from '../logic/stock';
 
+import { NoStockNotice } from './NoStockNotice';
 import { StepPane } from './StepPane';
 
 interface Props {
   flow: Flow;
-  /** A kit from which one item is still to be chosen. */
-  openKit: Stock | null;
   listsKits: boolean;
+  listsLoose: boolean;
   listsPacked: boolean;
   obstacleOf: (id: string) => string | null;
   onChoose: (id: string, scan?: Scan) => void;
@@ -27,14 +22,13 @@ interface Props {
 
 export function StockStep({
   flow,
-  openKit,
   listsKits,
+  listsLoose,
   listsPacked,
   obstacleOf,
   onChoose,
 }: Props): ReactElement {
   const ledger = useLedger();
-  const { navigate } = useNavigation();
   const [problem, setProblem] = useState<string | null>(null);
   const [listing, setListing] = useState(false);
   const { capabilities, words } = ledger.company.policy;
@@ -63,33 +57,10 @@ export function StockStep({
     if (found && !obstacle) onChoose(found.id, scan);
   };
 
-  if (openKit) {
-    const contents = [...openKit.items]
-      .sort(byEarliestExpiry)
-      .flatMap(({ id }) => stockById(ledger, id) ?? []);
-    return (
-      <StepPane title="Which item?" hint={`Choose one from ${openKit.name}.`}>
-        <Card flush>
-          {sortedBy(contents, ({ name }) => name).map((stock) => (
-            <Row
-              key={stock.id}
-              title={stock.name}
-              subtitle={obstacleOf(stock.id) ?? shelfWords(stock.items[0])}
-              pill={hasRecall(stock) ? RECALLED_PILL : undefined}
-              chevron
-              disabled={obstacleOf(stock.id) !== null}
-              onPress={() => onChoose(stock.id)}
-            />
-          ))}
-        </Card>
-      </StepPane>
-    );
-  }
-
   return (
     <StepPane
       title="Scan the seal"
-      hint={`The seal or label on the ${capabilities.includes('kits') ? `bag or ${words.kit}` : 'stock'} says what it is and who holds it.`}
+      hint={`Use the seal or label on the ${capabilities.includes('kits') ? `bag or ${words.kit}` : 'stock'}.`}
       secondary={
         <Button
           variant="secondary"
@@ -99,6 +70,7 @@ export function StockStep({
         />
       }
     >
+      <NoStockNotice expectsKit={!listsLoose} />
       <Scanner label="Seal number" error={problem} onScan={read} />
       {listing && (
         <ChoiceSheet
@@ -106,15 +78,10 @@ export function StockStep({
           options={[
             ...choicesAmong(listsKits ? [...ledger.kits.values()] : []),
             ...choicesAmong(
-              [...ledger.items.values()].filter((item) => listsPacked || !item.kitId),
+              [...ledger.items.values()].filter((item) => (item.kitId ? listsPacked : listsLoose)),
             ),
           ]}
-          emptyMessage="No stock on hand can be used for this. Receive some first."
-          action={
-            ledger.items.size === 0
-              ? { label: 'Receive stock', icon: 'add', onPress: () => navigate('Receive') }
-              : undefined
-          }
+          emptyMessage="No stock on hand can be used for this."
           onChange={(id) => onChoose(id)}
           onClose={() => setListing(false)}
         />

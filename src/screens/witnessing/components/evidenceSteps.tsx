@@ -1,12 +1,17 @@
 // The steps that gather what the rules require.
-import { countText } from '@vialtrail/core/words/quantities';
-
 import type { Flow } from '../hooks/useFlow';
 import type { ActionPlan, FlowStep } from '../logic/plan';
 import type { PlannedPart, Progress } from '../logic/progress';
 import { signerOf } from '../logic/signers';
 import { getCommonSealWord } from '../logic/stock';
-import { countVerdict, type Figures, mismatchesIn, nextQuestion, type Round } from '../logic/tally';
+import {
+  countVerdict,
+  type Figures,
+  getAllMatchText,
+  mismatchesIn,
+  nextQuestion,
+  type Round,
+} from '../logic/tally';
 
 import { BadgeStep } from './BadgeStep';
 import { CountStep } from './CountStep';
@@ -23,7 +28,7 @@ export function sealStep(flow: Flow, { toScan }: Progress): FlowStep | null {
     key: 'seals',
     title: second ? `Scan the ${sealWord}s` : `Scan the ${sealWord}`,
     icon: 'scan',
-    summary: second ? `All ${countText(stocks.length, sealWord)} match` : `${first.seal} matches`,
+    summary: second ? getAllMatchText(stocks.length, `${sealWord}s`) : `${first.seal} matches`,
     done: awaited.length === 0,
     body: <SealStep flow={flow} awaited={awaited} />,
   };

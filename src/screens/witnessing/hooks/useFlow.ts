@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Picture } from '../../../device/device';
 import { useLedger } from '../../../hooks/ledger/useLedger';
@@ -61,7 +62,8 @@ export function useFlow(): Flow {
   return {
     ...state,
     ...standingScans(state, ledger),
-    touched: state !== UNTOUCHED,
+    // A scan that matched nothing is no work to lose.
+    touched: !shallow({ ...state, straySeal: null }, UNTOUCHED),
     stage,
     failure,
     idFor,

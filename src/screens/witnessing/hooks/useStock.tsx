@@ -1,10 +1,12 @@
 import { type Move, obstacleTo } from '@vialtrail/core/custody/conditions';
 import { type ClashCode, refusal } from '@vialtrail/core/custody/refusals';
+import { capitalised } from '@vialtrail/core/words/phrases';
 import { useState } from 'react';
 
 import type { Scan } from '../../../components/capture/Scanner';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import type { StockTarget } from '../../../navigation/routes';
+import { KitItemStep } from '../components/KitItemStep';
 import { StockStep } from '../components/StockStep';
 import { hasSignedOrCounted, UNTOUCHED } from '../logic/flowState';
 import type { OwnStep } from '../logic/plan';
@@ -17,18 +19,20 @@ const ADVICE: Partial<Record<ClashCode, string>> = {
   item_quarantined: 'Resolve its discrepancy first.',
 };
 
-interface Wanted {
+interface StockOptions {
   /** What will be done to it. Stock whose state forbids that is turned away. */
   move: Move;
   /** `whole`: a packed item means its kit. `items`: a kit means one item of it. `either`: as scanned. */
   kits: 'whole' | 'items' | 'either';
+  /** Omits loose items from the list. They can still be scanned. */
+  listsKitsOnly?: boolean;
 }
 
 /** The stock that a flow is about, and the step that finds it where the route named none. */
 export function useStock(
   flow: Flow,
   target: StockTarget | undefined,
-  { move, kits }: Wanted,
+  { move, kits, listsKitsOnly = false }: StockOptions,
 ): { stock: Stock | null; step: OwnStep | null } {
   const ledger = useLedger();
   const targetId = target?.itemId ?? target?.kitId;
@@ -45,7 +49,10 @@ export function useStock(
   const checked = move === 'administered' || move === 'dispensed' ? 'split' : move;
   const obstacleOf = (id: string): string | null => {
     const found = stockFor(id);
-    if (!found) return `That ${ledger.company.policy.words.kit} is empty`;
+    if (!found) {
+      const kitsTitle = capitalised(ledger.company.policy.words.kits);
+      return `${ledger.kits.get(id)?.name} is empty, so there is nothing to sign for. Fill it under Custody, ${kitsTitle}.`;
+    }
     if (kits === 'items' && found.kit) return null;
     const obstacle = found.items.map((item) => obstacleTo(checked, item)).find(Boolean);
     return obstacle ? `${refusal(obstacle).message}. ${ADVICE[obstacle] ?? ''}`.trim() : null;
@@ -71,11 +78,18 @@ export function useStock(
       summary: scan ? `${scan.code} matches` : stock?.name,
       done: stock !== null,
       reopen: hasSignedOrCounted(flow) ? undefined : startOver,
-      body: (
+      body: openKit ? (
+        <KitItemStep
+          kit={openKit}
+          obstacleOf={obstacleOf}
+          onChoose={choose}
+          onScanAgain={targetId ? undefined : startOver}
+        />
+      ) : (
         <StockStep
           flow={flow}
-          openKit={openKit}
           listsKits={kits !== 'items'}
+          listsLoose={!listsKitsOnly}
           listsPacked={kits !== 'whole'}
           obstacleOf={obstacleOf}
           onChoose={choose}

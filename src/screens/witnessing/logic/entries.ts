@@ -38,15 +38,17 @@ export function stockToScan(
 }
 
 export function withSeals(ledger: Ledger, seals: Seals, entries: Entry[]): Entry[] {
-  const splitOff = new Map(
-    entries.flatMap((entry) => (entry.type === 'split' ? [[entry.newItemId, entry.newSeal]] : [])),
+  const splitsByNewItemId = new Map(
+    entries.flatMap((entry) => (entry.type === 'split' ? [[entry.newItemId, entry]] : [])),
   );
   return entries.map((entry) => {
     if (entry.type === 'received' || entry.scannedSeal) return entry;
-    const scan = seals[sealBearer(ledger, seals, entry)];
+    // A part that this action splits off is never scanned itself. Its evidence is its source's scan.
+    const split = splitsByNewItemId.get(entry.itemId);
+    const scan = seals[sealBearer(ledger, seals, split ?? entry)];
     return {
       ...entry,
-      scannedSeal: scan?.code ?? splitOff.get(entry.itemId),
+      scannedSeal: split?.newSeal ?? scan?.code,
       sealTyped: entry.sealTyped || scan?.typed,
     };
   });

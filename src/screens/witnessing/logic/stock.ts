@@ -40,6 +40,12 @@ export function stockById({ items, kits, drugs }: Holdings, id: string): Stock |
   };
 }
 
+/** The item or kit that has this seal or label on the record. */
+export function findStockBySeal(ledger: Ledger, code: string): Stock | null {
+  const found = ledger.itemBySeal(code) ?? ledger.kitBySeal(code);
+  return found ? stockById(ledger, found.id) : null;
+}
+
 /** The fields of an entry that say where this device believes the item is. */
 export function placeOf(item: Item): { itemId: string; fromUnitId: string; fromStaffId: string } {
   return { itemId: item.id, fromUnitId: item.unitId, fromStaffId: item.custodianId };
@@ -50,11 +56,11 @@ export function whereabouts(
   { units, staff }: Pick<Ledger, 'units' | 'staff'>,
   { seal, sealWord, kit, items: [item] }: Stock,
 ): string {
+  const holder = dotted(units.get(item.unitId)?.name, staff.get(item.custodianId)?.name);
   return dotted(
     seal && `${capitalised(sealWord)} ${seal}`,
     !kit && `lot ${item.lotNo}`,
-    units.get(item.unitId)?.name,
-    staff.get(item.custodianId)?.name,
+    item.releasedAt ? 'in transit' : holder,
   );
 }
 

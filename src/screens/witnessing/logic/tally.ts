@@ -110,11 +110,16 @@ export function countedWords(counts: Iterable<ItemCount>): string {
   );
 }
 
+/** "Both seals match", "All 4 drugs match" */
+export function getAllMatchText(count: number, pluralNoun: string): string {
+  return `${count === 2 ? 'Both' : `All ${numberText(count)}`} ${pluralNoun} match`;
+}
+
 /** "Count matches", "All 4 drugs match", "1 drug doesn’t match" */
 export function countVerdict(counts: ItemCount[]): string {
   const drugsIn = (some: ItemCount[]): number => new Set(some.map(({ drugId }) => drugId)).size;
   const off = drugsIn(counts.filter(({ counted, balance }) => counted !== balance));
   if (drugsIn(counts) === 1) return off ? 'Count doesn’t match' : 'Count matches';
-  if (off === 0) return `All ${drugsIn(counts)} drugs match`;
+  if (off === 0) return getAllMatchText(drugsIn(counts), 'drugs');
   return countText(off, 'drug doesn’t match', 'drugs don’t match');
 }
