@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 
-import { breakage, type Custody } from '../../server/test/support/custody';
+import { breakage, type Custody, handOver } from '../../server/test/support/custody';
 import { signed } from '../app/support/work';
 
 import { test } from './steps/equipped';
@@ -10,6 +10,7 @@ import {
   button,
   choose,
   closeReceipt,
+  currentStep,
   describeLoss,
   enterCount,
   field,
@@ -166,6 +167,31 @@ test('two tablets hand over one bag offline, and the second is held and reviewed
   await closeReceipt(second);
   await expect(button(second, /needs attention/)).toBeHidden();
   expect(await custody.current(bag)).toMatchObject({ state: 'in_stock', custodianId: partner.id });
+});
+
+test('the receipt of a held action does not read as saved once it is dismissed', async ({
+  page,
+  context,
+  custody,
+}) => {
+  const { admin, medic, partner } = custody;
+  const bag = await custody.receive();
+  await signInAndGoOffline(page, admin);
+  await custody.record(handOver(bag, partner), { witness: partner });
+  await button(page, 'Record loss').click();
+  await describeLoss(page, { seal: bag.bagSeal, kind: 'Breakage', qty: 1, reason: 'Dropped' });
+  await signAs(page, admin);
+  await signAs(page, medic, 'Record breakage');
+  await expect(currentStep(page).getByText('Pending sync')).toBeVisible();
+  await context.setOffline(false);
+  await expect(currentStep(page).getByText('Held for review')).toBeVisible();
+
+  const [discrepancy] = (await admin.read('/discrepancies')).rows;
+  await custody.resolve(discrepancy.id, { heldAction: 'dismiss' });
+  await page.waitForFunction(
+    () => !Object.keys(localStorage).some((key) => key.startsWith('outbox/')),
+  );
+  await expect(currentStep(page).getByText('This is not on the record')).toBeVisible();
 });
 
 test('50 waiting actions outlast restarts, and each arrives once, in order', async ({

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Changes } from '@vialtrail/core/custody/decision';
 import { countText } from '@vialtrail/core/words/quantities';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -15,6 +15,7 @@ import {
   Text,
   useIsWide,
 } from '../../../components/shared';
+import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useOutbox } from '../../../hooks/outbox/useOutbox';
 import { inCustody, useOpenPlace } from '../../../navigation/places';
 import type { Parcel } from '../../../sync/outbox/parcel';
@@ -31,6 +32,14 @@ const STANDINGS: Record<Parcel['status'], { label: string; icon: IconName; tone:
   refused: { label: 'Refused by the server', icon: 'close', tone: 'red' },
 };
 
+/** A held parcel is kept after it leaves the outbox, since its reviewer may have dismissed it. */
+function useParcel(workId: string): Parcel | undefined {
+  const parcel = useOutbox().parcels.find(({ id }) => id === workId);
+  const [heldParcel, setHeldParcel] = useState<Parcel>();
+  if (parcel?.status === 'held' && !heldParcel) setHeldParcel(parcel);
+  return parcel ?? heldParcel;
+}
+
 interface Props {
   workId: string;
   plan: ReceiptPlan;
@@ -42,14 +51,15 @@ export function Receipt({ workId, plan, changes }: Props): ReactElement {
   const navigation = useNavigation();
   const openPlace = useOpenPlace();
   const wide = useIsWide();
-  const parcel = useOutbox().parcels.find(({ id }) => id === workId);
+  const ledger = useLedger();
+  const parcel = useParcel(workId);
   const status = parcel?.status ?? 'recorded';
   const { label, icon, tone } = STANDINGS[status];
   const stands = status === 'recorded' || status === 'waiting';
   const opened = changes.discrepancies.filter((discrepancy) => discrepancy.status === 'open');
-  const items = changes.items.filter(
-    (item) => item.openDiscrepancies > 0 || (plan.lists?.(item) ?? true),
-  );
+  const items = changes.items
+    .filter((item) => item.openDiscrepancies > 0 || (plan.lists?.(item) ?? true))
+    .map((item) => ledger.items.get(item.id) ?? item);
   const hasDiscrepancy = stands && opened.length > 0;
 
   const review = (discrepancyId?: string): void =>
