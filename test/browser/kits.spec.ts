@@ -133,6 +133,9 @@ test('a pouch whose holder is away is topped up, counted under its seal and empt
   await openKit(page, 'Pouches', 'Pouch 9');
   await moreActions(page, 'Pack');
   await typeCode(field(page, 'Seal or label'), 'T-1');
+  await field(page, /T-1$/).fill('2.5');
+  await clickContinue(page);
+  await expect(page.getByText('Take at least 1 of each')).toBeVisible();
   await field(page, /T-1$/).fill('11');
   await clickContinue(page);
   await expect(page.getByText('That is more than the record holds')).toBeVisible();

@@ -9,6 +9,7 @@ interface Props {
   /** What is counted, such as "vials". */
   suffix: string;
   placeholder?: string;
+  malformedValue?: number;
   value: number | null;
   onChange: (value: number | null) => void;
   onRemove: () => void;

@@ -11,13 +11,24 @@ interface Props extends Omit<TextFieldProps, 'value' | 'onChange'> {
   value: number | null;
   onChange: (value: number | null) => void;
   decimal?: boolean;
+  /** Reported instead of null for malformed text, where null has a meaning such as "all of it". */
+  malformedValue?: number;
 }
 
-export function NumberField({ value, onChange, decimal, error, ...rest }: Props): ReactElement {
+export function NumberField({
+  value,
+  onChange,
+  decimal,
+  malformedValue,
+  error,
+  ...rest
+}: Props): ReactElement {
   const [typed, setTyped] = useState('');
   const isWellFormed = (text: string): boolean => (decimal ? DECIMAL : WHOLE).test(text.trim());
-  const numberIn = (text: string): number | null =>
-    isWellFormed(text) && /\d/.test(text) ? Number(text.replace(',', '.')) : null;
+  const numberIn = (text: string): number | null => {
+    if (!isWellFormed(text)) return malformedValue ?? null;
+    return /\d/.test(text) ? Number(text.replace(',', '.')) : null;
+  };
   const text = numberIn(typed) === value ? typed : String(value ?? '');
   const advice = decimal
     ? 'Enter a number such as 2.5, with at most three decimals'

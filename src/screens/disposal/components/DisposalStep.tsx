@@ -115,6 +115,7 @@ export function DisposalStep({
           optional
           label="Quantity"
           placeholder="All of it"
+          malformedValue={0}
           suffix={formNoun(onlyDrug.form)}
           {...form.field('qty')}
         />

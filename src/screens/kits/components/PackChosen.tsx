@@ -105,6 +105,7 @@ export function PackChosen({ kit }: { kit: Kit }): ReactElement {
                 label={dotted(itemWords(item, ledger).title, item.bagSeal)}
                 suffix={formNoun(ledger.drugs.get(item.drugId)?.form ?? 'unit')}
                 placeholder="All of it"
+                malformedValue={0}
                 value={chosen[item.id] ?? null}
                 onChange={(qty) => put(item.id, qty)}
                 onRemove={() => remove(item.id)}
