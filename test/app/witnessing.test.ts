@@ -79,6 +79,14 @@ describe('a blind count', () => {
     expect(recounted.changes.discrepancies).toEqual([]);
   });
 
+  test('leaves an entry’s own note unchanged', () => {
+    const world = new World();
+    const bag = receive(world, { qty: 10 });
+    const waste = { type: 'wasted', ...placeOf(bag), qty: 1, note: 'Cloudy' };
+    const { entries } = countShelf(world, [waste], { [bag.id]: 9 });
+    expect(entries).toMatchObject([{ countedQty: 9, note: 'Cloudy' }]);
+  });
+
   test('is asked for again when a dose moves the book after it', () => {
     const world = new World();
     const bag = receive(world, { qty: 10 });

@@ -55,13 +55,13 @@ export function withSeals(ledger: Ledger, seals: Seals, entries: Entry[]): Entry
 }
 
 /** Only what was found can leave. Any shortage stays on the book, and so opens a discrepancy. */
-function disposalOf(entry: EntryOf<'disposed'>, { counted, first, note }: ItemCount): Entry {
+function disposalOf(entry: EntryOf<'disposed'>, { counted, first, recountNote }: ItemCount): Entry {
   const recount =
     first !== undefined && `Counted ${numberText(first)}, then ${numberText(counted)}`;
   const qty = Math.min(entry.qty, counted);
   const found = {
     countedQty: counted - qty,
-    note: dotted(entry.note, note, recount).slice(0, LIMITS.note) || undefined,
+    note: dotted(entry.note, recountNote, recount).slice(0, LIMITS.note) || undefined,
   };
   return qty > 0 ? { ...entry, ...found, qty } : { ...entry, ...found, type: 'count' };
 }
@@ -75,7 +75,7 @@ function withCount(entry: Entry, balanceAfter: number, count: ItemCount): Entry 
     ...entry,
     countedQty: shifted(count.counted),
     firstCountedQty: count.first === undefined ? undefined : shifted(count.first),
-    note: dotted(entry.note, count.note).slice(0, LIMITS.note) || undefined,
+    note: dotted(entry.note, count.recountNote).slice(0, LIMITS.note) || undefined,
   };
 }
 

@@ -64,7 +64,7 @@ export interface ItemCount extends Expectation {
   /** The first figure, where this item was counted twice. */
   first?: number;
   /** The first total of a drug that spans items, which no one item's figure can hold. */
-  note?: string;
+  recountNote?: string;
 }
 
 /** Each item's figure, by item id, from a finished count. */
@@ -75,11 +75,11 @@ export function itemCounts(expected: Expectation[], tally: Tally): Map<string, I
     if (again === undefined) return items.map((item) => ({ ...item, counted: item.balance }));
     if (items.length === 1) return [{ ...drug, counted: again, first }];
 
-    const note = `${drugLabel(drug)} in all: counted ${numberText(first)}, then ${numberText(again)}`;
+    const recountNote = `${drugLabel(drug)} in all: counted ${numberText(first)}, then ${numberText(again)}`;
     return items.map((item) => ({
       ...item,
       counted: again === drug.balance ? item.balance : (tally.byItem[item.itemId] ?? item.balance),
-      note,
+      recountNote,
     }));
   });
   return new Map(counts.map((count) => [count.itemId, count]));
