@@ -1,5 +1,6 @@
 import type { Kit } from '@vialtrail/core/contract/stock';
 import type { Picked } from '@vialtrail/core/stock/picking';
+import { midSentence } from '@vialtrail/core/words/phrases';
 import { countText } from '@vialtrail/core/words/quantities';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
@@ -94,7 +95,11 @@ export function PackingFlow({
             ...bags.entries,
           ];
         },
-        count: { first: true, pileOf: bags.pileOf, prompt: `Count what is in ${kit.name}` },
+        count: {
+          first: true,
+          pileOf: bags.pileOf,
+          prompt: `Count what is in the ${midSentence(ledger.company.policy.words.kit)}`,
+        },
         actor: {
           role: 'Packer',
           statement: ({ counted }) =>

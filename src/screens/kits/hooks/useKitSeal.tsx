@@ -53,8 +53,8 @@ export function useKitSeal(flow: Flow, kit: Kit): KitSeal {
       reopen: () => setNewSeal(undefined),
       body: (
         <StepPane
-          title={`Seal ${kit.name}`}
-          hint="Scan the new seal, and put it on once you have both counted."
+          title={`Scan the ${kitWord}’s new seal`}
+          hint="Put it on once you have both counted."
         >
           {mismatch && (
             <Notice
