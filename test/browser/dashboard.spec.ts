@@ -26,7 +26,7 @@ test("the dashboard follows the field, lists a leaver's stock and opens an actio
   await expect(row(/Fentanyl 75 mcg.*Missing: Run number/)).toBeVisible();
   await expect(row(/Morgan Medic.*Needs a holder/)).toBeVisible();
   await row(/75 mcg fentanyl given/).click();
-  await expect(page.getByRole('article', { name: '75 mcg given' })).toContainText('9 left');
+  await expect(page.getByRole('article', { name: '75 mcg given' })).toContainText('9 vials left');
 });
 
 test('a large delivery floods neither the feed nor an inventory that a flow covers', async ({

@@ -135,6 +135,6 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   head: { alignItems: 'center' },
-  centred: { textAlign: 'center' },
+  centred: { alignSelf: 'stretch', textAlign: 'center' },
   done: { minWidth: 140 },
 });

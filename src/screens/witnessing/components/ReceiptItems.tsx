@@ -71,7 +71,7 @@ export function ReceiptItems({ items, discrepancies }: Props): ReactElement {
   ];
 
   return (
-    <Card flush heading="Balance now">
+    <Card flush heading="These items now">
       <TruncatedRows
         rows={groups}
         renderRow={([key, group]) => (
