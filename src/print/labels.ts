@@ -1,7 +1,6 @@
 import type { Drug, Unit } from '@vialtrail/core/contract/directory';
 import type { Item } from '@vialtrail/core/contract/stock';
 import { dateText } from '@vialtrail/core/words/dates';
-import { drugLabel } from '@vialtrail/core/words/phrases';
 
 import { type Html, html } from './html';
 import { printPage } from './page';
@@ -9,6 +8,8 @@ import { qrSvg } from './qr';
 
 // The common US Letter sheet of thirty address labels, each 2⅝ by 1 inch.
 export const LABEL_SIDE_MARGIN = 13.5;
+/** A longer seal or lot number wraps, so its label uses smaller type to stay within one inch. */
+const MAX_SINGLE_LINE_LENGTH = 16;
 const CSS = `
   @page { size: letter; margin: 0.5in ${LABEL_SIDE_MARGIN}pt 0.4in; }
   main { width: 8.125in; font-size: 0; }
@@ -17,19 +18,22 @@ const CSS = `
   .qr { flex: none; width: 0.92in; height: 0.92in; }
   .text { min-width: 0; }
   .drug { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
-  b { display: block; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
-  .code { font-size: 10pt; font-weight: 700; }
+  .truncated { display: block; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
+  .code { font-size: 10pt; font-weight: 700; word-break: break-all; }
+  .compact, .compact .code { font-size: 6pt; line-height: 1.1; }
 `;
 
 async function labelOf(item: Item, drug?: Drug, destination?: Unit): Promise<Html> {
+  const isCompact = Math.max(item.bagSeal.length, item.lotNo.length) > MAX_SINGLE_LINE_LENGTH;
   return html`<div class="label">
     <div class="qr">${await qrSvg(item.bagSeal)}</div>
-    <div class="text">
+    <div class="text ${isCompact ? 'compact' : ''}">
       <div class="code">${item.bagSeal}</div>
-      <div class="drug">${drug && `${drugLabel(drug)} · C-${drug.schedule}`}</div>
+      <div class="drug">${drug?.name}</div>
+      <div class="truncated">${drug && `C-${drug.schedule} · ${drug.concentration}`}</div>
       <div>Lot ${item.lotNo}</div>
       <div>Expires ${dateText(item.expiry)}</div>
-      <b>${destination && `For ${destination.name}`}</b>
+      <b class="truncated">${destination && `For ${destination.name}`}</b>
     </div>
   </div>`;
 }

@@ -13,6 +13,7 @@ import {
 } from '../../server/test/support/custody';
 import { startServer, type TestServer } from '../../server/test/support/server';
 import { ApiError, noConnection } from '../../src/api/apiError';
+import { workHeadline } from '../../src/screens/outbox/parcelWords';
 
 import { createDisk } from './support/disk';
 import { type Network, startTablet } from './support/tablet';
@@ -239,4 +240,16 @@ test('a working set cached by 0.1.0 opens offline, with no recalls', async () =>
   network.mockImplementation(OFFLINE);
   const { ledger } = await start();
   expect(ledger.getState()?.drugs.get(item.drugId)?.recalls).toEqual([]);
+});
+
+test('the outbox names the kit that an action covers', async () => {
+  const items = [await agency.receive(), await agency.receive()];
+  await agency.packKit(items, 'Pouch 4');
+  const { ledger } = await setUp();
+  const [work] = signed(
+    items.map((item) => count(item, 10)),
+    agency.admin,
+  );
+  const records = ledger.getState();
+  expect(records && workHeadline(work, records)).toBe('Counted: 2 items in Pouch 4');
 });

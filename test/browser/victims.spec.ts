@@ -1,6 +1,8 @@
 import { dose, equip } from '../../server/test/support/custody';
+import { signed } from '../app/support/work';
 
-import { openSignedIn } from './support/tablet';
+import { seedOutbox } from './support/outbox';
+import { openApp, openSignedIn } from './support/tablet';
 import { expect, test } from './support/test';
 
 test('acceptance check 10: a reported victim appears within 5 seconds, without a refresh', async ({
@@ -69,4 +71,18 @@ test('a search continues in the closed records', async ({ page, agency }) => {
   await page.getByRole('button', { name: 'Search closed records' }).click();
 
   await expect(page.getByRole('button', { name: /^T-/ })).toHaveText([/T-100/]);
+});
+
+test('a dose that waits in the outbox shows on its victim', async ({ page, agency, server }) => {
+  const { admin, company, receive } = await equip(agency, server.clock);
+  const victim = await admin.create('/victims', { tag: 'T-7', triage: 'red', locationText: '' });
+  const entry = dose(await receive(), { amount: 100, victimId: victim.id });
+  await openSignedIn(page, admin);
+  await seedOutbox(page, { id: admin.id, companyId: company.id }, [signed([entry], admin)]);
+  await page.route('**/custody-events', (route) => route.abort());
+
+  await openApp(page);
+  await page.getByRole('tab', { name: 'Victims' }).click();
+
+  await expect(page.getByRole('button', { name: /100 mcg \(2 mL\).*Pending sync/ })).toBeVisible();
 });

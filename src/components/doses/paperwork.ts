@@ -34,8 +34,8 @@ export function statedIn(values: PaperworkValues, before = paperworkValues()): S
   );
 }
 
-/** "run number and who authorized it" */
+/** "run number and authorizer" */
 export function missingText(missing: Dose['missing'], words: Policy['words']): string {
-  const labels = { ...paperworkLabels(words), authorisedBy: 'who authorized it' };
+  const labels = { ...paperworkLabels(words), authorisedBy: 'authorizer' };
   return listText(missing.map((field) => midSentence(labels[field])));
 }

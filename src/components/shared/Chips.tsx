@@ -22,6 +22,7 @@ interface ChipProps {
   role?: 'checkbox' | 'radio' | 'button';
   icon?: IconName;
   disabled?: boolean;
+  numberOfLines?: number;
 }
 
 export function Chip({
@@ -31,6 +32,7 @@ export function Chip({
   role = 'checkbox',
   icon,
   disabled,
+  numberOfLines,
 }: ChipProps): ReactElement {
   return (
     <Pressable
@@ -46,7 +48,12 @@ export function Chip({
         disabled && surfaces.disabled,
       ]}
     >
-      <Text variant="strong" tone={selected ? 'accent' : 'neutral'} style={styles.label}>
+      <Text
+        variant="strong"
+        tone={selected ? 'accent' : 'neutral'}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </Text>
       {icon && <Icon name={icon} size={16} color={selected ? palette.accent : palette.muted} />}

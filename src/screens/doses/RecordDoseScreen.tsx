@@ -68,6 +68,8 @@ export function RecordDoseScreen({
         receipt: {
           title: `${what} given`,
           message: receiptSentences.filter(Boolean).join(' '),
+          // "Vault, 0 vials" for an emptied vial would read as the balance of the whole vault.
+          lists: ({ qtyUnits }) => qtyUnits > 0,
           followUp: (changes) => <LooseEnds changes={changes} />,
         },
         dirty: measure.dirty || paperwork.dirty,

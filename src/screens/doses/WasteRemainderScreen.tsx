@@ -96,6 +96,7 @@ export function WasteRemainderScreen({
             drug && stillOwed > 0
               ? `${amountText(stillOwed, drug)} is still owed. Waste it, or report it lost.`
               : 'Nothing more is owed on this dose.',
+          lists: () => false,
           followUp: (changes) => <LooseEnds changes={changes} />,
         },
         dirty: form.dirty,

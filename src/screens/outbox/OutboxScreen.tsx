@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button, ListCard, Page } from '../../components/shared';
+import { useLedger } from '../../hooks/ledger/useLedger';
 import { useOutbox } from '../../hooks/outbox/useOutbox';
 import { useOutboxCommand } from '../../hooks/outbox/useOutboxCommand';
 
@@ -10,9 +11,12 @@ import { ParcelRow } from './components/ParcelRow';
 
 export function OutboxScreen(): ReactElement {
   const navigation = useNavigation();
+  const { account } = useLedger();
   const { parcels } = useOutbox();
   const send = useOutboxCommand((outbox) => outbox.send());
-  const anyWaiting = parcels.some(({ status }) => status === 'waiting');
+  const canSend = parcels.some(
+    ({ status, senderId }) => status === 'waiting' && senderId === account.id,
+  );
   const troubledFirst = [...parcels].sort((a, b) => Number(!a.reason) - Number(!b.reason));
 
   return (
@@ -22,7 +26,7 @@ export function OutboxScreen(): ReactElement {
       title="Outbox"
       subtitle="Signed on this device, and not yet on the record"
       onBack={navigation.goBack}
-      footer={anyWaiting && <Button label="Send now" icon="cloud-upload-outline" {...send} />}
+      footer={canSend && <Button label="Send now" icon="cloud-upload-outline" {...send} />}
     >
       <ListCard
         header={<OutboxNotices />}

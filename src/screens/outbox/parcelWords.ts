@@ -16,11 +16,16 @@ interface Line {
   amount?: number;
 }
 
-/** "2 vials of fentanyl · S-0412", or "3 items" */
-function stockText(lines: Line[], { items, drugs }: Records): string {
+/** "2 vials of fentanyl · S-0412", "3 items in Pouch 1" or "3 items" */
+function stockText(lines: Line[], { items, drugs, kits }: Records): string {
   const itemCount = new Set(lines.map(({ itemId }) => itemId)).size;
   const line = lines.find(({ qty, amount }) => qty ?? amount) ?? lines[0];
-  if (!line || itemCount > 1) return countText(itemCount, 'item');
+  if (!line || itemCount > 1) {
+    const [kitId, ...otherKitIds] = new Set(lines.map(({ itemId }) => items.get(itemId)?.kitId));
+    const kit = otherKitIds.length === 0 ? kits.get(kitId ?? '') : undefined;
+    const itemsText = countText(itemCount, 'item');
+    return kit ? `${itemsText} in ${kit.name}` : itemsText;
+  }
 
   const item = items.get(line.itemId);
   const drug = drugs.get(line.drugId ?? item?.drugId ?? '');

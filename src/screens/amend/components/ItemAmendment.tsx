@@ -80,7 +80,7 @@ export function ItemAmendment({ item }: { item: Item }): ReactElement {
       </FieldRow>
       {lotSiblings.length > 0 && (
         <ChoiceChips
-          label="Correct"
+          label="Apply this to"
           options={[
             {
               value: true,

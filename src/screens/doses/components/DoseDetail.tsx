@@ -9,7 +9,6 @@ import { ORDER_TYPE_LABELS, paperworkLabels } from '@vialtrail/core/words/labels
 import { capitalised, dotted } from '@vialtrail/core/words/phrases';
 import { amountText, doseText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { dosePill } from '../../../components/doses/dosePill';
 import {
@@ -20,8 +19,9 @@ import {
   Inline,
   Pill,
   SectionHeading,
-  useIsWide,
+  type SheetAction,
 } from '../../../components/shared';
+import { ActionButtons } from '../../../components/stock/ActionButtons';
 import { DetailHeading } from '../../../components/stock/DetailHeading';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useItem } from '../../../hooks/stock/useItems';
@@ -40,7 +40,6 @@ export function DoseDetail({ dose, drug, victimTag }: Props): ReactElement {
   const ledger = useLedger();
   const now = useNow();
   const { navigate } = useNavigation();
-  const wide = useIsWide();
   const openPlace = useOpenPlace();
   const { id: doseId, itemId, victimId, owed, missing, paperwork } = dose;
   const { item } = useItem(itemId);
@@ -60,6 +59,24 @@ export function DoseDetail({ dose, drug, victimTag }: Props): ReactElement {
     missing.includes(field)
       ? { label: labels[field], value: 'Missing', tone: 'amber' }
       : { label: labels[field], value: written[field] };
+
+  const remainderActions: SheetAction[] = [
+    {
+      label: 'Waste the rest',
+      icon: 'trash-outline',
+      onPress: () => navigate('WasteRemainder', { doseId }),
+    },
+    {
+      label: 'Repeat dose',
+      icon: 'pulse',
+      onPress: () => navigate('RecordDose', { itemId, doseId }),
+    },
+  ];
+  const amendAction: SheetAction = {
+    label: missing.length > 0 ? 'Complete record' : 'Amend',
+    icon: 'create-outline',
+    onPress: () => navigate('Amend', { itemId, doseId }),
+  };
 
   return (
     <Card scroll>
@@ -90,30 +107,11 @@ export function DoseDetail({ dose, drug, victimTag }: Props): ReactElement {
           ]}
         />
       )}
-      <Inline>
-        {owed > 0 && (
-          <>
-            <Button
-              label="Waste the rest"
-              icon="trash-outline"
-              onPress={() => navigate('WasteRemainder', { doseId })}
-              style={wide ? styles.button : styles.fullWidthButton}
-            />
-            <Button
-              variant="secondary"
-              label="Repeat dose"
-              onPress={() => navigate('RecordDose', { itemId, doseId })}
-              style={styles.button}
-            />
-          </>
-        )}
-        <Button
-          variant={missing.length > 0 && owed === 0 ? 'primary' : 'secondary'}
-          label={missing.length > 0 ? 'Complete record' : 'Amend'}
-          onPress={() => navigate('Amend', { itemId, doseId })}
-          style={styles.button}
-        />
-      </Inline>
+      {owed > 0 ? (
+        <ActionButtons subject="this dose" buttons={[...remainderActions, amendAction]} more={[]} />
+      ) : (
+        <Button variant={missing.length > 0 ? 'primary' : 'secondary'} {...amendAction} />
+      )}
       <FactsStrip
         facts={[
           ...PAPERWORK_FIELDS.map(factOf),
@@ -141,8 +139,3 @@ export function DoseDetail({ dose, drug, victimTag }: Props): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-  fullWidthButton: { width: '100%' },
-});

@@ -82,6 +82,7 @@ export function StockListPane({ list: { rows, paging }, view, onChange }: Props)
               key={value}
               selected
               icon="close"
+              numberOfLines={1}
               label={label}
               onPress={() => onChange({ filters: { ...filters, [value]: undefined } })}
             />

@@ -1,7 +1,7 @@
 import { whenText } from '@vialtrail/core/words/dates';
 import { dotted } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Pill, type PillProps, Row, Stack, Text, useIsWide } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
@@ -19,6 +19,12 @@ const LOOKS: Record<Standing, Required<PillProps>> = {
   recorded: { label: 'Sent', tone: 'green', icon: 'checkmark' },
   held: { label: 'Held for review', tone: 'amber', icon: 'pause' },
   refused: { label: 'Refused', tone: 'red', icon: 'close' },
+};
+
+const NEXT_STEPS: Partial<Record<Standing, string>> = {
+  stuck: 'It is safe on this device, and the app keeps trying.',
+  held: 'The server has it. It changes the record only if an admin applies it.',
+  refused: 'It is not on the record. Send it again, or record it afresh and remove this one.',
 };
 
 export function ParcelRow({ parcel }: { parcel: Parcel }): ReactElement {
@@ -43,7 +49,10 @@ export function ParcelRow({ parcel }: { parcel: Parcel }): ReactElement {
       {!wide && <Pill label={label} tone={tone} />}
       {reason && (
         <Stack gap="sm" style={styles.trouble}>
-          <Text tone={tone}>{reason.message}</Text>
+          <View>
+            <Text tone={tone}>“{reason.message}”</Text>
+            <Text variant="caption">{NEXT_STEPS[standing]}</Text>
+          </View>
           {standing === 'held' && <ReviewButton actionId={id} />}
           {standing === 'refused' && <RefusedChoices actionId={id} />}
         </Stack>

@@ -1,7 +1,3 @@
-import { agoText } from '@vialtrail/core/words/dates';
-import { TRIAGE_LABELS, VICTIM_STATUS_LABELS } from '@vialtrail/core/words/labels';
-import { dotted } from '@vialtrail/core/words/phrases';
-import { countText } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,15 +6,12 @@ import {
   FilterChips,
   Inline,
   ListCard,
-  Row,
   SearchField,
-  Text,
   useSelectFirstRow,
 } from '../../../components/shared';
-import { useLedger } from '../../../hooks/ledger/useLedger';
-import { useNow } from '../../../hooks/useNow';
-import { type ListedVictim, useVictimList } from '../hooks/useVictimList';
-import { TRIAGE_TONES } from '../triageTones';
+import { useVictimList } from '../hooks/useVictimList';
+
+import { VictimRow } from './VictimRow';
 
 const VIEWS = [
   { value: 'open', label: 'Open' },
@@ -44,8 +37,6 @@ interface Props {
 }
 
 export function VictimList({ selectedId, onSelect }: Props): ReactElement {
-  const { drugs } = useLedger();
-  const now = useNow();
   const [view, setView] = useState<'open' | 'closed'>('open');
   const [search, setSearch] = useState('');
   const list = useVictimList(view, search);
@@ -60,33 +51,6 @@ export function VictimList({ selectedId, onSelect }: Props): ReactElement {
     icon: 'search',
     title: `No ${view} record matches`,
     action: { label: `Search ${otherView} records`, onPress: () => changeView(otherView) },
-  };
-
-  const renderVictim = ({ doses = [], heldDoses = [], ...victim }: ListedVictim): ReactElement => {
-    const given = dotted(
-      [...new Set(doses.map((dose) => drugs.get(dose.drugId)?.name))].join(', '),
-      heldDoses.length > 0 && `${countText(heldDoses.length, 'dose')} awaiting review`,
-    );
-    return (
-      <Row
-        title={victim.tag}
-        subtitle={victim.locationText}
-        meta={
-          victim.status === 'transported'
-            ? VICTIM_STATUS_LABELS.transported
-            : agoText(victim.updatedAt, now)
-        }
-        pill={{ label: TRIAGE_LABELS[victim.triage], tone: TRIAGE_TONES[victim.triage] }}
-        selected={victim.id === selectedId}
-        onPress={() => onSelect(victim.id)}
-      >
-        {given ? (
-          <Text variant="caption" tone="accent">
-            {given}
-          </Text>
-        ) : null}
-      </Row>
-    );
   };
 
   return (
@@ -105,7 +69,13 @@ export function VictimList({ selectedId, onSelect }: Props): ReactElement {
         rows={list.rows}
         loading={list.isLoading}
         keyOf={(victim) => victim.id}
-        renderRow={renderVictim}
+        renderRow={(victim) => (
+          <VictimRow
+            victim={victim}
+            selected={victim.id === selectedId}
+            onPress={() => onSelect(victim.id)}
+          />
+        )}
         empty={search ? noMatchState : WHEN_EMPTY[view]}
         error={list.error}
         onRetry={list.refetch}
