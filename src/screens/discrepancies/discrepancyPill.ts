@@ -9,9 +9,9 @@ export const RESOLVED_PILL: PillProps = { label: 'Resolved', tone: 'green' };
 
 export function discrepancyPill(discrepancy: Discrepancy, form: DrugForm = 'unit'): PillProps {
   const { status, kind, expected, counted } = discrepancy;
-  if (status === 'resolved') return RESOLVED_PILL;
-  if (kind === 'held') return { label: 'Held action', tone: 'amber' };
+  const isOpen = status === 'open';
+  if (kind === 'held') return { label: 'Held action', tone: isOpen ? 'amber' : 'neutral' };
   const label =
     kind === 'count' ? differenceText(expected, counted, form) : DISCREPANCY_KIND_LABELS[kind];
-  return { label, tone: 'red' };
+  return { label, tone: isOpen ? 'red' : 'neutral' };
 }

@@ -46,6 +46,7 @@ export function DisposeScreen({
   const party = ledger.vendors.get(vendorId ?? '')?.name;
   const share = qty ? `${numberText(qty)} of them` : 'all of it';
   const how = destroyed ? attest`${share} by ${manner.trim()}` : attest`${share} to ${party}`;
+  const schedule = ledger.drugs.get(first?.drugId ?? '')?.schedule === 'II' ? 'II' : 'III-V';
   const kitIds = new Set(items.map(({ kitId }) => kitId));
   const sealedKitNames = listText(
     [...ledger.kits.values()]
@@ -94,7 +95,9 @@ export function DisposeScreen({
               icon="document-text-outline"
               label="View the record"
               onPress={() =>
-                open(inReports({ screen: 'ReportsHome', params: { report: 'destruction' } }))
+                open(
+                  inReports({ screen: 'ReportsHome', params: { report: 'destruction', schedule } }),
+                )
               }
             />
           ),

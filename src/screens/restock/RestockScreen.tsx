@@ -42,51 +42,51 @@ export function RestockScreen({
   const from = ledger.units.get(source.unitId ?? '');
   const toUnitIds = deliveries.filter(({ picks }) => picks.length > 0).map(({ unit }) => unit.id);
 
-  const choices =
-    low.length > 0 ? (
-      <>
-        <Card
-          flush
-          heading="Units below par"
-          aside={`${deliveries.length} of ${low.length} selected`}
-        >
-          <TruncatedRows
-            rows={low}
-            isPinned={({ unit }) => unit.id === route.params?.unitId}
-            renderRow={({ unit, shortfalls }) => (
-              <TickRow
-                key={unit.id}
-                label={unit.name}
-                hint={listShortfallDrugs(shortfalls, ledger.drugs)}
-                value={deliveries.some((delivery) => delivery.unit === unit)}
-                onChange={(ticked) => tick(unit.id, ticked)}
-              />
-            )}
-          />
-        </Card>
-        {from && (
-          <Card>
-            <Select
-              label="Take from"
-              hint="The earliest expiry goes first. Expired, recalled and quarantined stock is skipped."
-              options={source.options}
-              value={from.id}
-              onChange={source.choose}
+  const choices = (
+    <>
+      <Card
+        flush
+        heading="Units below par"
+        aside={`${deliveries.length} of ${low.length} selected`}
+      >
+        <TruncatedRows
+          rows={low}
+          isPinned={({ unit }) => unit.id === route.params?.unitId}
+          renderRow={({ unit, shortfalls }) => (
+            <TickRow
+              key={unit.id}
+              label={unit.name}
+              hint={listShortfallDrugs(shortfalls, ledger.drugs)}
+              value={deliveries.some((delivery) => delivery.unit === unit)}
+              onChange={(ticked) => tick(unit.id, ticked)}
             />
-          </Card>
-        )}
-      </>
-    ) : (
-      <Card>
-        <EmptyState
-          icon="checkmark"
-          tone="green"
-          title="No unit needs a delivery"
-          message="A unit is listed here when it falls below its par levels. Stock on its way counts."
-          action={{ label: 'Set par levels', onPress: () => open(inSettings({ screen: 'Units' })) }}
+          )}
         />
       </Card>
-    );
+      {from && (
+        <Card>
+          <Select
+            label="Take from"
+            hint="The earliest expiry goes first. Expired, recalled and quarantined stock is skipped."
+            options={source.options}
+            value={from.id}
+            onChange={source.choose}
+          />
+        </Card>
+      )}
+    </>
+  );
+  const nothingBelowPar = (
+    <Card>
+      <EmptyState
+        icon="checkmark"
+        tone="green"
+        title="No unit needs a delivery"
+        message="A unit is listed here when it falls below its par levels. Stock on its way counts."
+        action={{ label: 'Set par levels', onPress: () => open(inSettings({ screen: 'Units' })) }}
+      />
+    </Card>
+  );
   const pickList = from ? (
     <DeliveryCards deliveries={deliveries} />
   ) : (
@@ -102,15 +102,13 @@ export function RestockScreen({
       />
     </Card>
   );
+  const otherShortfalls = <OtherShortfalls store={lowStore} kits={lowKits} />;
   const otherCards = (
     <>
-      <OtherShortfalls store={lowStore} kits={lowKits} />
+      {otherShortfalls}
       <TransitCard />
     </>
   );
-  const hasPickList = low.length > 0;
-  // A pick list can be several screens long, so on a tablet nothing goes below it.
-  const areOtherCardsOnLeft = wide && hasPickList;
 
   const { words } = ledger.company.policy;
   const lowUnitCount = low.length + (lowStore ? 1 : 0);
@@ -152,16 +150,24 @@ export function RestockScreen({
         )
       }
     >
-      <Columns>
-        <Stack>
-          {choices}
-          {areOtherCardsOnLeft && otherCards}
-        </Stack>
-        <Stack>
-          {hasPickList && pickList}
-          {!areOtherCardsOnLeft && otherCards}
-        </Stack>
-      </Columns>
+      {low.length > 0 ? (
+        // A pick list can be several screens long, so on a tablet nothing goes below it.
+        <Columns>
+          <Stack>
+            {choices}
+            {wide && otherCards}
+          </Stack>
+          <Stack>
+            {pickList}
+            {!wide && otherCards}
+          </Stack>
+        </Columns>
+      ) : (
+        <Columns>
+          <Stack>{lowCounts.length > 0 ? otherShortfalls : nothingBelowPar}</Stack>
+          <TransitCard />
+        </Columns>
+      )}
     </Page>
   );
 }

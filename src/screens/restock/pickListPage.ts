@@ -11,10 +11,11 @@ import type { Delivery } from './deliveries';
 
 const CSS = `
 h1 { margin: 0; font-size: 18pt; }
-h2 { margin: 18pt 0 4pt; font-size: 12pt; break-after: avoid; }
+h2 { margin: 0; font-size: 12pt; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 5pt 4pt; border-bottom: 1px solid ${palette.line}; text-align: left; overflow-wrap: anywhere; }
-tr { break-inside: avoid; }
+tr, table + table { break-inside: avoid; }
+.unit { padding: 18pt 0 4pt; border: 0; }
 .tick { width: 22pt; }
 .drug { width: 30%; }
 .seal { width: 22%; }
@@ -43,20 +44,31 @@ function sectionOf({ unit, picks, unmet }: Delivery, drugs: Ledger['drugs']): Ht
       <td colspan="4">Not enough in stock: ${value} short</td>
     </tr>`;
   });
-  return html`<h2>${unit.name}</h2>
-    <table>
-      <thead>
-        <tr>
-          <th class="tick"></th>
-          <th class="drug">Drug</th>
-          <th class="seal">Seal or label</th>
-          <th>Lot</th>
-          <th class="expiry">Expires</th>
-          <th class="take">Take</th>
-        </tr>
-      </thead>
-      ${taken}${lacking}
-    </table>`;
+  // The unit's name is in `thead` so that it repeats after a page break.
+  return html`<table>
+    <colgroup>
+      <col class="tick" />
+      <col class="drug" />
+      <col class="seal" />
+      <col />
+      <col class="expiry" />
+      <col class="take" />
+    </colgroup>
+    <thead>
+      <tr>
+        <th colspan="6" class="unit"><h2>${unit.name}</h2></th>
+      </tr>
+      <tr>
+        <th></th>
+        <th>Drug</th>
+        <th>Seal or label</th>
+        <th>Lot</th>
+        <th>Expires</th>
+        <th class="take">Take</th>
+      </tr>
+    </thead>
+    ${taken}${lacking}
+  </table>`;
 }
 
 export function pickListPage(

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { whenText } from '@vialtrail/core/words/dates';
 import { DISCREPANCY_KIND_LABELS } from '@vialtrail/core/words/labels';
-import { dotted } from '@vialtrail/core/words/phrases';
+import { dotted, drugLabel } from '@vialtrail/core/words/phrases';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -41,6 +41,11 @@ export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): R
   if (!discrepancy) {
     return (
       <Card scroll>
+        {resolution && (
+          <DetailHeading title={drugLabel(resolution)} subtitle={resolution.unitName}>
+            <Pill {...RESOLVED_PILL} />
+          </DetailHeading>
+        )}
         <Timeline events={events} />
         {loading && <Skeleton />}
         {error && !resolution && <LoadFailure error={error} onRetry={retry} />}
@@ -51,6 +56,7 @@ export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): R
   const { item, kind, reason, openedAt } = discrepancy;
   const { title, subtitle } = itemWords(item, ledger);
   const form = ledger.drugs.get(item.drugId)?.form ?? 'unit';
+  const isResolved = resolution !== undefined || discrepancy.status === 'resolved';
   const resolve = (heldAction?: 'apply' | 'dismiss'): void =>
     navigate('Resolve', { discrepancyId, heldAction });
 
@@ -60,7 +66,7 @@ export function DiscrepancyPane({ discrepancyId }: { discrepancyId: string }): R
         title={title}
         subtitle={dotted(subtitle, `opened ${whenText(openedAt, ledger.company.timeZone, now)}`)}
       >
-        <Pill {...(resolution ? RESOLVED_PILL : discrepancyPill(discrepancy, form))} />
+        <Pill {...(isResolved ? RESOLVED_PILL : discrepancyPill(discrepancy, form))} />
       </DetailHeading>
       {open && kind === 'held' ? (
         <Notice

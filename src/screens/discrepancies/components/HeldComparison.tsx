@@ -94,5 +94,5 @@ const stateAside = (item: Item): Item['state'] => stateOf({ ...item, openDiscrep
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.md },
-  cell: { flex: 1 },
+  cell: { flex: 1, minWidth: 0 },
 });

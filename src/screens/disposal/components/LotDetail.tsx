@@ -120,7 +120,7 @@ export function LotDetail({ lot }: { lot: Lot }): ReactElement {
           <Row
             title={
               dotted(
-                paperwork.reference,
+                paperwork.reference && `${company.policy.words.reference} ${paperwork.reference}`,
                 paperwork.patientRef,
                 dose.victimTag && `tag ${dose.victimTag}`,
               ) || `${company.policy.words.reference} missing`
