@@ -167,7 +167,9 @@ test('a hospital’s week', async ({ page, agency }) => {
       count: left,
       signers: [admin, tech],
     });
-    await closeReceipt(page);
+    await button(page, 'View the record').click();
+    await expect(page.getByRole('heading', { name: 'Destruction record' })).toBeVisible();
+    await openInCustody(page, 'Recall');
     await expect(button(page, /Lot H-77.*None left/)).toBeVisible();
   });
 

@@ -24,7 +24,7 @@ tr, table + table { break-inside: avoid; }
 .box { width: 11pt; height: 11pt; border: 1px solid; }
 `;
 
-function sectionOf({ unit, picks, unmet }: Delivery, drugs: Ledger['drugs']): Html {
+function renderDelivery({ unit, picks, unmet }: Delivery, drugs: Ledger['drugs']): Html {
   const taken = picks.map(({ item, qty }) => {
     const { title, value } = wantWords({ drugId: item.drugId, qty }, drugs);
     return html`<tr>
@@ -82,6 +82,6 @@ export function pickListPage(
     css: CSS,
     body: html`<h1>Pick list from ${source}</h1>
       <div class="muted">${dotted(company.name, dateTimeText(now, company.timeZone))}</div>
-      ${deliveries.map((delivery) => sectionOf(delivery, drugs))}`,
+      ${deliveries.map((delivery) => renderDelivery(delivery, drugs))}`,
   });
 }
