@@ -79,6 +79,7 @@ export function ReplaceSealScreen({
               icon: 'lock-open',
               summary: oldSeal?.code ?? 'Missing or unreadable',
               done: oldSeal !== undefined,
+              flagged: sealKey(oldSeal?.code ?? '') !== sealKey(stock.seal ?? ''),
               reopen: () => setOldSeal(undefined),
               body: <OldSealStep title={`Scan the old ${sealWord}`} onFound={setOldSeal} />,
             },

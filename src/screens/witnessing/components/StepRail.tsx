@@ -11,7 +11,7 @@ import type { FlowStep } from '../logic/plan';
 import { LevelList } from './LevelList';
 
 /** With more steps, rows are shorter so that the levels still fit on a landscape tablet. */
-const MAX_FULL_HEIGHT_STEPS = 7;
+const MAX_FULL_HEIGHT_STEPS = 6;
 
 interface Props {
   steps: FlowStep[];
