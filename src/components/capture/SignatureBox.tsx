@@ -128,5 +128,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginHorizontal: space.lg,
   },
-  caption: { flex: 1 },
+  caption: { flex: 1, paddingVertical: space.sm },
 });

@@ -116,6 +116,8 @@ export function SplitScreen({
         receipt: {
           title: `${units} split off`,
           message: `Now under ${sealWord} ${newSeal}.`,
+          // Listed together, the two parts would be totaled into the unchanged quantity.
+          lists: ({ id }) => id !== newItemId,
           followUp: (changes) => (
             <>
               <NewLabelsButton changes={changes} />
