@@ -168,3 +168,26 @@ test('scanning a pack of a recalled lot shows a warning', async ({ page, custody
 
   await expect(page.getByText('Lot A1905 is recalled')).toBeVisible();
 });
+
+test('rescanning a pack of another size replaces the prefilled quantity', async ({
+  page,
+  custody,
+}) => {
+  const { admin, drug } = custody;
+  const trayGtin = '10857326005540';
+  const barcodes = [
+    { code: GTIN, packCount: 10 },
+    { code: trayGtin, packCount: 25 },
+  ];
+  await admin.patch('/company', { policy: { capabilities: ['unsealedStock'] } });
+  await admin.patch(`/drugs/${drug.id}`, { barcodes });
+  await openSignedIn(page, admin);
+  await button(page, 'Receive').click();
+  await enterPack(page, `(01)${GTIN}(17)680331(10)A1905`);
+  await clickContinue(page);
+
+  await button(page, /^Step: Scan the pack/).click();
+  await enterPack(page, `(01)${trayGtin}(17)680331(10)A1905`);
+
+  await expect(field(page, 'Quantity in container 1')).toHaveValue('25');
+});

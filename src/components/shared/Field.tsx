@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
   invalid: { borderColor: tones.red.ink },
-  choice: { flex: 1, paddingVertical: space.sm },
+  choice: { flex: 1, minWidth: 0, paddingVertical: space.sm },
   placeholder: { color: palette.muted },
 });

@@ -52,7 +52,7 @@ export function FillReturn({ parts }: { parts: [DosePart, ...DosePart[]] }): Rea
         actor: {
           role: 'Pharmacist',
           statement: ({ counted }) =>
-            attest`${name} was not picked up. I counted ${counted} and returned it all to ${plain(units.get(unitId)?.name ?? 'stock')}.`,
+            attest`${name}${drug && plain(` for ${drugLabel(drug)}`)} was not picked up. I counted ${counted} and returned it all to ${plain(units.get(unitId)?.name ?? 'stock')}.`,
         },
         confirmLabel: 'Confirm return',
         receipt: {

@@ -55,6 +55,8 @@ export function FillReview({
   const having = (standing: PreviewedFill['standing']): PreviewedFill[] =>
     rows.filter((row) => row.standing === standing);
   const [fresh, counted, repeated] = [having('new'), having('counted'), having('repeated')];
+  const signingHint =
+    fresh.length > 0 ? 'Nothing is deducted until you sign.' : 'There is nothing to deduct.';
 
   const fillRow = (row: PreviewedFill): ReactElement => {
     const { line, standing, reason } = row;
@@ -98,7 +100,7 @@ export function FillReview({
         message={
           counted.length > 0
             ? 'A count already allows for the fills before it, so they are left out unless you say otherwise.'
-            : 'Nothing is deducted until you sign.'
+            : signingHint
         }
       />
       <ListCard

@@ -67,6 +67,7 @@ export function PackingStep({ receipt, draft, onContinue }: Props): ReactElement
   const { packCount } = lot;
   const { way, firstNo, lastNo } = packing;
   const bags = getBags(packing);
+  const totalQty = getTotalQty(packing);
   const usualQty = bags.at(-1)?.qty ?? packCount;
   const otherLines = receipt.lines.filter(({ key }) => key !== draft.key);
   const otherBags = otherLines.flatMap((line) => getBags(line.packing));
@@ -161,8 +162,8 @@ export function PackingStep({ receipt, draft, onContinue }: Props): ReactElement
             onPress={() => startAt(nextNumber)}
           />
         )}
-        {bags.length > 1 && (
-          <Text variant="strong">{quantityText(getTotalQty(packing), drug.form)} in all</Text>
+        {bags.length > 1 && totalQty > 0 && (
+          <Text variant="strong">{quantityText(totalQty, drug.form)} in all</Text>
         )}
       </Inline>
     </StepPane>

@@ -65,12 +65,14 @@ export function useReceiptLines(flow: Flow): ReceiptLines {
     lotForm,
     packingForm,
     identifyLot(lot) {
+      // On a rescan, quantities that equal the previous packCount take the new one.
+      const unsealed = packing.unsealed.map((bag) =>
+        bag.qty === lotForm.values.packCount ? { ...bag, qty: lot.packCount } : bag,
+      );
       lotForm.reset(lot);
-      packingForm.reset({
-        ...packing,
-        unsealed: packing.unsealed.map((bag) => ({ ...bag, qty: bag.qty ?? lot.packCount })),
-      });
+      packingForm.reset({ ...packing, unsealed });
       flow.pass('pack');
+      flow.reopen('packing');
       const hasWarning =
         isPastExpiry(lot.expiry, today) ||
         findRecall(drugs.get(lot.drugId ?? ''), lot.lotNo) !== undefined;
