@@ -1,6 +1,7 @@
 import { LIMITS } from '@vialtrail/core/limits';
 import { describe, expect, test } from 'vitest';
 
+import { findShelfId } from '../../src/screens/receive/findShelfId';
 import { buildReceiptEntries, suggestFirstNumber } from '../../src/screens/receive/receiptFields';
 import { buildReceiptStatement } from '../../src/screens/receive/receiptText';
 import { validatePacking } from '../../src/screens/receive/validatePacking';
@@ -119,5 +120,28 @@ describe('control numbers', () => {
 
   test('the suggestion follows an earlier lot on the receipt', () => {
     expect(suggestFirstNumber('fentanyl', [], [{ drug: FENTANYL, packing }])).toBe('F-026');
+  });
+});
+
+describe('findShelfId', () => {
+  const units = new Map([
+    ['safe', { type: 'vault' }],
+    ['shelves', { type: 'shelf' }],
+  ]);
+  const items = new Map([
+    ['first', { drugId: 'oxycodone', unitId: 'safe' }],
+    ['second', { drugId: 'tramadol', unitId: 'shelves' }],
+  ]);
+
+  test('returns the shelf that holds all stock of the drugs', () => {
+    expect(findShelfId(['tramadol'], { items, units })).toBe('shelves');
+  });
+
+  test('returns nothing if one drug is kept in a vault', () => {
+    expect(findShelfId(['tramadol', 'oxycodone'], { items, units })).toBeUndefined();
+  });
+
+  test('returns nothing if one drug has no stock', () => {
+    expect(findShelfId(['tramadol', 'fentanyl'], { items, units })).toBeUndefined();
   });
 });

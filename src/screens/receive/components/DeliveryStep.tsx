@@ -106,7 +106,7 @@ export function DeliveryStep({ form, lines }: Props): ReactElement {
         <TextField
           label={paperworkLabels(company.policy.words).reference}
           optional
-          hint="Of the fill that was not picked up."
+          hint="If the fill is listed under Fills, return it there instead, so that it cannot be returned twice."
           maxLength={LIMITS.name}
           {...form.field('reference')}
         />

@@ -44,6 +44,11 @@ export function ReceiveFlow({ defaults, onReceiveMore }: Props): ReactElement {
   const draftName = draft ? drugLabel(draft.drug) : undefined;
   const listSummary = hasList ? `${formatLotCount(lines)} on this receipt` : undefined;
 
+  const finishLines = (stepKey: 'pack' | 'packing'): void => {
+    if (!flow.passed.includes('delivery')) deliveryForm.suggestUnit(lines);
+    flow.pass(stepKey);
+  };
+
   return (
     <WitnessingFlow
       flow={flow}
@@ -57,7 +62,7 @@ export function ReceiveFlow({ defaults, onReceiveMore }: Props): ReactElement {
             icon: 'barcode',
             summary: listSummary ?? draftName,
             reopen: hasList ? receipt.cancelDraft : () => flow.reopen('pack'),
-            body: <PackStep receipt={receipt} onContinue={() => flow.pass('pack')} />,
+            body: <PackStep receipt={receipt} onContinue={() => finishLines('pack')} />,
           },
           showsDraftSteps && {
             key: 'lot',
@@ -75,7 +80,7 @@ export function ReceiveFlow({ defaults, onReceiveMore }: Props): ReactElement {
               <PackingStep
                 receipt={receipt}
                 draft={draft}
-                onContinue={() => flow.pass('packing')}
+                onContinue={() => finishLines('packing')}
               />
             ),
           },
