@@ -78,6 +78,9 @@ test('a short tray becomes numbered vials with labels, and a lost separator gues
   await expect(field(page, 'Last number')).toHaveValue('F-0115');
   await clickContinue(page);
   await field(page, 'Order number').fill('222-4471');
+  await field(page, 'Quantity ordered').fill('fifty');
+  await clickContinue(page);
+  await expect(page.getByText('Enter a whole number')).toBeVisible();
   await field(page, 'Quantity ordered').fill('50');
   await choose(page, 'Unit', 'HQ vault');
   await clickContinue(page);

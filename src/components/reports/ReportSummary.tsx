@@ -52,7 +52,7 @@ export const ReportSummary = memo(function ReportSummary({
                 accessible
                 role="group"
                 aria-label={`${label}: ${value}`}
-                style={{ width: `${Math.floor(100 / factsPerRow)}%` }}
+                style={[styles.fact, { width: `${Math.floor(100 / factsPerRow)}%` }]}
               >
                 <Text variant="caps">{label}</Text>
                 <Text variant={chart ? 'heading' : 'strong'}>{value}</Text>
@@ -85,13 +85,12 @@ const styles = StyleSheet.create({
   figures: { paddingHorizontal: space.inset, paddingTop: space.md },
   facts: {
     ...surfaces.well,
-
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingVertical: space.gap,
     rowGap: space.sm,
   },
-
+  fact: { paddingRight: space.sm },
   tableTitle: {
     borderBottomColor: palette.line,
     borderBottomWidth: 1,

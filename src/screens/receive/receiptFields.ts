@@ -2,6 +2,7 @@ import type { Entry } from '@vialtrail/core/contract/actions';
 import type { Drug } from '@vialtrail/core/contract/directory';
 import type { Item } from '@vialtrail/core/contract/stock';
 import { isOwnLabel, ownLabel } from '@vialtrail/core/custody/seals';
+import { LIMITS } from '@vialtrail/core/limits';
 import { normalizeLotNo } from '@vialtrail/core/stock/recalls';
 import type { ReceiptSource } from '@vialtrail/core/vocabulary';
 import { naturalOrder } from '@vialtrail/core/words/search';
@@ -94,6 +95,10 @@ export function suggestFirstNumber(
 
 export const hasSupplier = (source: ReceiptSource): boolean =>
   source === 'vendor' || source === 'hospital_restock';
+
+export function isValidOrderedQty(qty: number | null = null): boolean {
+  return qty === null || (qty > 0 && qty <= LIMITS.quantity);
+}
 
 /** The units of `drugId` that were ordered and are on none of `lines`. */
 export function getShortfall(lines: ReceiptLine[], delivery: Delivery, drugId: string): number {

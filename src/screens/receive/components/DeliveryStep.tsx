@@ -16,7 +16,13 @@ import {
 import { useHolderChoices } from '../../../hooks/ledger/useHolderChoices';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { FormStep } from '../../witnessing';
-import { type Delivery, getDistinctDrugs, hasSupplier, type ReceiptLine } from '../receiptFields';
+import {
+  type Delivery,
+  getDistinctDrugs,
+  hasSupplier,
+  isValidOrderedQty,
+  type ReceiptLine,
+} from '../receiptFields';
 
 import { OrderedQtyField } from './OrderedQtyField';
 import { ShortOrderFields } from './ShortOrderFields';
@@ -60,7 +66,7 @@ export function DeliveryStep({ form, lines }: Props): ReactElement {
         form.check({
           vendorId: hasSupplier(source) && !vendorId && `Choose the ${supplier}`,
           orderedQty:
-            orderedDrugs.some(({ id }) => (orderedQty[id] ?? 0) > LIMITS.quantity) &&
+            orderedDrugs.some(({ id }) => !isValidOrderedQty(orderedQty[id])) &&
             'Check this figure',
           toUnitId: !toUnitId && 'Choose where it is kept',
         })

@@ -82,6 +82,7 @@ export function LinkPackStep({ lot, code, onLinked, onCancel }: Props): ReactEle
           label="In one pack"
           optional
           suffix={formNoun(drug?.form ?? 'unit')}
+          malformedValue={0}
           {...form.field('packCount')}
         />
       </FieldRow>

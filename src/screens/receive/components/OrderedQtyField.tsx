@@ -1,10 +1,9 @@
 import type { Drug } from '@vialtrail/core/contract/directory';
-import { LIMITS } from '@vialtrail/core/limits';
 import { formNoun, quantityText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { type FieldProps, type FormFields, NumberField } from '../../../components/shared';
-import { type Delivery, getShortfall, type ReceiptLine } from '../receiptFields';
+import { type Delivery, getShortfall, isValidOrderedQty, type ReceiptLine } from '../receiptFields';
 
 interface Props extends Pick<FieldProps, 'label' | 'optional' | 'hint'> {
   form: FormFields<Delivery>;
@@ -22,7 +21,8 @@ export function OrderedQtyField({ form, lines, drug, hint, ...field }: Props): R
       suffix={formNoun(drug.form)}
       hint={shortBy > 0 ? `Recorded as ${quantityText(shortBy, drug.form)} short.` : hint}
       value={qty}
-      error={(qty ?? 0) > LIMITS.quantity ? form.errors.orderedQty : undefined}
+      malformedValue={0}
+      error={isValidOrderedQty(qty) ? undefined : form.errors.orderedQty}
       onChange={(value) => form.change({ orderedQty: { ...orderedQty, [drug.id]: value } })}
     />
   );
