@@ -98,6 +98,18 @@ test('a dose in mL spans two vials, is repeated from the rest, and the last of i
   ]);
 });
 
+test('a dose with blank paperwork says so before it is signed', async ({ page, custody }) => {
+  const bag = await custody.receive();
+  await openSignedIn(page, custody.admin);
+  await openInCustody(page, 'Record dose');
+
+  await enterSeal(page, bag.bagSeal);
+  await field(page, 'Amount given').fill('100');
+  await clickContinue(page);
+
+  await expect(button(page, /^Step: Dose and paperwork/)).toContainText('paperwork missing');
+});
+
 test('a short remainder is read twice, and the signers are told before they sign', async ({
   page,
   custody,

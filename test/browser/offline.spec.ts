@@ -276,6 +276,7 @@ test('signing out clears the cache, and the next admin sends what was left', asy
   await signIn(page, next);
   await button(page, /1 action needs attention/).click();
   await expect(page.getByText('1 action left by Avery Admin')).toBeVisible();
+  await expect(button(page, 'Send now')).toBeHidden();
   await button(page, 'Send for review').click();
   await expect(button(page, 'Review')).toBeVisible();
   expect(await custody.current(bag)).toMatchObject({ state: 'quarantined', qtyUnits: 10 });

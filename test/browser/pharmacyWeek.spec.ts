@@ -170,6 +170,9 @@ test('a week at a pharmacy', async ({ page, server }) => {
   await test.step('an uncollected fill returns to stock', async () => {
     await setClocks(page, server, '2031-03-08T15:00:00Z');
     await openInCustody(page, 'Fills');
+    await expect(button(page, 'Return to stock')).toBeVisible();
+    await page.getByPlaceholder('Rx number').fill('999999');
+    await expect(button(page, 'Return to stock')).toBeHidden();
     await page.getByPlaceholder('Rx number').fill('604212');
     await button(page, /^Rx 604212/).click();
     await button(page, 'Return to stock').click();
@@ -177,6 +180,7 @@ test('a week at a pharmacy', async ({ page, server }) => {
     await signAs(page, admin, 'Confirm return');
     await closeReceipt(page);
     await expect(page.getByText('Returned to stock')).toBeVisible();
+    await expect(button(page, /^Rx 604212/)).toContainText('Returned');
     await expect(button(page, 'Return to stock')).toBeHidden();
   });
 

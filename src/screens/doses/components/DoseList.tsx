@@ -38,7 +38,7 @@ interface Props {
   onView?: (view: DoseView) => void;
   unsettled: Record<Exclude<DoseView, 'all'>, Dose[]>;
   selectedId: string | undefined;
-  onSelect: (id: string) => void;
+  onSelect: (id?: string) => void;
   /** Records a new one. */
   action: ButtonProps;
 }
@@ -57,7 +57,13 @@ export function DoseList({
   const history = useDoses(reference, view === 'all');
   const doses = view === 'all' ? joinParts(history.rows) : unsettled[view];
   const isFiltered = view === 'all' && reference !== '';
-  useSelectFirstRow({ rows: doses, selectedId, onSelect, isFiltered });
+  const isStale = reference !== typed.trim();
+  useSelectFirstRow({ rows: isStale ? [] : doses, selectedId, onSelect, isFiltered });
+  // A search with no result must not leave another record open beside it.
+  const changeSearch = (text: string): void => {
+    setTyped(text);
+    onSelect(undefined);
+  };
   const rows = {
     rows: doses,
     keyOf: ({ id }: Dose) => id,
@@ -76,7 +82,7 @@ export function DoseList({
       {onView && <FilterChips label="Show" options={VIEWS} value={view} onChange={onView} />}
       {view === 'all' ? (
         <>
-          <SearchField placeholder={words.reference} value={typed} onChange={setTyped} />
+          <SearchField placeholder={words.reference} value={typed} onChange={changeSearch} />
           <ListCard
             {...rows}
             scrollKey={reference}
