@@ -273,6 +273,7 @@ test('acceptance check 12: a deleted admin cannot sign in, and reads "deleted us
   const { admin: leaver, receive } = await equip(agency, server.clock);
   const item = await receive({}, { actor: leaver });
   await openSetting(page, leaver, 'Delete account');
+  await expect(page.getByText('You are the only administrator')).toBeVisible();
   await expect(button(page, 'Delete my account')).toBeDisabled();
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await page.getByLabel('Your password').fill(leaver.password);
@@ -298,8 +299,12 @@ test('a rename does not undo a deactivation made meanwhile, and their stock is l
   agency,
   server,
 }) => {
-  const { admin, medic, receive } = await equip(agency, server.clock);
+  const { admin, medic, receive, packKit } = await equip(agency, server.clock);
   const item = await receive({ toStaffId: medic.id });
+  const { kit } = await packKit([
+    await receive({ toStaffId: medic.id }),
+    await receive({ toStaffId: medic.id }),
+  ]);
   await openSetting(page, admin, 'Staff');
   await button(page, new RegExp(medic.name)).click();
   await button(page, 'Edit').click();
@@ -309,4 +314,22 @@ test('a rename does not undo a deactivation made meanwhile, and their stock is l
 
   await expect(button(page, /Morgan Leaver.*Inactive/)).toBeVisible();
   await expect(button(page, `Hand over ${item.bagSeal}`)).toBeVisible();
+  await expect(button(page, `Hand over ${kit.name}`)).toBeVisible();
+  await expect(button(page, /^Hand over/)).toHaveCount(2);
+});
+
+test('making a unit inactive warns of the stock that it holds', async ({
+  page,
+  agency,
+  server,
+}) => {
+  const { admin, ambulance, receive } = await equip(agency, server.clock);
+  await receive({ toUnitId: ambulance.id });
+  await openSetting(page, admin, 'Units');
+  await button(page, new RegExp(`^${ambulance.name}`)).click();
+  await button(page, 'Edit').click();
+
+  await page.getByRole('switch', { name: 'Active' }).click();
+
+  await expect(page.getByText('It still holds 1 item')).toBeVisible();
 });

@@ -10,6 +10,7 @@ interface Props {
   suffix: string;
   placeholder?: string;
   malformedValue?: number;
+  autoFocus?: boolean;
   value: number | null;
   onChange: (value: number | null) => void;
   onRemove: () => void;

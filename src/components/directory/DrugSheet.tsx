@@ -76,13 +76,8 @@ export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElemen
           {...form.field('form')}
         />
       </FieldRow>
-      {values.amountPerUnit === null && (
-        <StrengthSuggestion
-          concentration={values.concentration}
-          drugForm={values.form}
-          onAccept={form.change}
-        />
-      )}
+      {/* Waits for `schedule`, so that it does not flicker while `concentration` is typed. */}
+      {values.schedule && <StrengthSuggestion values={values} onAccept={form.change} />}
       <FieldRow>
         <NumberField
           optional

@@ -29,19 +29,18 @@ export function ParEditor({ value: par, onChange, error }: Props): ReactElement 
   return (
     <Field optional label="Par levels" hint="How much of each drug belongs here." error={error}>
       <FieldRow>
-        {par.map((line, index) => {
+        {par.map((line) => {
           const drug = drugs.get(line.drugId);
           return (
             drug && (
               <CountLine
                 key={drug.id}
+                autoFocus={line.qty === 0}
                 label={drugLabel(drug)}
                 suffix={formNoun(drug.form, line.qty)}
                 value={line.qty || null}
                 onChange={(qty) =>
-                  onChange(
-                    par.map((each, place) => (place === index ? { ...line, qty: qty ?? 0 } : each)),
-                  )
+                  onChange(par.map((each) => (each === line ? { ...line, qty: qty ?? 0 } : each)))
                 }
                 onRemove={() => onChange(par.filter((each) => each !== line))}
               />

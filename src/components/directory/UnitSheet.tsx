@@ -2,10 +2,12 @@ import type { Unit } from '@vialtrail/core/contract/directory';
 import { LIMITS } from '@vialtrail/core/limits';
 import { UNIT_TYPES } from '@vialtrail/core/vocabulary';
 import { UNIT_TYPE_LABELS } from '@vialtrail/core/words/labels';
+import { countText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
+import { useStockOf } from '../../hooks/directory/useStockOf';
 import { useLedger } from '../../hooks/ledger/useLedger';
-import { FieldRow, Select, SwitchRow, TextField, useFormFields } from '../shared';
+import { FieldRow, Notice, Select, SwitchRow, TextField, useFormFields } from '../shared';
 
 import { ParEditor, parProblem } from './ParEditor';
 import { RecordSheet, type SheetEvents } from './RecordSheet';
@@ -26,7 +28,8 @@ export function UnitSheet({ unit, ...events }: SheetEvents<Unit> & { unit?: Unit
     par: unit?.par ?? [],
     active: unit?.active ?? true,
   });
-  const { name, type, deaNumber, address, par } = form.values;
+  const { name, type, deaNumber, address, par, active } = form.values;
+  const held = useStockOf('unitId', unit?.id);
   // A staff import finds a unit by its name.
   const isNamed = (other?: Unit): boolean =>
     other?.name.toLowerCase() === name.trim().toLowerCase();
@@ -71,8 +74,14 @@ export function UnitSheet({ unit, ...events }: SheetEvents<Unit> & { unit?: Unit
       {unit && (
         <SwitchRow
           label="Active"
-          hint="An inactive unit keeps its history."
+          hint="An inactive unit keeps its history, and takes no more stock."
           {...form.field('active')}
+        />
+      )}
+      {!active && held.length > 0 && (
+        <Notice
+          tone="amber"
+          message={`It still holds ${countText(held.length, 'item')}, which you can transfer to another unit.`}
         />
       )}
     </RecordSheet>

@@ -30,6 +30,7 @@ export function ServerSheet({ onClose }: { onClose: () => void }): ReactElement 
       footer={<Button label="Connect" busy={change.isPending} onPress={connect} />}
     >
       <TextField
+        autoFocus
         label="Server address"
         hint="Ask whoever set up Vialtrail for you."
         placeholder="vialtrail.example.org"

@@ -12,7 +12,11 @@ import { useUnsentCount } from '../hooks/useUnsentCount';
 const CONFIRMATION = 'DELETE';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const held = useStockOf('custodianId', useLedger().account.id);
+  const { account, staff } = useLedger();
+  const hasOtherAdmin = [...staff.values()].some(
+    ({ id, role, active }) => id !== account.id && role === 'admin' && active,
+  );
+  const held = useStockOf('custodianId', account.id);
   const unsent = useUnsentCount();
   const deletion = useAccountDeletion();
   const form = useFormFields({ word: '', password: '' });
@@ -40,6 +44,12 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         />
       }
     >
+      {!hasOtherAdmin && (
+        <Notice
+          tone="amber"
+          message="You are the only administrator. Add another under Staff first."
+        />
+      )}
       <Text>
         Your sign-in, badge and staff photo are removed. What you signed stays on record, under the
         name “{DELETED_USER}”.
@@ -65,7 +75,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         autoComplete="off"
         {...form.field('word')}
       />
-      {confirmed && <PasswordField label="Your password" {...form.field('password')} />}
+      {confirmed && <PasswordField autoFocus label="Your password" {...form.field('password')} />}
     </Sheet>
   );
 }

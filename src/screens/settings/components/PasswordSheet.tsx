@@ -19,7 +19,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
       error={form.failure}
       footer={<Button label="Save password" busy={form.saving} onPress={form.save} />}
     >
-      <PasswordField label="Current password" {...form.field('currentPassword')} />
+      <PasswordField autoFocus label="Current password" {...form.field('currentPassword')} />
       <NewPasswordFields form={form} />
     </Sheet>
   );

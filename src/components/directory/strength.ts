@@ -27,3 +27,14 @@ export function parseStrength(concentration: string): Strength | null {
     return { ...strength, volumeMl: volume.value };
   return null;
 }
+
+/** True if both have the same amount, or the same amount per mL. */
+export function isStrengthConsistent(entered: Strength, labeled: Strength): boolean {
+  if (entered.amountUnit !== labeled.amountUnit) return false;
+  if (entered.volumeMl === null || labeled.volumeMl === null) {
+    return entered.amountPerUnit === labeled.amountPerUnit;
+  }
+  const enteredPerMl = entered.amountPerUnit / entered.volumeMl;
+  const labeledPerMl = labeled.amountPerUnit / labeled.volumeMl;
+  return enteredPerMl.toPrecision(6) === labeledPerMl.toPrecision(6);
+}

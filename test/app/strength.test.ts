@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { parseStrength } from '../../src/components/directory/parseStrength';
+import { isStrengthConsistent, parseStrength } from '../../src/components/directory/strength';
 
 test.each([
   ['100 mcg/2 mL', 100, 'mcg', 2],
@@ -22,4 +22,14 @@ test.each([
   '',
 ])('returns null for "%s"', (concentration) => {
   expect(parseStrength(concentration)).toBeNull();
+});
+
+test.each([
+  ['100 mcg', '100 mcg/2 mL', true],
+  ['0.3 mg/3 mL', '0.1 mg/1 mL', true],
+  ['100 mg/2 mL', '100 mcg/2 mL', false],
+  ['50 mcg/2 mL', '100 mcg/2 mL', false],
+  ['10 mcg', '100 mcg/2 mL', false],
+])('%s is consistent with the label %s: %s', (entered, labeled, expected) => {
+  expect(isStrengthConsistent(parseStrength(entered), parseStrength(labeled))).toBe(expected);
 });
