@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Person } from '../../server/test/support/agency';
 import { clientOf } from '../../server/test/support/client';
-import { equip } from '../../server/test/support/custody';
+import { equip, handOver } from '../../server/test/support/custody';
 
 import { choosePhoto, capturePrintedPage, openSignedIn, signIn, typeCode } from './support/tablet';
 import { expect, test } from './support/test';
@@ -222,6 +222,17 @@ test('Back from a checklist step does not return to an earlier step', async ({ p
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 
+test('the kit settings appear only while kits are switched on', async ({ page, agency }) => {
+  const kitWordField = page.getByLabel('Your word for a kit');
+  await openSetting(page, agency.admin, 'Company');
+  await expect(page.getByLabel('Company name')).toBeVisible();
+  await expect(kitWordField).toBeHidden();
+
+  await page.getByRole('checkbox', { name: 'Sealed boxes' }).click();
+
+  await expect(kitWordField).toBeVisible();
+});
+
 test('switching par levels on lets a unit set them', async ({ page, agency }) => {
   await agency.addDrug();
   await openSetting(page, agency.admin, 'Company');
@@ -332,4 +343,16 @@ test('making a unit inactive warns of the stock that it holds', async ({
   await page.getByRole('switch', { name: 'Active' }).click();
 
   await expect(page.getByText('It still holds 1 item')).toBeVisible();
+});
+
+test('a unit shows the stock that is on its way there', async ({ page, agency, server }) => {
+  const { admin, medic, ambulance, receive, record } = await equip(agency, server.clock);
+  await receive({ toUnitId: ambulance.id });
+  const [release] = handOver(await receive({ qty: 2 }), medic);
+  await record([release], { witness: medic });
+  await openSetting(page, admin, 'Units');
+
+  await button(page, new RegExp(`^${ambulance.name}`)).click();
+
+  await expect(page.getByText('2 on the way')).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { formNoun } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
 
 import { useLedger } from '../../hooks/ledger/useLedger';
-import { Button, ChoiceSheet, Field, FieldRow } from '../shared';
+import { Button, ChoiceSheet, Field, FieldRow, Stack } from '../shared';
 
 import { CountLine } from './CountLine';
 import { sortedBy } from './sortedBy';
@@ -28,32 +28,38 @@ export function ParEditor({ value: par, onChange, error }: Props): ReactElement 
 
   return (
     <Field optional label="Par levels" hint="How much of each drug belongs here." error={error}>
-      <FieldRow>
-        {par.map((line) => {
-          const drug = drugs.get(line.drugId);
-          return (
-            drug && (
-              <CountLine
-                key={drug.id}
-                autoFocus={line.qty === 0}
-                label={drugLabel(drug)}
-                suffix={formNoun(drug.form, line.qty)}
-                value={line.qty || null}
-                onChange={(qty) =>
-                  onChange(par.map((each) => (each === line ? { ...line, qty: qty ?? 0 } : each)))
-                }
-                onRemove={() => onChange(par.filter((each) => each !== line))}
-              />
-            )
-          );
-        })}
-      </FieldRow>
-      <Button
-        variant="secondary"
-        icon="add"
-        label="Add a par level"
-        onPress={() => setChoosing(true)}
-      />
+      <Stack>
+        {par.length > 0 && (
+          <FieldRow>
+            {par.map((line) => {
+              const drug = drugs.get(line.drugId);
+              return (
+                drug && (
+                  <CountLine
+                    key={drug.id}
+                    autoFocus={line.qty === 0}
+                    label={drugLabel(drug)}
+                    suffix={formNoun(drug.form, line.qty)}
+                    value={line.qty || null}
+                    onChange={(qty) =>
+                      onChange(
+                        par.map((each) => (each === line ? { ...line, qty: qty ?? 0 } : each)),
+                      )
+                    }
+                    onRemove={() => onChange(par.filter((each) => each !== line))}
+                  />
+                )
+              );
+            })}
+          </FieldRow>
+        )}
+        <Button
+          variant="secondary"
+          icon="add"
+          label="Add a par level"
+          onPress={() => setChoosing(true)}
+        />
+      </Stack>
       {choosing && (
         <ChoiceSheet
           title="Which drug?"

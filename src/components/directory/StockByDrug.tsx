@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { type StockLink, useStockOf } from '../../hooks/directory/useStockOf';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { useToday } from '../../hooks/useNow';
-import { Row } from '../shared';
+import { type PillProps, Row } from '../shared';
 
 import { RecordSection } from './RecordSection';
 import { sortedBy } from './sortedBy';
@@ -30,6 +30,14 @@ export function StockByDrug({ heading, by, id, parOf }: Props): ReactElement {
   const [lowUnit] = parOf ? unitsBelowPar([parOf], items.values(), drugs, today) : [];
   const low = new Set(lowUnit?.shortfalls.map(({ drugId }) => drugId));
   const listed = [...drugs.values()].filter((drug) => onHand.has(drug.id) || wanted.has(drug.id));
+  const incoming = unitsByDrug(useStockOf('toUnitId', parOf?.id));
+  const getPill = (drugId: string): PillProps | undefined => {
+    if (low.has(drugId)) return { label: 'Below par', tone: 'amber' };
+    const incomingQty = incoming.get(drugId);
+    return incomingQty
+      ? { label: `${numberText(incomingQty)} on the way`, tone: 'blue' }
+      : undefined;
+  };
 
   return (
     <RecordSection heading={heading} empty="Nothing at the moment.">
@@ -39,7 +47,7 @@ export function StockByDrug({ heading, by, id, parOf }: Props): ReactElement {
           title={drugLabel(drug)}
           subtitle={dotted(SCHEDULE_LABELS[drug.schedule], wanted.get(drug.id))}
           value={quantityText(onHand.get(drug.id) ?? 0, drug.form)}
-          pill={low.has(drug.id) ? { label: 'Below par', tone: 'amber' } : undefined}
+          pill={getPill(drug.id)}
         />
       ))}
     </RecordSection>

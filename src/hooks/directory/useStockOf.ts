@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useLedger } from '../ledger/useLedger';
 
-export type StockLink = 'unitId' | 'vendorId' | 'drugId' | 'custodianId';
+export type StockLink = 'unitId' | 'toUnitId' | 'vendorId' | 'drugId' | 'custodianId';
 
 /** The stock on hand that names one unit, vendor, drug or person. */
 export function useStockOf(link: StockLink, id: string | undefined): Item[] {

@@ -3,20 +3,18 @@ import { whenText } from '@vialtrail/core/words/dates';
 import { dotted } from '@vialtrail/core/words/phrases';
 import { numberText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { lossCasePill } from '../../../components/lossCases/LossCaseRow';
 import {
   Button,
   Card,
-  Inline,
   LoadFailure,
   Notice,
   Pill,
   SectionHeading,
   Skeleton,
-  Text,
 } from '../../../components/shared';
+import { DetailHeading } from '../../../components/stock/DetailHeading';
 import { Timeline } from '../../../components/stock/Timeline';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useLossCase } from '../../../hooks/lossCases/useLossCases';
@@ -50,20 +48,15 @@ export function LossCasePane({ caseId }: { caseId: string }): ReactElement {
   const discrepancyId = signed[0]?.details.discrepancyId;
   return (
     <Card scroll>
-      <Inline gap="gap">
-        <View style={styles.title}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {stock}
-          </Text>
-          <Text variant="caption">
-            {dotted(
-              units.get(unitId)?.name,
-              `discovered ${whenText(discoveredAt, company.timeZone, now)}`,
-            )}
-          </Text>
-        </View>
+      <DetailHeading
+        title={stock}
+        subtitle={dotted(
+          units.get(unitId)?.name,
+          `discovered ${whenText(discoveredAt, company.timeZone, now)}`,
+        )}
+      >
         {status === 'closed' && <Pill {...lossCasePill(lossCase, today)} />}
-      </Inline>
+      </DetailHeading>
       {unitsBack > 0 && (
         <Notice
           tone="green"
@@ -87,7 +80,3 @@ export function LossCasePane({ caseId }: { caseId: string }): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flexBasis: 200, flexGrow: 1, flexShrink: 1 },
-});

@@ -1,13 +1,13 @@
 import type { Fault, Verification } from '@vialtrail/core/contract/verification';
 import { groupBy } from '@vialtrail/core/stock/balances';
 import { dotted } from '@vialtrail/core/words/phrases';
-import { countText } from '@vialtrail/core/words/quantities';
-import type { ReactElement } from 'react';
+import { countText, numberText } from '@vialtrail/core/words/quantities';
+import { type ReactElement, useState } from 'react';
 
-import { Card, type IconName, Row, Text, TruncatedRows } from '../../../components/shared';
+import { Button, Card, type IconName, Row, TruncatedRows } from '../../../components/shared';
 import { atItem, useOpenPlace } from '../../../navigation/places';
 
-const MAX_MESSAGES_PER_ROW = 4;
+const COLLAPSED_FAULT_COUNT = 3;
 
 const ICONS: Record<Fault['record'], IconName> = {
   event: 'document-text',
@@ -28,28 +28,34 @@ function titleOf({ record, id, itemId, drug, seal }: Fault): string {
 
 function FaultRow({ faults }: { faults: Fault[] }): ReactElement | null {
   const openPlace = useOpenPlace();
+  const [isExpanded, setIsExpanded] = useState(false);
   const [firstFault] = faults;
   if (!firstFault) return null;
 
   const { record, itemId, seal } = firstFault;
   const openItem = itemId && seal ? () => openPlace(atItem(itemId)) : undefined;
-  const messages = faults.slice(0, MAX_MESSAGES_PER_ROW).map(({ message }) => message);
-  const hiddenCount = faults.length - messages.length;
+  const visibleFaults = isExpanded ? faults : faults.slice(0, COLLAPSED_FAULT_COUNT);
+  const hiddenCount = faults.length - visibleFaults.length;
   return (
     <Row
       icon={ICONS[record]}
       tone="red"
       title={titleOf(firstFault)}
-      subtitle={messages.join('\n')}
-      chevron={openItem !== undefined}
+      subtitle={visibleFaults.map(({ message }) => message).join('\n')}
+      chevron={openItem !== undefined && hiddenCount === 0}
       onPress={openItem}
-    >
-      {hiddenCount > 0 && (
-        <Text variant="label" tone="red">
-          {countText(hiddenCount, 'more problem')}
-        </Text>
-      )}
-    </Row>
+      trailing={
+        hiddenCount > 0 && (
+          <Button
+            compactOnPhone
+            variant="secondary"
+            icon="chevron-down"
+            label={`Show ${numberText(hiddenCount)} more`}
+            onPress={() => setIsExpanded(true)}
+          />
+        )
+      }
+    />
   );
 }
 
