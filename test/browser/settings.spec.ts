@@ -209,6 +209,20 @@ test('a drug is saved with its suggested strength and its barcodes, without the 
   });
 });
 
+test('a malformed amount is refused, not saved as empty', async ({ page, agency }) => {
+  await openSetting(page, agency.admin, 'Drugs');
+  await button(page, 'Add drug').click();
+  await page.getByLabel('Name', { exact: true }).fill('Fentanyl');
+  await page.getByLabel('Concentration').fill('10 mcg/mL');
+  await page.getByRole('radio', { name: 'II', exact: true }).click();
+  await page.getByLabel('Amount in one vial').fill('2,500');
+
+  await button(page, 'Save').click();
+
+  await expect(page.getByText('Enter more than 0')).toBeVisible();
+  expect((await agency.admin.read('/drugs')).rows).toEqual([]);
+});
+
 test('Back from a checklist step does not return to an earlier step', async ({ page, agency }) => {
   await openSignedIn(page, agency.admin);
   for (const step of [/^Add your vendors/, /^Add your drugs/]) {

@@ -82,6 +82,7 @@ export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElemen
         <NumberField
           optional
           decimal
+          malformedValue={0}
           label={`Amount in one ${values.form}`}
           hint="Used to calculate waste after a partial dose."
           suffix={values.amountUnit ?? undefined}
@@ -94,7 +95,14 @@ export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElemen
           {...form.field('amountUnit')}
         />
       </FieldRow>
-      <NumberField optional decimal label="Volume" suffix="mL" {...form.field('volumeMl')} />
+      <NumberField
+        optional
+        decimal
+        malformedValue={0}
+        label="Volume"
+        suffix="mL"
+        {...form.field('volumeMl')}
+      />
       <BarcodeEditor drugForm={values.form} {...form.field('barcodes')} />
     </RecordSheet>
   );
