@@ -161,6 +161,7 @@ test('two tablets hand over one bag offline, and the second is held and reviewed
 
   await button(second, 'Review').click();
   await button(second, 'Apply').click();
+  await expect(second.getByText(`The stock goes to ${partner.name}`)).toBeVisible();
   await field(second, 'Note').fill('Parker has the bag');
   await clickContinue(second);
   await signAs(second, admin, 'Apply held action');
