@@ -184,6 +184,21 @@ test('a week at a pharmacy', async ({ page, server }) => {
     await expect(button(page, 'Return to stock')).toBeHidden();
   });
 
+  await test.step('a recorded fill cannot return through a receipt', async () => {
+    await openInCustody(page, 'Receive');
+    await enterPack(page, OXYCODONE_NDC);
+    await enterLot(page, 'R1', '2033-01-31');
+    await enterBottle(page, 30);
+    await page.getByRole('radio', { name: 'Return to stock' }).click();
+    await field(page, 'Rx number').fill('604212');
+    await expect(async () => {
+      await clickContinue(page);
+      await expect(page.getByText('This fill is on the record.')).toBeVisible({ timeout: 500 });
+    }).toPass({ timeout: 15_000 });
+    await button(page, 'Close').click();
+    await button(page, 'Leave').click();
+  });
+
   await test.step('an expired bottle goes to a reverse distributor', async () => {
     await openInCustody(page, 'Disposal');
     await confirmExpiries(page, admin);

@@ -16,6 +16,7 @@ import {
 import { useHolderChoices } from '../../../hooks/ledger/useHolderChoices';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { FormStep } from '../../witnessing';
+import { useReturnReferenceError } from '../hooks/useReturnReferenceError';
 import {
   type Delivery,
   getDistinctDrugs,
@@ -43,6 +44,7 @@ export function DeliveryStep({ form, lines }: Props): ReactElement {
   const [adding, setAdding] = useState<'vendor' | 'unit' | null>(null);
   const { source, vendorId, orderedQty, toUnitId } = form.values;
   const drugs = getDistinctDrugs(lines);
+  const referenceError = useReturnReferenceError(form.values, drugs);
   const orderedDrugs = source === 'vendor' ? drugs : [];
   const onlyOrderedDrug = orderedDrugs.length === 1 ? orderedDrugs[0] : undefined;
   const hasScheduleTwo = drugs.some(({ schedule }) => schedule === 'II');
@@ -68,6 +70,7 @@ export function DeliveryStep({ form, lines }: Props): ReactElement {
           orderedQty:
             orderedDrugs.some(({ id }) => !isValidOrderedQty(orderedQty[id])) &&
             'Check this figure',
+          reference: referenceError,
           toUnitId: !toUnitId && 'Choose where it is kept',
         })
       }
@@ -111,8 +114,7 @@ export function DeliveryStep({ form, lines }: Props): ReactElement {
       {source === 'return_to_stock' && (
         <TextField
           label={paperworkLabels(company.policy.words).reference}
-          optional
-          hint="If the fill is listed under Fills, return it there instead, so that it cannot be returned twice."
+          hint="For a fill from before your records here began."
           maxLength={LIMITS.name}
           {...form.field('reference')}
         />
