@@ -4,6 +4,7 @@ import { confirmExpiries, printLabels } from './steps/stock';
 import {
   button,
   closeReceipt,
+  currentStep,
   enterCount,
   enterSeal,
   field,
@@ -33,6 +34,7 @@ test('a split reseals the bag that it opens, and labels the new part', async ({
   await enterCount(page, 7);
   await signAs(page, admin);
   await signAs(page, medic, 'Confirm split');
+  await expect(currentStep(page).getByText('7 vials', { exact: true })).toBeVisible();
   const [label] = await printLabels(page);
   await closeReceipt(page);
 
