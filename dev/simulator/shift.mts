@@ -66,7 +66,7 @@ async function giveDose(crew: Crew, call: number): Promise<string> {
     ],
   );
   const dose = inTurn(doses, 0);
-  if (dose.owed > 0) crew.remainder = wasteOfRemainder(dose, item);
+  if (dose.owed > 0 && crew.partner) crew.remainder = wasteOfRemainder(dose, item);
   return `Gave a dose of ${drugLabel(drug)}`;
 }
 

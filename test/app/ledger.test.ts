@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { kitStatus } from '@vialtrail/core/stock/kitStatus';
+import { afterAll, assert, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import {
   arrangeCustody,
@@ -13,6 +14,7 @@ import {
 } from '../../server/test/support/custody';
 import { startServer, type TestServer } from '../../server/test/support/server';
 import { ApiError, noConnection } from '../../src/api/apiError';
+import { kitPill } from '../../src/components/stock/pills';
 import { workHeadline } from '../../src/screens/outbox/parcelWords';
 
 import { createDisk } from './support/disk';
@@ -251,5 +253,14 @@ test('the outbox names the kit that an action covers', async () => {
     agency.admin,
   );
   const records = ledger.getState();
-  expect(records && workHeadline(work, records)).toBe('Counted: 2 items in Pouch 4');
+  assert(records);
+  expect(workHeadline(work, records)).toBe('Counted: 2 items in Pouch 4');
+});
+
+test('an overdue kit in the vault asks for a count, not a hand-over', async () => {
+  const { kit } = await agency.packKit([await agency.receive()], 'Pouch 5');
+  const records = (await setUp()).ledger.getState();
+  assert(records);
+  const status = kitStatus(kit, records, server.clock.now());
+  expect(kitPill({ ...status, condition: 'overdue' }, records).label).toBe('Count overdue');
 });

@@ -53,7 +53,10 @@ const KIT_PILLS: Record<KitCondition, PillProps> = {
   empty: { label: 'Empty', tone: 'neutral' },
 };
 
-export function kitPill({ condition, items }: KitStatus, ledger: Ledger): PillProps {
+export function kitPill({ kit, condition, items }: KitStatus, ledger: Ledger): PillProps {
+  const isInVault = ledger.units.get(kit.unitId ?? '')?.type === 'vault';
+  if (condition === 'overdue' && isInVault) return { label: 'Count overdue', tone: 'amber' };
+
   const differences = items.flatMap((item) =>
     (ledger.openDiscrepancies.get(item.id) ?? [])
       .filter(({ kind }) => kind === 'count')

@@ -106,7 +106,7 @@ export function useItemActions(item: Item): Offers {
         onPress: () => navigate('Split', { itemId }),
       },
     kit && {
-      label: `Open ${kit.name}`,
+      label: `Go to ${kit.name}`,
       icon: 'briefcase-outline',
       onPress: () => open(inCustody({ screen: 'Kits', params: { kitId: kit.id } })),
     },
