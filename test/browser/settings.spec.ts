@@ -223,6 +223,19 @@ test('a malformed amount is refused, not saved as empty', async ({ page, agency 
   expect((await agency.admin.read('/drugs')).rows).toEqual([]);
 });
 
+test('a malformed pack count does not erase the stored one', async ({ page, agency }) => {
+  const barcodes = [{ code: '00304099094224', packCount: 25 }];
+  await agency.addDrug({ barcodes });
+  await openSetting(page, agency.admin, 'Drugs');
+  await button(page, 'Edit').click();
+  await page.getByRole('textbox', { name: '00304099094224' }).fill('2x');
+
+  await button(page, 'Save').click();
+
+  await expect(page.getByText('Give each pack a count above 0')).toBeVisible();
+  expect((await agency.admin.read('/drugs')).rows).toMatchObject([{ barcodes }]);
+});
+
 test('Back from a checklist step does not return to an earlier step', async ({ page, agency }) => {
   await openSignedIn(page, agency.admin);
   for (const step of [/^Add your vendors/, /^Add your drugs/]) {

@@ -46,6 +46,7 @@ export function BarcodeEditor({ drugForm, value: packs, onChange, error }: Props
           key={pack.code}
           label={pack.code}
           placeholder="How many"
+          malformedValue={0}
           suffix={`${formNoun(drugForm)} per pack`}
           value={pack.packCount}
           onChange={(packCount) =>

@@ -50,6 +50,9 @@ export function DrugSheet({ drug, barcode = '', ...events }: Props): ReactElemen
         name: !values.name.trim() && 'Enter a name',
         concentration: !values.concentration.trim() && 'Enter it as the label gives it',
         schedule: !values.schedule && 'Choose a schedule',
+        barcodes:
+          values.barcodes.some(({ packCount }) => packCount === 0) &&
+          'Give each pack a count above 0, or leave it empty',
       }}
       fields={{ ...values, packageBarcode: values.barcodes[0]?.code ?? '' }}
     >
