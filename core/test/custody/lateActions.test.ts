@@ -144,3 +144,19 @@ test("a slow clock does not attribute the receiver's dose to the earlier holder"
 
   expect(events[0]).toMatchObject({ fromUnitId: 'medic1', fromStaffId: 'ann' });
 });
+
+test('an acceptance that is applied after another is not flagged as signed for an absent holder', () => {
+  const world = worldWithBag();
+  const [release, acceptance] = world.handOver('bag');
+  world.act(release);
+  const late = world.action(acceptance, { actor: 'ann', witness: 'bob', queued: true });
+  world.act(world.receipt('other', 1));
+  world.act(acceptance, { actor: 'ann', witness: 'bob' });
+  world.send(late);
+  const { events } = world.resolve({ heldAction: 'apply' }).changes;
+
+  expect(events.find(({ type }) => type === 'transfer_in').flags).toEqual([
+    'queued',
+    'applied_after_review',
+  ]);
+});

@@ -86,5 +86,7 @@ export function accept(hearing: Hearing, entry: Transfer): void {
     toUnitId,
     toStaffId: receiver.id,
     details: { faceToFace, takenBack: takenBack || undefined },
+    // The custodian of an acceptance is `receiver`, who is always a signer.
+    flags: { for_absent_custodian: false },
   });
 }
