@@ -4,7 +4,7 @@ import { id, instant } from './common';
 
 const faultSchema = z.object({
   record: z.enum(['event', 'item', 'picture', 'checkpoint', 'dose', 'discrepancy', 'report']),
-  id: z.string().describe("The record's id, or a checkpoint's number"),
+  id: z.string().describe("The record's id, a checkpoint's number, or the date of a day's totals"),
   itemId: id.nullable(),
   drug: z.string().nullable(),
   seal: z.string().nullable().describe('What the item is known by, if it still exists'),

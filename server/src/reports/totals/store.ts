@@ -56,7 +56,7 @@ function summed(rollup: Rollup, { where, date }: DatedEvents): SQL {
     group by ${list(keyColumns(rollup).map((_, index) => sql.raw(`${index + 1}`)))}`;
 }
 
-/** Zero once the company changes its zone or locations, which makes its stored totals useless. */
+/** Zero if the stored totals were summed with another `basis`, which invalidates them. */
 async function foldedPosition(scope: Scope): Promise<number> {
   const [progress] = await scope.db
     .select()
