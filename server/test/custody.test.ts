@@ -186,7 +186,7 @@ describe('the chain of custody', () => {
 
     expect(noticesAbout(bag.id)).toMatchObject([{ kind: 'count_abandoned' }]);
     expect((await admin.read(`/activity?itemId=${bag.id}`)).rows).toMatchObject([
-      { actorId: medic.id, summary: expect.stringContaining('counted 8') },
+      { itemId: bag.id, actorId: medic.id, summary: expect.stringContaining('counted 8') },
     ]);
   });
 });

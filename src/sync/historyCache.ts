@@ -6,8 +6,8 @@ import type { TextFiles } from './ledger/recordsCache';
 import { coalesced, pause } from './pacing';
 
 const FILE = 'history.json';
-/** Raise it when the shape of a cached answer changes. */
-const VERSION = 2;
+/** Raising it discards every cached response. For a new field, give it a default instead. */
+const VERSION = 1;
 const QUERIES_KEPT = 60;
 const SAVE_DELAY_MS = 1000;
 

@@ -14,7 +14,8 @@ import { type Paged, usePagedQuery } from '../usePagedQuery';
 
 export function useVictims(status: 'open' | 'closed', search = ''): Paged<TreatedVictim> {
   return usePagedQuery({
-    queryKey: ['victims', 'list', status, search],
+    // Without `search`, the key must match the one in a 0.1.0 cache.
+    queryKey: search ? ['victims', 'list', status, search] : ['victims', 'list', status],
     fetchPage: (cursor) => fetchVictims(status, search, cursor),
     meta: { persist: !search },
   });

@@ -26,7 +26,15 @@ export function ActivityScreen(): ReactElement {
   const now = useNow();
   const activity = useActivity();
 
-  const renderActivity = ({ topic, actorName, action, detail, at }: Activity): ReactElement => (
+  // A row from a 0.1.0 cache or server has `summary` but none of its parts.
+  const renderActivity = ({
+    topic,
+    summary,
+    actorName,
+    action = summary,
+    detail,
+    at,
+  }: Activity): ReactElement => (
     <Row {...NODES[topic]} title={capitalised(action)}>
       {detail ? <Text>{capitalised(detail)}</Text> : null}
       <Text variant="caption">{dotted(actorName, whenText(at, timeZone, now))}</Text>
