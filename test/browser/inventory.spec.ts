@@ -42,6 +42,7 @@ test('inventory is searched, and filtered by unit, drug, state and expiry', asyn
   await expect(itemRows(page)).toHaveText([/S-1/]);
   await expect(page.getByText('KX-40', { exact: true })).toBeVisible();
   await page.getByRole('searchbox').fill('s-4');
+  await expect(page.getByText('KX-40', { exact: true })).toBeHidden();
   await tap(page, 'Search past items');
   await expect(itemRows(page)).toHaveText([/S-4.*Wasted/]);
   await page.getByRole('searchbox').clear();

@@ -81,7 +81,7 @@ export function DirectoryPage<Entry extends { id: string }>({
     return listed.filter((row) => matches(row.title, row.subtitle, row.keywords));
   }, [listed, search]);
 
-  useSelectFirstRow({ rows: found, selectedId, onSelect, isFiltered: search !== '' });
+  useSelectFirstRow({ rows: found, selectedId, onSelect, filterKey: search });
   const shown = selectedId ? records.get(selectedId) : undefined;
   const add = (): void => navigation.setParams({ add: true });
 

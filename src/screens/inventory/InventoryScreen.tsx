@@ -15,11 +15,12 @@ export function InventoryScreen(): ReactElement {
   const list = useStockList(view.search, view.filters);
   const [scanning, setScanning] = useState(false);
 
+  const isFiltered = view.search !== '' || Object.values(view.filters).some(Boolean);
   useSelectFirstRow({
-    rows: list.isStale ? [] : list.rows,
+    rows: list.isStale || list.paging?.isLoading ? undefined : list.rows,
     selectedId: view.itemId,
     onSelect: (itemId) => change({ itemId }),
-    isFiltered: view.search !== '' || Object.values(view.filters).some(Boolean),
+    filterKey: isFiltered ? JSON.stringify([view.search, view.filters]) : '',
   });
 
   return (

@@ -37,7 +37,7 @@ export function useReviewView(): ReviewView {
 
   const range = { from: monthStart(today, -months), to: today };
   const people = useReviewedPeople(range, search);
-  useSelectFirstRow({ rows: people.rows, selectedId, onSelect: select, isFiltered: true });
   const selected = people.rows.find(({ id }) => id === selectedId);
+  useSelectFirstRow({ rows: people.rows, selectedId: selected?.id, onSelect: select });
   return { months, setMonths, range, typed, setTyped, search, people, selected, select };
 }

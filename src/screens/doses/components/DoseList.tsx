@@ -56,14 +56,13 @@ export function DoseList({
   const reference = useDeferredValue(typed.trim());
   const history = useDoses(reference, view === 'all');
   const doses = view === 'all' ? joinParts(history.rows) : unsettled[view];
-  const isFiltered = view === 'all' && reference !== '';
-  const isStale = reference !== typed.trim();
-  useSelectFirstRow({ rows: isStale ? [] : doses, selectedId, onSelect, isFiltered });
-  // A search with no result must not leave another record open beside it.
-  const changeSearch = (text: string): void => {
-    setTyped(text);
-    onSelect(undefined);
-  };
+  const isStale = reference !== typed.trim() || history.isLoading;
+  useSelectFirstRow({
+    rows: isStale ? undefined : doses,
+    selectedId,
+    onSelect,
+    filterKey: reference,
+  });
   const rows = {
     rows: doses,
     keyOf: ({ id }: Dose) => id,
@@ -82,7 +81,7 @@ export function DoseList({
       {onView && <FilterChips label="Show" options={VIEWS} value={view} onChange={onView} />}
       {view === 'all' ? (
         <>
-          <SearchField placeholder={words.reference} value={typed} onChange={changeSearch} />
+          <SearchField placeholder={words.reference} value={typed} onChange={setTyped} />
           <ListCard
             {...rows}
             scrollKey={reference}

@@ -40,7 +40,12 @@ export function VictimList({ selectedId, onSelect }: Props): ReactElement {
   const [view, setView] = useState<'open' | 'closed'>('open');
   const [search, setSearch] = useState('');
   const list = useVictimList(view, search);
-  useSelectFirstRow({ rows: list.rows, selectedId, onSelect, isFiltered: search !== '' });
+  useSelectFirstRow({
+    rows: list.isLoading ? undefined : list.rows,
+    selectedId,
+    onSelect,
+    filterKey: search,
+  });
 
   const changeView = (nextView: typeof view): void => {
     setView(nextView);
