@@ -55,6 +55,9 @@ test('a seal that the server refuses can be changed without starting again', asy
 
   await button(page, /^Step: Bags and seals/).click();
   await button(page, 'Remove S-0001').click();
+  await field(page, 'Seal number').fill('S-0003');
+  await clickContinue(page);
+  await expect(page.getByText('S-0003 is not added yet')).toBeVisible();
   await sealBags(page, { 'S-0003': 5 });
   await signAs(page, custody.admin, 'Receive stock');
   await closeReceipt(page);

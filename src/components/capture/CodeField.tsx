@@ -18,19 +18,20 @@ export interface CodeFieldProps {
   hint?: string;
   placeholder?: string;
   submitLabel?: string;
+  /** Reports the text that is typed and not yet submitted. */
+  onTextChange?: (text: string) => void;
 }
 
 interface Props extends CodeFieldProps {
   /** Comes back selected: a tap corrects it, and the next scan replaces it. */
   refused: string;
-  onEdit: () => void;
 }
 
 /** Takes a code from fingers or from a keyboard-style scanner. */
 export function CodeField({
   onScan,
   refused,
-  onEdit,
+  onTextChange,
   error,
   placeholder = 'Scan or type',
   submitLabel = 'Use this code',
@@ -44,7 +45,7 @@ export function CodeField({
   const change = (next: string): void => {
     changeTimes.current = next ? [...changeTimes.current, Date.now()] : [];
     setText(next);
-    onEdit();
+    onTextChange?.(next);
   };
 
   const touch = (): void => {

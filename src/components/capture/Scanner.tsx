@@ -18,7 +18,7 @@ interface Props extends CodeFieldProps {
   compact?: boolean;
 }
 
-export function Scanner({ compact, onScan, ...field }: Props): ReactElement {
+export function Scanner({ compact, onScan, onTextChange, ...field }: Props): ReactElement {
   const [permission] = useCameraPermissions({ request: true, get: false });
   const [failed, setFailed] = useState(false);
   const [lastTyped, setLastTyped] = useState('');
@@ -49,7 +49,10 @@ export function Scanner({ compact, onScan, ...field }: Props): ReactElement {
         <CodeField
           {...field}
           refused={field.error ? lastTyped : ''}
-          onEdit={() => setLastTyped('')}
+          onTextChange={(text) => {
+            setLastTyped('');
+            onTextChange?.(text);
+          }}
           onScan={report}
         />
         {!hasCamera && (

@@ -1,7 +1,7 @@
 import { LIMITS } from '@vialtrail/core/limits';
 import type { Capability } from '@vialtrail/core/vocabulary';
 import { quantityText } from '@vialtrail/core/words/quantities';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import {
@@ -61,6 +61,8 @@ export function PackingStep({ receipt, draft, onContinue }: Props): ReactElement
   const { company, items } = useLedger();
   const { capabilities } = company.policy;
   const getFacts = useFacts();
+  const [unsubmittedSeal, setUnsubmittedSeal] = useState('');
+  const [sealError, setSealError] = useState<string | null>(null);
   const ways = WAYS.filter(({ needs }) => !needs || capabilities.includes(needs));
   const { packingForm: form, hasList } = receipt;
   const { drug, lot, packing } = draft;
@@ -75,8 +77,20 @@ export function PackingStep({ receipt, draft, onContinue }: Props): ReactElement
   const nextNumber =
     way === 'numbered' && !firstNo ? suggestFirstNumber(drug.id, items.values(), otherLines) : '';
 
+  const changeSealText = (text: string): void => {
+    setUnsubmittedSeal(text.trim());
+    setSealError(null);
+  };
+  const changeWay = (nextWay: Packing['way']): void => {
+    if (nextWay !== 'sealed') changeSealText('');
+    form.change({ way: nextWay });
+  };
   const submitIfValid = (onValid: () => void): void => {
     Keyboard.dismiss();
+    if (unsubmittedSeal) {
+      setSealError(`${unsubmittedSeal} is not added yet. Press the arrow beside it, or delete it.`);
+      return;
+    }
     if (form.check(validatePacking(packing, otherBags, getFacts().usedSeals))) onValid();
   };
   const endOfPack = (first: string): string => (packCount ? numberAfter(first, packCount - 1) : '');
@@ -90,6 +104,7 @@ export function PackingStep({ receipt, draft, onContinue }: Props): ReactElement
     <StepPane
       title={ways.length > 1 ? 'How is it kept?' : 'Seal the bags'}
       hint={WAYS.find(({ value }) => value === way)?.hint}
+      problem={sealError}
       secondary={
         hasList ? (
           <Button variant="secondary" label="Cancel" onPress={receipt.cancelDraft} />
@@ -114,13 +129,16 @@ export function PackingStep({ receipt, draft, onContinue }: Props): ReactElement
           message={`Lot ${lot.lotNo} is already on this receipt. What you enter here is added to it.`}
         />
       )}
-      {ways.length > 1 && <ChoiceChips label="Kept as" options={ways} {...form.field('way')} />}
+      {ways.length > 1 && (
+        <ChoiceChips label="Kept as" options={ways} value={way} onChange={changeWay} />
+      )}
       {way === 'sealed' && (
         <NewSealScanner
           compact
           label="Seal number"
           error={bags.length === 0 ? form.errors.sealed : undefined}
           taken={[...otherBags, ...bags].map(({ seal }) => seal)}
+          onTextChange={changeSealText}
           onSeal={({ code, typed }) =>
             form.change({ sealed: [...bags, { key: code, seal: code, typed, qty: usualQty }] })
           }

@@ -16,6 +16,7 @@ interface Props {
   /** Seals that this action already has in hand. */
   taken?: (string | undefined)[];
   onSeal: (seal: Scan) => void;
+  onTextChange?: (text: string) => void;
 }
 
 /** Reads a seal that is about to be put on, and turns away a code that is something else. */
