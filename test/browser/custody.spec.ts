@@ -291,6 +291,9 @@ test('a resolution takes a fresh count once the record has moved', async ({ page
   await openCustodyTab(page);
   await button(page, /1 vial short/).click();
   await button(page, 'Resolve').click();
+  await field(page, /^Recount of/).fill('1O');
+  await expect(page.getByText('The record will change')).toBeHidden();
+  await field(page, /^Recount of/).fill('9');
   await field(page, 'Note').fill('Found it under the tray');
   await clickContinue(page);
   await custody.record([dose(bag)]);

@@ -101,7 +101,12 @@ export function SplitScreen({
         sealsBefore: 'part',
         outline: [{ type: 'split' }],
         entries,
-        count: { first: true, prompt: 'Count what stays in the old bag' },
+        count: {
+          first: true,
+          // Resealing requires a count, so the rail lists it before the new seal is scanned.
+          always: bags.step?.done === false,
+          prompt: 'Count what stays in the old bag',
+        },
         actor: {
           role: 'Handler',
           statement: ({ counted }) =>

@@ -62,7 +62,7 @@ export function FindingsStep({ draft, effect }: Props): ReactElement {
         maxLength={LIMITS.note}
         {...form.field('note')}
       />
-      {changes && (
+      {changes && !recounts.some(lacksCount) && (
         <Notice
           tone={correction ? 'amber' : 'blue'}
           title={correction ? `The record will change ${correction}` : 'The balance stays as it is'}
