@@ -103,6 +103,14 @@ test.each([
     event: 'box1 sealed with K-1',
   },
   {
+    entries: (world) => [
+      ...world.handOver('bag'),
+      world.entry('packed', 'bag', { kitId: 'box1', fromUnitId: 'medic1', fromStaffId: 'ann' }),
+    ],
+    action: 'box1 packed',
+    event: 'Packed into box1',
+  },
+  {
     entries: (world) => world.entry('split', 'bag', { qty: 4, newItemId: 'part', newSeal: 'S-2' }),
     action: '4 vials of fentanyl split off',
     event: '4 vials split from another item',

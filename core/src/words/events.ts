@@ -45,6 +45,9 @@ export function measureOf(event: CustodyEvent): string {
 
 const isMiscount = (event: CustodyEvent): boolean => event.flags.includes('count_mismatch');
 
+const isPackedIntoKit = ({ type, details }: CustodyEvent): boolean =>
+  type === 'packed' && !details.unpacked;
+
 /** A split has an event on each of its two items. This is the one on the new item. */
 const isSplitOffPart = (event: CustodyEvent): boolean => event.type === 'split' && event.delta > 0;
 
@@ -135,12 +138,12 @@ const SUPPORTING: readonly EventType[] = [
 
 /** The event that says most about its action. A count that is off outranks everything. */
 function leadEvent(events: ActionEvents): CustodyEvent {
-  return (
-    events.find(isMiscount) ??
-    events.reduce((lead, event) =>
-      SUPPORTING.indexOf(event.type) < SUPPORTING.indexOf(lead.type) ? event : lead,
-    )
+  const lead = events.reduce((best, event) =>
+    SUPPORTING.indexOf(event.type) < SUPPORTING.indexOf(best.type) ? event : best,
   );
+  // Topping up a kit transfers the stock only in order to pack it.
+  const topUp = lead.type === 'transfer_in' ? events.find(isPackedIntoKit) : undefined;
+  return events.find(isMiscount) ?? topUp ?? lead;
 }
 
 /** A whole action, naming the stock: "10 vials of midazolam sent", "Medic 1 box resealed". */
