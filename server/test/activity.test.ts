@@ -39,3 +39,13 @@ test('a policy change names each rule that changed', async () => {
     'witness for counts from no to yes, hours allowed for waste from 24 to 72',
   );
 });
+
+test('no field holds a present or earlier name of a deleted account', async () => {
+  const leaver = await agency.addStaff({ name: 'Robin Earlier', role: 'admin' });
+  await leaver.patch(`/staff/${leaver.id}`, { name: 'Robin Later' });
+  expect(await readLatestActivity()).toMatchObject({ detail: 'was Robin Earlier' });
+
+  await leaver.delete('/account', { password: leaver.password });
+
+  expect(JSON.stringify(await agency.admin.read('/activity'))).not.toContain('Robin');
+});

@@ -149,6 +149,15 @@ test('a pouch whose holder is away is topped up, counted under its seal and empt
   });
   await closeReceipt(page);
 
+  await test.step('a link opens its pouch despite an earlier search for another', async () => {
+    await admin.create('/kits', { name: 'Spare', homeUnitId: kit.homeUnitId });
+    await page.getByPlaceholder('Name, holder or seal').pressSequentially('Spare');
+    await expect(page.getByRole('heading', { name: 'Spare' })).toBeVisible();
+    await page.getByRole('tab', { name: 'Dashboard' }).click();
+    await button(page, /^Pouch 9 Morgan Medic/).click();
+    await expect(page.getByRole('heading', { name: 'Pouch 9' })).toBeVisible();
+  });
+
   await button(page, 'Count').click();
   await enterSeal(page, 'P-2');
   await enterCount(page, 3);
