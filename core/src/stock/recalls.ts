@@ -4,8 +4,12 @@ import type { Item } from '../contract/stock';
 export type DrugsById = ReadonlyMap<string, Drug>;
 
 /** Lot numbers are case-insensitive. */
-export function normalizeLotNo(lotNo: string): string {
+function normalizeLotNo(lotNo: string): string {
   return lotNo.trim().toUpperCase();
+}
+
+export function getLotKey({ drugId, lotNo }: { drugId: string | null; lotNo: string }): string {
+  return `${drugId} ${normalizeLotNo(lotNo)}`;
 }
 
 export function isSameLotNo(a: string, b: string): boolean {

@@ -19,7 +19,7 @@ export function wantWords(
 }
 
 /** "lot 39-118 · expires Mar 31, 2028" */
-export function getLotText({ lotNo, expiry }: Item): string {
+export function getLotText({ lotNo, expiry }: Pick<Item, 'lotNo' | 'expiry'>): string {
   return dotted(`lot ${lotNo}`, `expires ${dateText(expiry)}`);
 }
 

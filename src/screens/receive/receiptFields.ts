@@ -3,7 +3,6 @@ import type { Drug } from '@vialtrail/core/contract/directory';
 import type { Item } from '@vialtrail/core/contract/stock';
 import { isOwnLabel, ownLabel } from '@vialtrail/core/custody/seals';
 import { LIMITS } from '@vialtrail/core/limits';
-import { normalizeLotNo } from '@vialtrail/core/stock/recalls';
 import type { ReceiptSource } from '@vialtrail/core/vocabulary';
 import { naturalOrder } from '@vialtrail/core/words/search';
 
@@ -74,8 +73,6 @@ export function getTotalQty(packing: Packing): number {
 export function getDistinctDrugs(lines: ReceiptLine[]): Drug[] {
   return [...new Map(lines.map(({ drug }) => [drug.id, drug])).values()];
 }
-
-export const getLotKey = ({ drugId, lotNo }: Lot): string => `${drugId} ${normalizeLotNo(lotNo)}`;
 
 /** The number after the drug's highest control number in `items` and `lines`. Empty if it has none. */
 export function suggestFirstNumber(

@@ -1,5 +1,5 @@
 import { LIMITS } from '@vialtrail/core/limits';
-import { dateText } from '@vialtrail/core/words/dates';
+import { getLotKey } from '@vialtrail/core/stock/recalls';
 import { listText } from '@vialtrail/core/words/phrases';
 import { countText, formatDrugQty, quantityText } from '@vialtrail/core/words/quantities';
 
@@ -9,10 +9,8 @@ import {
   type Delivery,
   getBags,
   getDistinctDrugs,
-  getLotKey,
   getShortfall,
   getTotalQty,
-  type Lot,
   type Packing,
   type ReceiptLine,
 } from './receiptFields';
@@ -20,10 +18,6 @@ import {
 const MAX_NAMED_SEALS = 4;
 // More would push the signature pad off a landscape tablet.
 const MAX_NAMED_LINES = 4;
-
-export function formatLot({ lotNo, expiry }: Lot): string {
-  return `lot ${lotNo} · expires ${dateText(expiry)}`;
-}
 
 export function formatLotCount(lines: ReceiptLine[]): string {
   return countText(new Set(lines.map(({ lot }) => getLotKey(lot))).size, 'lot');

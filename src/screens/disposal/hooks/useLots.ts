@@ -1,7 +1,7 @@
 import type { Drug, Recall } from '@vialtrail/core/contract/directory';
 import type { Item } from '@vialtrail/core/contract/stock';
 import { groupBy } from '@vialtrail/core/stock/balances';
-import { findRecall, isSameLotNo, normalizeLotNo } from '@vialtrail/core/stock/recalls';
+import { findRecall, getLotKey, isSameLotNo } from '@vialtrail/core/stock/recalls';
 import { drugLabel } from '@vialtrail/core/words/phrases';
 import { matcherFor } from '@vialtrail/core/words/search';
 import { useMemo } from 'react';
@@ -20,9 +20,6 @@ export interface Lot {
   qty: number;
   recall: Recall | undefined;
 }
-
-const getLotKey = ({ lotNo, drugId }: Pick<Item, 'lotNo' | 'drugId'>): string =>
-  `${normalizeLotNo(lotNo)} ${drugId}`;
 
 /**
  * The on-hand and recalled lots that match `search`, and any used-up lot whose number equals it.

@@ -1,4 +1,5 @@
 import { LIMITS } from '@vialtrail/core/limits';
+import { getLotKey } from '@vialtrail/core/stock/recalls';
 import type { Capability } from '@vialtrail/core/vocabulary';
 import { quantityText } from '@vialtrail/core/words/quantities';
 import { type ReactElement, useState } from 'react';
@@ -21,7 +22,6 @@ import type { ReceiptLines } from '../hooks/useReceiptLines';
 import { numberAfter } from '../numberRange';
 import {
   getBags,
-  getLotKey,
   getTotalQty,
   type Packing,
   type ReceiptLine,

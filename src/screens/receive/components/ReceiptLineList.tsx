@@ -3,8 +3,8 @@ import { formatDrugQty } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { askToConfirm, Card, IconButton, Row } from '../../../components/shared';
+import { getLotText } from '../../picking/pickWords';
 import { getTotalQty, type ReceiptLine } from '../receiptFields';
-import { formatLot } from '../receiptText';
 
 interface Props {
   lines: ReceiptLine[];
@@ -30,7 +30,7 @@ export function ReceiptLineList({ lines, onEdit, onRemove }: Props): ReactElemen
         <Row
           key={line.key}
           title={formatDrugQty(getTotalQty(line.packing), line.drug)}
-          subtitle={capitalised(formatLot(line.lot))}
+          subtitle={capitalised(getLotText(line.lot))}
           onPress={() => onEdit(line)}
           trailing={
             <IconButton

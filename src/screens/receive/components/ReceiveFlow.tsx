@@ -5,17 +5,13 @@ import type { ReactElement } from 'react';
 import { PrintLabelsButton } from '../../../components/labels/PrintLabelsButton';
 import { Button } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
+import { getLotText } from '../../picking/pickWords';
 import { holderWords } from '../../transfer/shipments';
 import { useFlow, WitnessingFlow } from '../../witnessing';
 import { useDeliveryForm } from '../hooks/useDeliveryForm';
 import { useReceiptLines } from '../hooks/useReceiptLines';
 import { buildReceiptEntries, type Delivery } from '../receiptFields';
-import {
-  buildReceiptStatement,
-  formatLot,
-  formatLotCount,
-  formatReceiptTotal,
-} from '../receiptText';
+import { buildReceiptStatement, formatLotCount, formatReceiptTotal } from '../receiptText';
 
 import { DeliveryStep } from './DeliveryStep';
 import { LotStep } from './LotStep';
@@ -54,7 +50,7 @@ export function ReceiveFlow({ defaults, onReceiveMore }: Props): ReactElement {
       flow={flow}
       plan={{
         title: 'Receive stock',
-        subtitle: draft ? dotted(draftName, isLotEntered && formatLot(lot)) : listSummary,
+        subtitle: draft ? dotted(draftName, isLotEntered && getLotText(lot)) : listSummary,
         steps: [
           {
             key: 'pack',
