@@ -50,7 +50,12 @@ class Service extends World {
   // Nothing here is queued or dispensed, so a long history need not be searched for each action.
   facts(account) {
     const openDiscrepancies = { get: (id) => this.open.filter(({ itemId }) => itemId === id) };
-    return { ...this, account: this.staff.get(account), openDiscrepancies };
+    return {
+      ...this,
+      account: this.staff.get(account),
+      openDiscrepancies,
+      earlierHolders: new Map(),
+    };
   }
 
   keep(decision) {
