@@ -26,10 +26,17 @@ export function AmountFields({ drug, ...amount }: Props): ReactElement {
 
   return (
     <View style={styles.pair}>
-      <NumberField decimal suffix={amountUnit ?? undefined} style={styles.half} {...amount} />
+      <NumberField
+        decimal
+        malformedValue={0}
+        suffix={amountUnit ?? undefined}
+        style={styles.half}
+        {...amount}
+      />
       {perMl !== null && (
         <NumberField
           decimal
+          malformedValue={0}
           label="Or by volume"
           suffix="mL"
           style={styles.half}

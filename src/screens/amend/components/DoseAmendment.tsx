@@ -60,7 +60,10 @@ export function DoseAmendment({ parts }: { parts: [DosePart, ...DosePart[]] }): 
       problem={isEmpty ? extras.errors.note : null}
       validate={(refusal) =>
         extras.check({
-          amount: refusal?.code === 'amount_exceeded' && refusal.message,
+          amount:
+            extras.values.amount === 0
+              ? 'Enter more than 0, or leave it empty'
+              : refusal?.code === 'amount_exceeded' && refusal.message,
           note: isEmpty && 'Fill in or change a detail. To withdraw one, say so in the note.',
           includesSiblings: includesSiblings === null && 'Choose which records to complete',
         })
