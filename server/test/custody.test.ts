@@ -174,6 +174,21 @@ describe('the chain of custody', () => {
     ]);
   });
 
+  test('leaving a wrong reading of a remainder is logged with its amounts', async () => {
+    const { admin, medic } = agency;
+    const bag = await agency.receive();
+    await medic.create('/abandoned-counts', {
+      id: randomUUID(),
+      deviceId: 'tablet',
+      at: server.clock.now(),
+      counts: [{ itemId: bag.id, expected: 25, counted: 12.5, amountUnit: 'mcg' }],
+    });
+
+    expect((await admin.read(`/activity?itemId=${bag.id}`)).rows).toMatchObject([
+      { detail: expect.stringContaining('a remainder of 25 mcg was read as 12.5 mcg') },
+    ]);
+  });
+
   test('leaving a wrong count is logged and alerted once, however often it is sent', async () => {
     const { admin, medic } = agency;
     const bag = await agency.receive();

@@ -125,6 +125,9 @@ test('a short remainder is read twice, and the signers are told before they sign
   await clickContinue(page);
   await expect(currentStep(page)).toContainText('Read it once more');
   await expect(currentStep(page)).not.toContainText('25');
+  await button(page, 'Close').click();
+  await expect(page.getByText('If you leave now, that is logged')).toBeVisible();
+  await button(page, 'Keep going').click();
   await field(page, 'Amount seen').fill('20');
   await clickContinue(page);
   await expect(currentStep(page)).toContainText('less than the record shows');
@@ -170,6 +173,10 @@ test('amendments state a missing amount, and correct a settled dose and an empty
 
   await button(page, /Missing amount given/).click();
   await button(page, 'Complete record').click();
+  await field(page, 'Note').fill('From the run sheet');
+  await field(page, 'Amount given').fill('60 mcg');
+  await clickContinue(page);
+  await expect(page.getByText(/^Enter a number such as/)).toBeVisible();
   await field(page, 'Amount given').fill('160');
   await clickContinue(page);
   await expect(page.getByText(/more than was drawn up/)).toBeVisible();

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { CAUSES, DISPOSAL_METHODS, ORDER_TYPES, RECEIPT_SOURCES } from '../vocabulary';
+import {
+  AMOUNT_UNITS,
+  CAUSES,
+  DISPOSAL_METHODS,
+  ORDER_TYPES,
+  RECEIPT_SOURCES,
+} from '../vocabulary';
 
 import {
   amount,
@@ -196,9 +202,17 @@ export const resolutionSchema = sentFromDevice.partial().extend({
 });
 export type Resolution = z.infer<typeof resolutionSchema>;
 
+const countMismatchSchema = z.object({ itemId: id, expected: quantity, counted: quantity });
+const remainderMismatchSchema = z.object({
+  itemId: id,
+  expected: amount,
+  counted: amount,
+  amountUnit: z.enum(AMOUNT_UNITS),
+});
+
 export const abandonedCountSchema = sentFromDevice.extend({
   counts: z
-    .array(z.object({ itemId: id, expected: quantity, counted: quantity }))
+    .array(z.union([remainderMismatchSchema, countMismatchSchema]))
     .min(1)
     .max(LIMITS.entriesPerAction),
 });

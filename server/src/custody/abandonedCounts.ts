@@ -1,6 +1,7 @@
 import type { AbandonedCount } from '@vialtrail/core/contract/actions';
 import { refusal } from '@vialtrail/core/custody/refusals';
 import { dotted } from '@vialtrail/core/words/phrases';
+import { amountText } from '@vialtrail/core/words/quantities';
 import { and, eq } from 'drizzle-orm';
 
 import { type Deed, logActivity } from '../activity/log';
@@ -41,6 +42,11 @@ async function takeIn(
   return false;
 }
 
+function describeMismatch(count: AbandonedCount['counts'][number]): string {
+  if (!('amountUnit' in count)) return countedText(count);
+  return `a remainder of ${amountText(count.expected, count)} was read as ${amountText(count.counted, count)}`;
+}
+
 async function describeCounts(
   tx: Transaction,
   companyId: string,
@@ -53,7 +59,7 @@ async function describeCounts(
     if (!label) return [];
     return {
       itemId: count.itemId,
-      text: `${dotted(label.drug, label.seal)}: ${countedText(count)}`,
+      text: `${dotted(label.drug, label.seal)}: ${describeMismatch(count)}`,
     };
   });
 }

@@ -28,7 +28,13 @@ export function WasteRemainderScreen({
   const drug = drugs.get(dose?.drugId ?? '');
   const giver = staff.get(dose?.staffId ?? '');
   const owed = dose?.owed ?? 0;
-  const reading = useAmountStep(drug, owed);
+  // The flow logs `mismatches` if it is left unsaved.
+  const trackMismatch = (counted: number): void => {
+    if (!item || !drug?.amountUnit) return;
+    const mismatch = { itemId: item.id, expected: owed, counted, amountUnit: drug.amountUnit };
+    flow.update(() => ({ mismatches: counted === owed ? [] : [mismatch] }));
+  };
+  const reading = useAmountStep(drug, owed, trackMismatch);
   const form = useFormFields(USUAL_WASTE);
 
   const { isLost, otherManner, wasteReason, lossReason } = form.values;

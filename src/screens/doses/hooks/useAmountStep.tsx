@@ -25,7 +25,11 @@ interface AmountStep {
 }
 
 /** The witness's blind reading of a remainder. Like a count, a mismatch is retried once. */
-export function useAmountStep(drug: Drug | undefined, expectedAmount: number): AmountStep {
+export function useAmountStep(
+  drug: Drug | undefined,
+  expectedAmount: number,
+  onReading: (amount: number) => void,
+): AmountStep {
   const form = useFormFields({ amount: null as number | null });
   const [firstAmount, setFirstAmount] = useState<number | null>(null);
   const { amount } = form.values;
@@ -34,6 +38,7 @@ export function useAmountStep(drug: Drug | undefined, expectedAmount: number): A
 
   const validateAmount = (refusal: Refusal | null): boolean => {
     if (!amount) return form.check({ amount: 'Enter the amount that you see' });
+    onReading(amount);
     if (amount !== expectedAmount && !isRetry) {
       setFirstAmount(amount);
       form.change({ amount: null });
