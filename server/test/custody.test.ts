@@ -201,7 +201,7 @@ describe('the chain of custody', () => {
 
     expect(noticesAbout(bag.id)).toMatchObject([{ kind: 'count_abandoned' }]);
     expect((await admin.read(`/activity?itemId=${bag.id}`)).rows).toMatchObject([
-      { itemId: bag.id, actorId: medic.id, summary: expect.stringContaining('counted 8') },
+      { actorId: medic.id, summary: expect.stringContaining('counted 8') },
     ]);
   });
 });

@@ -9,7 +9,6 @@ import { type Agency, arrangeAgency, type Person } from '../../server/test/suppo
 import { drawSignature } from '../../server/test/support/pictures';
 import { startServer, type TestServer } from '../../server/test/support/server';
 import { client } from '../../src/api/client';
-import { fetchItemActivity } from '../../src/api/endpoints/company';
 import { uploadPicture } from '../../src/api/endpoints/media';
 import { useConnection } from '../../src/store/connection';
 import { acceptSignIn, loadSession, useSession } from '../../src/store/session';
@@ -80,11 +79,3 @@ test.each([200, 401, 404])(
     expect(useSession.getState().account?.id).toBe(person.id);
   },
 );
-
-test("the unfiltered log of a 0.1.0 server is not read as an item's abandoned counts", async () => {
-  const data = { rows: [{ id: 1, summary: 'Avery Admin added the unit HQ vault' }], next: null };
-  const get = vi.spyOn(client, 'get').mockResolvedValue({ data });
-  onTestFinished(() => get.mockRestore());
-
-  expect((await fetchItemActivity('bag')).rows).toEqual([]);
-});

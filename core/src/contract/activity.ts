@@ -7,7 +7,6 @@ export const activitySchema = z.object({
   at: instant,
   topic: z.enum(['staff', 'access', 'company', 'unit', 'vendor', 'drug', 'stock', 'records']),
   actorId: id.nullable().describe("Null for the server's admin command"),
-  itemId: id.nullable().describe('The item of an abandoned count'),
   summary: z.string().describe('A whole sentence, with names as they read today'),
   actorName: z.string(),
   action: z.string().describe('What the actor did, such as "renamed Kim Lee"'),

@@ -26,7 +26,5 @@ export async function fetchActivity(cursor?: string): Promise<Page<Activity>> {
 }
 
 export async function fetchItemActivity(itemId: string, cursor?: string): Promise<Page<Activity>> {
-  const { data } = await client.get<Page<Activity>>('/activity', { params: { itemId, cursor } });
-  // A 0.1.0 server ignores `itemId` and returns the whole log.
-  return { ...data, rows: data.rows.filter((row) => row.itemId === itemId) };
+  return (await client.get<Page<Activity>>('/activity', { params: { itemId, cursor } })).data;
 }

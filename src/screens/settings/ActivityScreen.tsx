@@ -26,7 +26,7 @@ export function ActivityScreen(): ReactElement {
   const now = useNow();
   const activity = useActivity();
 
-  // A row from a 0.1.0 cache or server has `summary` but none of its parts.
+  // A row from a 0.1.0 cache has `summary` but none of its parts.
   const renderActivity = ({
     topic,
     summary,

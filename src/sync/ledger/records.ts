@@ -53,7 +53,7 @@ export function mergeStock(stock: Stock | null, rows: StockRows): Stock {
   };
 }
 
-/** A drug from a 0.1.0 cache or server has no `recalls`. */
+/** A drug from a 0.1.0 cache has no `recalls`. */
 function addDrugDefaults({ recalls = [], ...drug }: Drug): Drug {
   return { ...drug, recalls };
 }
