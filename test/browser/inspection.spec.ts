@@ -44,7 +44,7 @@ test('loss cases run on the Dashboard until they are filed or judged not signifi
   await button(page, /^1 vial of Fentanyl.*All back on the book/).click();
   await button(page, 'Not significant').click();
   await button(page, 'Save').click();
-  await expect(text(page, 'Say why this loss is not significant').first()).toBeVisible();
+  await expect(text(page, 'Say why this loss is not significant')).toBeVisible();
   await page.getByLabel('Reason').fill('Found behind the tray');
   await button(page, 'Save').click();
   await expect(text(page, '“Found behind the tray”')).toBeVisible();

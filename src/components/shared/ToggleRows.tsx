@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { palette, sizes, space, surfaces } from '../../theme/theme';
 
+import { useScrollToError } from './FormScrollView';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -19,8 +20,9 @@ interface Props {
 const THUMB = { thumbColor: palette.card, activeThumbColor: palette.card };
 
 function Words({ label, hint, error }: Pick<Props, 'label' | 'hint' | 'error'>): ReactElement {
+  const ref = useScrollToError(error);
   return (
-    <View style={[styles.words, styles.padded]}>
+    <View ref={ref} style={[styles.words, styles.padded]}>
       <Text variant="strong">{label}</Text>
       {hint ? <Text variant="caption">{hint}</Text> : null}
       {error ? (

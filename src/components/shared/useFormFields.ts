@@ -7,7 +7,7 @@ export interface FormFields<Values> {
   values: Values;
   dirty: boolean;
   errors: FieldErrors;
-  /** Why the last save failed. */
+  /** Why the last save failed, unless a field already shows that message. */
   failure: string | null;
   /** The `value`, `onChange` and `error` props of one input. */
   field: <Name extends keyof Values & string>(
@@ -63,9 +63,12 @@ export function useFormFields<Values extends object>(initial: Values): FormField
       setFailure(isRepeated ? 'Check the marked fields.' : null);
       return found.length === 0;
     },
-    fail: (error) => {
-      setErrors(error.fields ?? {});
-      setFailure(error.message);
+    fail: ({ message, fields = {} }) => {
+      const isShownByField = Object.entries(fields).some(
+        ([path, fieldMessage]) => inputOf(path) in values && fieldMessage === message,
+      );
+      setErrors(fields);
+      setFailure(isShownByField ? null : message);
     },
     reset: (next) => {
       setClean(next);

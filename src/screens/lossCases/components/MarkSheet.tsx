@@ -36,7 +36,7 @@ export function MarkSheet({ lossCase, step, onClose }: Props): ReactElement {
       subtitle={how}
       onClose={onClose}
       dirty={form.dirty}
-      error={form.errors.note ? null : form.failure}
+      error={form.failure}
       footer={<Button icon="checkmark" label="Save" busy={saving.isPending} onPress={save} />}
     >
       {isFiling ? (
