@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme/theme';
@@ -33,8 +41,8 @@ interface Props<Entry> extends Pick<CardProps, 'heading' | 'aside' | 'style'> {
   header?: ReactElement;
   /** When this changes, as a search does, the list returns to its top. */
   scrollKey?: string;
-  /** The list scrolls to the row with this index whenever it changes. */
-  activeIndex?: number;
+  /** The list scrolls to the row with this key whenever it changes. */
+  activeKey?: string;
   /** Keeps the first row in view, as a table's head. */
   stickyFirstRow?: boolean;
 }
@@ -52,12 +60,15 @@ export function ListCard<Entry>({
   loadingMore,
   header,
   scrollKey,
-  activeIndex,
+  activeKey,
   stickyFirstRow,
   style,
   ...card
 }: Props<Entry>): ReactElement {
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const activeIndex = rows && activeKey ? rows.findIndex((row) => keyOf(row) === activeKey) : -1;
+  if (activeIndex >= rowLimit) setRowLimit(activeIndex + INITIAL_ROW_LIMIT);
   const data = useMemo(
     () => (rows && rows.length > rowLimit ? rows.slice(0, rowLimit) : rows),
     [rows, rowLimit],
@@ -68,10 +79,13 @@ export function ListCard<Entry>({
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
-  useEffect(() => {
-    if (activeIndex === undefined) return;
+  const scrollToActiveRow = useEffectEvent(() => {
+    if (activeIndex < 0) return;
     void list.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.5, animated: true });
-  }, [activeIndex]);
+  });
+  useEffect(() => {
+    if (isLaidOut) scrollToActiveRow();
+  }, [activeKey, isLaidOut]);
   // FlashList renders every row again when `renderItem` changes identity.
   const renderItem = useCallback<ListRenderItem<Entry>>(
     ({ item, index }) => renderRow(item, index),
@@ -88,6 +102,7 @@ export function ListCard<Entry>({
         data={data ?? NO_ROWS}
         keyExtractor={keyOf}
         renderItem={renderItem}
+        onLoad={() => setIsLaidOut(true)}
         onEndReached={isTruncated ? () => setRowLimit(rowLimit * 2) : loadMore}
         onEndReachedThreshold={isTruncated ? LOOKAHEAD_SCREENS : undefined}
         keyboardShouldPersistTaps="handled"

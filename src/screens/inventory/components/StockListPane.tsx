@@ -91,6 +91,7 @@ export function StockListPane({ list: { rows, paging }, view, onChange }: Props)
       )}
       <ListCard
         scrollKey={JSON.stringify([search, filters])}
+        activeKey={view.linkedItemId}
         rows={rows}
         loading={paging?.isLoading}
         keyOf={(item) => item.id}

@@ -8,6 +8,8 @@ export interface InventoryView {
   search: string;
   filters: StockFilters;
   itemId?: string;
+  /** The item that the latest link opened. The list scrolls to it once. */
+  linkedItemId?: string;
 }
 
 export const WHOLE_INVENTORY: InventoryView = { search: '', filters: {}, itemId: undefined };
@@ -21,6 +23,7 @@ function viewOf({
   return {
     search: '',
     itemId,
+    linkedItemId: itemId,
     filters: { state, drugId, expiry: expiringSoon ? 'soon' : undefined },
   };
 }

@@ -132,7 +132,7 @@ export function CountStep({ question, prompt, onAnswer }: Props): ReactElement |
           <View style={[styles.lines, styles.scrollingLines]}>
             <ListCard
               rows={lines}
-              activeIndex={lineIndex}
+              activeKey={line.key}
               keyOf={({ key }) => key}
               renderRow={renderLine}
               empty={{ title: 'Nothing to count' }}
