@@ -9,6 +9,7 @@ import {
   Card,
   EmptyState,
   Page,
+  Text,
   useFormFields,
 } from '../../components/shared';
 import { useCompanySetup } from '../../hooks/company/useCompany';
@@ -64,12 +65,19 @@ export function CompanySetupScreen(): ReactElement {
       subtitle="You can change it all later"
       actions={<Button variant="quiet" label="Sign out" onPress={leave} />}
       footer={
-        <SaveBar
-          label="Create company"
-          failure={form.failure}
-          busy={creation.isPending}
-          onPress={save}
-        />
+        <>
+          {!setup && !form.failure && (
+            <Text variant="caption" style={styles.note}>
+              With no kind chosen, you start as “Something else”.
+            </Text>
+          )}
+          <SaveBar
+            label="Create company"
+            failure={form.failure}
+            busy={creation.isPending}
+            onPress={save}
+          />
+        </>
       }
     >
       <Columns>
@@ -99,4 +107,5 @@ export function CompanySetupScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   level: { flexGrow: 1 },
+  note: { flexShrink: 1 },
 });
