@@ -9,6 +9,7 @@ import { Button, useFormFields } from '../../components/shared';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { inReports, useOpenPlace } from '../../navigation/places';
 import type { RootRoutes } from '../../navigation/routes';
+import { LooseEnds } from '../doses/components/LooseEnds';
 import { drugsIn } from '../picking/pickWords';
 import { attest, plain, useFlow, WitnessingFlow } from '../witnessing';
 
@@ -89,17 +90,23 @@ export function DisposeScreen({
         receipt: {
           title: destroyed ? 'Destruction recorded' : `Released to ${party}`,
           message: sealedKitNames && `Now reseal whatever is left in ${sealedKitNames}.`,
-          followUp: () => (
-            <Button
-              variant="secondary"
-              icon="document-text-outline"
-              label="View the record"
-              onPress={() =>
-                open(
-                  inReports({ screen: 'ReportsHome', params: { report: 'destruction', schedule } }),
-                )
-              }
-            />
+          followUp: (changes) => (
+            <>
+              <LooseEnds changes={changes} />
+              <Button
+                variant="secondary"
+                icon="document-text-outline"
+                label="View the record"
+                onPress={() =>
+                  open(
+                    inReports({
+                      screen: 'ReportsHome',
+                      params: { report: 'destruction', schedule },
+                    }),
+                  )
+                }
+              />
+            </>
           ),
         },
         dirty: form.dirty,

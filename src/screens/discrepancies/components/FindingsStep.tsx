@@ -23,6 +23,11 @@ export function FindingsStep({ draft, effect }: Props): ReactElement {
   const { discrepancy, form, recounts, needsFreshCount, changes, correction } = draft;
   if (!discrepancy) return <StepPane title={refusal('already_resolved').message} />;
 
+  const recountReason =
+    discrepancy.kind === 'held'
+      ? 'The balance was corrected after this was signed. Count what is there now, so that nothing is deducted twice.'
+      : `${refusal('recount_required').message}.`;
+
   return (
     <FormStep
       title="What did you find?"
@@ -33,9 +38,7 @@ export function FindingsStep({ draft, effect }: Props): ReactElement {
         })
       }
     >
-      {needsFreshCount && (
-        <Notice tone="amber" message={`${refusal('recount_required').message}.`} />
-      )}
+      {needsFreshCount && <Notice tone="amber" message={recountReason} />}
       {recounts.length > 0 && (
         <FieldRow>
           {recounts.map((recount) => (
