@@ -170,7 +170,7 @@ test('a refused form names the field and keeps what was typed', async ({ page, a
   await page.getByLabel('Name', { exact: true }).fill('Harbor Medical');
   await page.getByLabel('DEA or registration number').fill('RH1234564');
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('check digit');
+  await expect(page.getByRole('alert')).toHaveText([/check digit/, /Check the marked fields/]);
   await expect(page.getByRole('dialog')).not.toContainText('registrationNo');
 
   await button(page, 'Close').click();

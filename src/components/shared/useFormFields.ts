@@ -1,13 +1,15 @@
 import type { ErrorBody } from '@vialtrail/core/contract/common';
 import { useState } from 'react';
 
+const CHECK_FIELDS_MESSAGE = 'Check the marked fields.';
+
 export type FieldErrors = Partial<Record<string, string>>;
 
 export interface FormFields<Values> {
   values: Values;
   dirty: boolean;
   errors: FieldErrors;
-  /** Why the last save failed, unless a field already shows that message. */
+  /** Why the last save failed. */
   failure: string | null;
   /** The `value`, `onChange` and `error` props of one input. */
   field: <Name extends keyof Values & string>(
@@ -60,7 +62,7 @@ export function useFormFields<Values extends object>(initial: Values): FormField
       setErrors(Object.fromEntries(found));
       // A new error scrolls into view. A repeated one may be off screen, so it gets a notice.
       const isRepeated = found.some(([name, message]) => errors[name] === message);
-      setFailure(isRepeated ? 'Check the marked fields.' : null);
+      setFailure(isRepeated ? CHECK_FIELDS_MESSAGE : null);
       return found.length === 0;
     },
     fail: ({ message, fields = {} }) => {
@@ -68,7 +70,7 @@ export function useFormFields<Values extends object>(initial: Values): FormField
         ([path, fieldMessage]) => inputOf(path) in values && fieldMessage === message,
       );
       setErrors(fields);
-      setFailure(isShownByField ? null : message);
+      setFailure(isShownByField ? CHECK_FIELDS_MESSAGE : message);
     },
     reset: (next) => {
       setClean(next);
