@@ -42,6 +42,8 @@ test('a victim is hidden from other field staff and from other companies', async
 test.each([
   ['t-20', ['T-200']],
   ['stair', ['T-1']],
+  ['bus 200', ['T-200']],
+  ['bus stair', []],
   ['%%%', []],
 ])('a search for %s matches part of a tag or location', async (search, expectedTags) => {
   const { admin } = await arrangeAgency(server);

@@ -37,7 +37,9 @@ export const victimQuery = pageQuery.extend({
     .enum([...VICTIM_STATUSES, 'open'])
     .optional()
     .describe('`open` is all but closed'),
-  search: text(LIMITS.name).optional().describe('Part of a tag or a location'),
+  search: text(LIMITS.name)
+    .optional()
+    .describe('Words that must each occur in the tag or the location'),
 });
 
 export const victimChangeSchema = victimFields.partial();

@@ -27,13 +27,13 @@ export async function listVictims(
 ): Promise<Page<Victim>> {
   const ofStatus =
     status && inArray(victims.status, status === 'open' ? ['active', 'transported'] : [status]);
-  const matchesSearch = search
-    ? containsText(sql`(${victims.tag} || ' ' || ${victims.locationText})`, search)
-    : undefined;
+  const wordConditions = (search?.match(/\S+/g) ?? []).map((word) =>
+    containsText(sql`(${victims.tag} || ' ' || ${victims.locationText})`, word),
+  );
   const rows = await db
     .select()
     .from(victims)
-    .where(and(visibleTo(caller), ofStatus, matchesSearch, newestFirst.after(cursor)))
+    .where(and(visibleTo(caller), ofStatus, ...wordConditions, newestFirst.after(cursor)))
     .orderBy(...newestFirst.orderBy)
     .limit(limit + 1);
   return newestFirst.page(rows, limit);
