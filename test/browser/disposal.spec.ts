@@ -68,6 +68,7 @@ test('past-date stock is destroyed together, and a vial that is missing stays on
   await signAs(page, admin);
   await signAs(page, medic, 'Confirm destruction');
   await expect(button(page, /1 discrepancy opened/)).toBeVisible();
+  await expect(button(page, 'Reseal the bag')).toBeVisible();
   await closeReceipt(page);
 
   await page.getByRole('radio', { name: 'Disposed of' }).click();
