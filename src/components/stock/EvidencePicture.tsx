@@ -54,7 +54,7 @@ export function EvidencePicture({
       )}
       {/* Without these, an empty frame reads as missing evidence. */}
       {isLoading && showsStatus && <ActivityIndicator aria-hidden color={palette.muted} />}
-      {hasFailed && showsStatus && <Text variant="caption">Didn’t load</Text>}
+      {hasFailed && showsStatus && <Text variant="label">Didn’t load</Text>}
     </View>
   );
 }
