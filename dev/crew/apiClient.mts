@@ -2,7 +2,7 @@ import type { SignedIn } from '@vialtrail/core/contract/auth';
 import type { ErrorBody, Page } from '@vialtrail/core/contract/common';
 import { LIMITS } from '@vialtrail/core/limits';
 
-export class ApiFailure extends Error {
+class ApiFailure extends Error {
   constructor(readonly body: ErrorBody) {
     super(body.message);
   }

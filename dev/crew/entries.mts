@@ -17,7 +17,7 @@ export function on(item: Item, kit?: Kit): OnItem {
   };
 }
 
-export interface Destination {
+interface Destination {
   toUnitId: string;
   toStaffId?: string;
 }

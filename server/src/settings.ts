@@ -16,7 +16,7 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
-export type Settings = z.infer<typeof environmentSchema>;
+type Settings = z.infer<typeof environmentSchema>;
 
 function read<Values>(schema: z.ZodType<Values>, environment: NodeJS.ProcessEnv): Values {
   const { success, data, error } = schema.safeParse(environment);

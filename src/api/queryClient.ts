@@ -15,7 +15,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export const HISTORY_KEPT_MS = 7 * DAY_MS;
+const HISTORY_KEPT_MS = 7 * DAY_MS;
 
 // A request is always tried, so that being offline is an error on screen and not an endless wait.
 export const queryClient = new QueryClient({

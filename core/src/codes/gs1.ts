@@ -1,6 +1,6 @@
 import { toGtin } from './gtin';
 
-export interface PackCode {
+interface PackCode {
   gtin: string;
   lot: string | null;
   expiry: string | null;

@@ -22,7 +22,7 @@ export type Scan =
   PackageScan | { kind: 'item' | 'kit' | 'badge'; id: string } | { kind: 'unknown' };
 
 /** Each takes its key from `scanKeys`. */
-export interface ScanLookups {
+interface ScanLookups {
   itemIdBySeal: (seal: string) => string | undefined;
   kitIdBySeal: (seal: string) => string | undefined;
   staffIdByBadge: (badge: string) => string | undefined;

@@ -15,7 +15,6 @@ const markSchema = z.object({
   staffId: id,
   at: instant.describe('When it was marked'),
 });
-export type LossMark = z.infer<typeof markSchema>;
 
 export const newLossMarkSchema = z.object({
   step,

@@ -18,12 +18,10 @@ const starterDrugSchema = drugSchema
     volumeMl: true,
   })
   .extend({ key });
-export type StarterDrug = z.infer<typeof starterDrugSchema>;
 
 const starterUnitSchema = unitSchema
   .pick({ name: true, type: true, countEveryHours: true })
   .extend({ key, par: starterPar });
-export type StarterUnit = z.infer<typeof starterUnitSchema>;
 
 const starterKitSchema = z.object({
   key,
@@ -31,7 +29,6 @@ const starterKitSchema = z.object({
   homeUnit: code.describe("Its unit's key"),
   par: starterPar,
 });
-export type StarterKit = z.infer<typeof starterKitSchema>;
 
 /** One file of core/setups. */
 export const setupFileSchema = z.object({

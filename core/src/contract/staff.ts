@@ -5,7 +5,7 @@ import { ROLES } from '../vocabulary';
 
 import { id, instant, name, text } from './common';
 
-export const userId = text(LIMITS.code).regex(/^[\w.-]{6,12}$/, 'Use 6 to 12 letters or digits');
+const userId = text(LIMITS.code).regex(/^[\w.-]{6,12}$/, 'Use 6 to 12 letters or digits');
 
 const staffFields = z.object({
   name,

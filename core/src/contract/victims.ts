@@ -44,4 +44,3 @@ export const victimQuery = pageQuery.extend({
 
 export const victimChangeSchema = victimFields.partial();
 export const newVictimSchema = victimFields.partial({ status: true }).extend({ id: id.optional() });
-export type NewVictim = z.input<typeof newVictimSchema>;

@@ -10,7 +10,7 @@ import type { Facts, Person } from './facts';
 import { found, type ObjectionCode, type Refusal, refusal } from './refusals';
 
 /** A reason to open a discrepancy on an item once the last entry is in. */
-export interface Doubt {
+interface Doubt {
   kind: Discrepancy['kind'];
   event: LedgerEvent;
   reason?: string;

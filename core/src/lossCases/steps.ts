@@ -5,7 +5,7 @@ import { addDays } from '../time';
 import { nextBusinessDay } from './businessDays';
 
 export const FILINGS = ['notice', 'form106'] as const;
-export type Filing = (typeof FILINGS)[number];
+type Filing = (typeof FILINGS)[number];
 
 export const LOSS_STEPS = [...FILINGS, 'notSignificant'] as const;
 export type LossStep = (typeof LOSS_STEPS)[number];

@@ -39,7 +39,7 @@ function wordsOf(
   return [prefix + (kind === 'date' ? dateText(value) : value)];
 }
 
-export interface Cell {
+interface Cell {
   text: string;
   /** Smaller, under the text. */
   detail: string;

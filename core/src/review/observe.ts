@@ -35,7 +35,7 @@ export interface Background {
   chain(itemId: string): readonly ObservedEvent[];
 }
 
-export interface Occasion {
+interface Occasion {
   staffId: string;
   measure: Measure;
   /** The event to show, if the thing that is measured happened. */

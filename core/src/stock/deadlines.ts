@@ -5,7 +5,7 @@ import { addHours, earlier, HOUR_MS } from '../time';
 
 import { groupBy } from './balances';
 
-export const TRANSIT_ALERT_HOURS = 24;
+const TRANSIT_ALERT_HOURS = 24;
 
 export function isTransitOverdue(item: Pick<Item, 'releasedAt'>, now: string): boolean {
   return item.releasedAt !== null && addHours(item.releasedAt, TRANSIT_ALERT_HOURS) <= now;

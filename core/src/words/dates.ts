@@ -76,7 +76,7 @@ export function formatDay(date: string, today: string): string {
 }
 
 /** "5 minutes", "26 hours", "3 days" */
-export function durationText(ms: number): string {
+function durationText(ms: number): string {
   if (ms >= 2 * DAY_MS) return countText(Math.floor(ms / DAY_MS), 'day');
   if (ms >= HOUR_MS) return countText(Math.floor(ms / HOUR_MS), 'hour');
   return countText(Math.max(1, Math.floor(ms / MINUTE_MS)), 'minute');

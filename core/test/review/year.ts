@@ -30,7 +30,7 @@ const PLANTED = {
 };
 const HOUR_MS = 3_600_000;
 
-export function randomFrom(seed: number) {
+function randomFrom(seed: number) {
   // Park and Miller's generator. Small seeds start alike, so the first draws are thrown away.
   let state = (seed * 7919) % 2_147_483_647;
   const next = () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;

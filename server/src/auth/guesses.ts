@@ -12,7 +12,7 @@ const WINDOW_HOURS = 0.25;
 /** Wrong passwords allowed in one window. Right ones never count, so a busy station is not slowed. */
 export const GUESS_LIMITS = { accountFromAddress: 10, account: 100, address: 500 };
 
-export interface Guess {
+interface Guess {
   /** The staff id or, where there is no such account, a digest of what was typed. */
   account: string;
   address: string;

@@ -10,7 +10,7 @@ export interface Column {
   optional?: boolean;
 }
 
-export interface Table<Key extends string> {
+interface Table<Key extends string> {
   /** A cell of an absent column is empty. */
   rows: { line: number; cells: Record<Key, string> }[];
   errors: LineError[];

@@ -7,7 +7,7 @@ export const HASH_VERSION = 1;
 /** What an item's first event is chained to. */
 export const CHAIN_START = '';
 
-export interface HashedContent extends LedgerEvent {
+interface HashedContent extends LedgerEvent {
   companyId: string;
   picturesHash: string;
   hashVersion: number;

@@ -27,7 +27,7 @@ const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
 /** An action or a resolution on its way into the ledger. */
-export interface Submission {
+interface Submission {
   id: string;
   contentHash: string;
   evidence: Evidence;

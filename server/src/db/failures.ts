@@ -6,11 +6,6 @@ export function withoutQuery(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-export function violates(error: unknown, constraint: string): boolean {
-  const cause = withoutQuery(error);
-  return cause instanceof pg.DatabaseError && cause.constraint === constraint;
-}
-
 export function isDenied(error: unknown): boolean {
   const cause = withoutQuery(error);
   return cause instanceof pg.DatabaseError && cause.code === '42501';

@@ -19,7 +19,7 @@ import { isOnHand } from '../stock/conditions';
 import { doses, items } from '../stock/tables';
 
 /** Whose stock an import draws on, and when. */
-export interface Scope {
+interface Scope {
   companyId: string;
   unitId?: string;
   timeZone: string;

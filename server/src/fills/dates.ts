@@ -3,7 +3,7 @@ import type { DateOrder, DateQuestion } from '@vialtrail/core/contract/fills';
 import { addDays, dateIn } from '@vialtrail/core/time';
 
 /** What a cell means under each order of day and month. Null where it is no date. */
-export type Readings = Record<DateOrder, string | null>;
+type Readings = Record<DateOrder, string | null>;
 
 const ORDERS = ['monthFirst', 'dayFirst'] as const;
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];

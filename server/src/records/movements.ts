@@ -25,7 +25,7 @@ import { doses } from '../stock/tables';
 import { containerText, loadVendorParties, type Party } from './particulars';
 import { locationHolding, locationNumbered } from './registration';
 
-export interface Movement {
+interface Movement {
   change: number;
   row: ReportRow;
 }

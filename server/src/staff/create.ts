@@ -19,7 +19,7 @@ import { suggestUserId } from './userIds';
 
 const ATTEMPTS = 6;
 
-export interface Recruit extends NewStaff {
+interface Recruit extends NewStaff {
   id: string;
   companyId: string | null;
   temporaryPassword: string;

@@ -14,7 +14,7 @@ const RENEW_EVERY_MS = 10_000;
 const renewed = { leaseEnds: sql`now() + interval '30 seconds'` };
 const isRunning = sql<boolean>`coalesce(${verifications.leaseEnds} > now(), false)`;
 
-export interface VerificationRuns {
+interface VerificationRuns {
   /** Starts a run of the company's ledger in the background, unless any server has one going. */
   start(author: Author): Promise<void>;
   stopAll(): Promise<void>;

@@ -16,7 +16,7 @@ export interface Schema {
 }
 
 /** A value that the server would take for a field of this name, where the schema cannot tell. */
-export type Hint = (field: string) => unknown;
+type Hint = (field: string) => unknown;
 
 const choicesOf = (schema: Schema) => schema.anyOf ?? schema.oneOf;
 
@@ -39,7 +39,7 @@ export function sampleOf(schema: Schema, hint: Hint, field = '') {
   return schema.const ?? schema.enum?.[0] ?? hint(field) ?? formatted ?? randomUUID().slice(0, 12);
 }
 
-export interface Variation {
+interface Variation {
   where: string;
   value: unknown;
 }

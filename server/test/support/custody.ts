@@ -59,7 +59,7 @@ export function handOver(
   ];
 }
 
-export interface Signing extends Partial<Omit<Action, 'actor' | 'witness' | 'entries'>> {
+interface Signing extends Partial<Omit<Action, 'actor' | 'witness' | 'entries'>> {
   /** The admin, unless given. */
   actor?: Person;
   witness?: Person;

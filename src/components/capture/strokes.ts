@@ -4,7 +4,7 @@ import type { Stroke } from '../../device/device';
 const SHORTEST_SIGNATURE = 32;
 const MARGIN = 4;
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }

@@ -10,7 +10,7 @@ export interface PaperworkValues extends Record<Exclude<PaperworkField, 'orderTy
   victimId: string | null;
 }
 
-export type StatedPaperwork = Pick<Paperwork, PaperworkField> & { victimId?: string };
+type StatedPaperwork = Pick<Paperwork, PaperworkField> & { victimId?: string };
 
 export function paperworkValues(dose?: Dose): PaperworkValues {
   const { reference, orderNo, patientRef, authorisedBy, orderType } = dose?.paperwork ?? {};

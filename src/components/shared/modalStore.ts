@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-export interface Layer {
+interface Layer {
   label: string;
   content: ReactNode;
   onRequestClose: () => void;
 }
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -16,7 +16,7 @@ export interface Confirmation {
   danger?: boolean;
 }
 
-export interface ToastMessage {
+interface ToastMessage {
   message: string;
   tone: 'green' | 'red';
 }

@@ -1,6 +1,6 @@
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 
-export interface EventSigner {
+interface EventSigner {
   part: string;
   staffId: string;
   name: string;

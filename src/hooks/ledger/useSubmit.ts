@@ -6,7 +6,7 @@ import { type Answer, type SignedWork, stamped } from '../../sync/outbox/work';
 import { useServices } from '../useServices';
 
 /** Rejects only when the device could not store the work. */
-export type Submit = (work: SignedWork, pictures: Picture[]) => Promise<Answer>;
+type Submit = (work: SignedWork, pictures: Picture[]) => Promise<Answer>;
 
 export function useSubmit(): Submit {
   const { outbox, ledger, deviceId } = useServices();

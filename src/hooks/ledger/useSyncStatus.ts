@@ -4,7 +4,7 @@ import type { ApiError } from '../../api/apiError';
 import { type Connection, useConnection } from '../../store/connection';
 import { useServices } from '../useServices';
 
-export interface SyncStatus extends Connection {
+interface SyncStatus extends Connection {
   /** Whether `useLedger` has records to give. */
   ready: boolean;
   /** Why there are no records yet. */

@@ -5,7 +5,7 @@ import type { Picked, Want } from '@vialtrail/core/stock/picking';
 
 import { placeOf } from '../witnessing/logic/stock';
 
-export interface Draw<Line extends Want = Want> {
+interface Draw<Line extends Want = Want> {
   splits: Entry[];
   /** Each pick as the item that it is once the splits are made. */
   parts: { want: Line; item: Item }[];

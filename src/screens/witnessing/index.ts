@@ -8,7 +8,7 @@ export { StepPane } from './components/StepPane';
 export { type Flow, useFlow } from './hooks/useFlow';
 export { useStock } from './hooks/useStock';
 export { hasSignedOrCounted } from './logic/flowState';
-export type { ActionPlan, OwnStep, SignerPlan } from './logic/plan';
+export type { OwnStep, SignerPlan } from './logic/plan';
 export { verdictOf } from './logic/rehearse';
 export { signerOf, standingPart } from './logic/signers';
 export { attest, plain, type Statement } from './logic/statement';

@@ -13,7 +13,7 @@ import { type Fetched, RecordsCache, type TextFiles } from './recordsCache';
 /** Past this many changed rows a whole set is fetched, which also sheds emptied items. */
 const CHANGED_ROWS_KEPT = 1000;
 
-export interface ReplicaState {
+interface ReplicaState {
   account: Sender | null;
   records: Records | null;
   /** The parcels that the records already show. */

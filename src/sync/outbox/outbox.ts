@@ -18,7 +18,7 @@ import { type Answer, subjectsOf, type Work } from './work';
 /** How long a flow waits for the server before it says "pending sync". */
 export const PATIENCE_MS = 6000;
 
-export interface OutboxParts {
+interface OutboxParts {
   storage: KeyValueStorage;
   files: PictureFiles;
   transport: Transport;

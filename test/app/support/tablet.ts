@@ -63,5 +63,3 @@ export async function startTablet(
     statuses: () => outbox.state.getState().parcels.map(({ status }) => status),
   };
 }
-
-export type Tablet = Awaited<ReturnType<typeof startTablet>>;

@@ -54,7 +54,7 @@ export async function resealBags(page: Page, newSeals: Record<string, string>) {
   }
 }
 
-export interface Packing {
+interface Packing {
   /** By old seal, each opened bag's new seal and what is left in it. */
   bags?: Record<string, [newSeal: string, left: number]>;
   oldSeal?: string;

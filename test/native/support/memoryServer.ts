@@ -9,7 +9,7 @@ import { World } from '../../../core/test/custody/world';
 import { ADMIN, COMPANY, DRUG, MEDIC, PASSWORD, SEAL, VAULT, VENDOR } from './agency';
 import { TempMedia } from './tempMedia';
 
-export interface Request {
+interface Request {
   method: string;
   url: string;
   authorization?: string;

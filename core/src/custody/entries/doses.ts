@@ -12,7 +12,7 @@ import { refuse } from '../refusals';
 import { checkReach, getHolderAtSigning, record, scanMatches, sealsOf, takeUnits } from './steps';
 
 /** The dose that an entry names. It may come from another item of the drug, as when a dose spans two vials. */
-export function namedDose(hearing: Hearing, item: Item, doseId: string): Dose | undefined {
+function namedDose(hearing: Hearing, item: Item, doseId: string): Dose | undefined {
   const dose = hearing.draft.dose(doseId);
   if (!dose) hearing.object('dose_unknown', item.id);
   else if (dose.drugId !== item.drugId) refuse('dose_of_other_stock', { itemId: item.id });

@@ -13,7 +13,7 @@ import { type Holder, isHolderOnEntry } from '../holders';
 import { refuse } from '../refusals';
 import { sealKey } from '../seals';
 
-export type ItemEntry = Exclude<Entry, { type: 'received' }>;
+type ItemEntry = Exclude<Entry, { type: 'received' }>;
 
 /** A field account acts only on what its signers, or their units, answer for. */
 export function checkReach(hearing: Hearing, itemId: string, inReach: boolean): void {

@@ -42,7 +42,7 @@ function getBasis(scope: Scope): string {
 }
 
 /** Some of a company's events, with the date that each of their shares is counted under. */
-export interface DatedEvents {
+interface DatedEvents {
   where: SQL | undefined;
   date: SQL;
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ChoiceChips, type FormFields, Notice, TextField } from '../../../components/shared';
 import { FormStep } from '../../witnessing';
 
-export interface RemainderFields {
+interface RemainderFields {
   isLost: boolean;
   /** Null where it is written out in `otherManner`. */
   manner: string | null;
