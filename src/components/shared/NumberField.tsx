@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, use, useEffect, useState } from 'react';
 
+import { ScrollToFirstErrorContext } from './FormScrollView';
 import { TextField, type TextFieldProps } from './TextField';
 
 const WHOLE = /^\d*$/;
@@ -33,6 +34,12 @@ export function NumberField({
   const advice = decimal
     ? 'Enter a number such as 2.5, with at most three decimals'
     : 'Enter a whole number';
+
+  // Malformed text already shows its own message, so `error` would not trigger the field's scroll.
+  const scrollToFirstError = use(ScrollToFirstErrorContext);
+  useEffect(() => {
+    if (error) scrollToFirstError?.();
+  }, [error, scrollToFirstError]);
 
   return (
     <TextField
