@@ -6,10 +6,10 @@ import { numberText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { Button, useFormFields } from '../../components/shared';
+import { FollowUpButtons } from '../../components/stock/FollowUpButtons';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { inReports, useOpenPlace } from '../../navigation/places';
 import type { RootRoutes } from '../../navigation/routes';
-import { LooseEnds } from '../doses/components/LooseEnds';
 import { drugsIn } from '../picking/pickWords';
 import { attest, plain, useFlow, WitnessingFlow } from '../witnessing';
 
@@ -92,7 +92,7 @@ export function DisposeScreen({
           message: sealedKitNames && `Now reseal whatever is left in ${sealedKitNames}.`,
           followUp: (changes) => (
             <>
-              <LooseEnds changes={changes} />
+              <FollowUpButtons changes={changes} />
               <Button
                 variant="secondary"
                 icon="document-text-outline"

@@ -4,12 +4,12 @@ import { amountText, quantityText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { missingText } from '../../components/doses/paperwork';
+import { FollowUpButtons } from '../../components/stock/FollowUpButtons';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import type { RootRoutes } from '../../navigation/routes';
 import { attest, plain, useFlow, useStock, whereabouts, WitnessingFlow } from '../witnessing';
 
 import { DoseStep } from './components/DoseStep';
-import { LooseEnds } from './components/LooseEnds';
 import { useDoseDraft } from './hooks/useDoseDraft';
 
 export function RecordDoseScreen({
@@ -70,7 +70,7 @@ export function RecordDoseScreen({
           message: receiptSentences.filter(Boolean).join(' '),
           // "Vault, 0 vials" for an emptied vial would read as the balance of the whole vault.
           lists: ({ qtyUnits }) => qtyUnits > 0,
-          followUp: (changes) => <LooseEnds changes={changes} />,
+          followUp: (changes) => <FollowUpButtons changes={changes} />,
         },
         dirty: measure.dirty || paperwork.dirty,
       }}

@@ -7,12 +7,12 @@ import { amountText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { useFormFields } from '../../components/shared';
+import { FollowUpButtons } from '../../components/stock/FollowUpButtons';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import { useNow } from '../../hooks/useNow';
 import type { RootRoutes } from '../../navigation/routes';
 import { attest, placeOf, plain, useFlow, WitnessingFlow } from '../witnessing';
 
-import { LooseEnds } from './components/LooseEnds';
 import { RemainderStep, USUAL_WASTE } from './components/RemainderStep';
 import { useAmountStep } from './hooks/useAmountStep';
 
@@ -103,7 +103,7 @@ export function WasteRemainderScreen({
               ? `${amountText(stillOwed, drug)} is still owed. Waste it, or report it lost.`
               : 'Nothing more is owed on this dose.',
           lists: () => false,
-          followUp: (changes) => <LooseEnds changes={changes} />,
+          followUp: (changes) => <FollowUpButtons changes={changes} />,
         },
         dirty: form.dirty,
       }}

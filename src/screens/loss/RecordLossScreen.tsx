@@ -4,9 +4,9 @@ import { quantityText } from '@vialtrail/core/words/quantities';
 import type { ReactElement } from 'react';
 
 import { useFormFields } from '../../components/shared';
+import { FollowUpButtons } from '../../components/stock/FollowUpButtons';
 import { useLedger } from '../../hooks/ledger/useLedger';
 import type { RootRoutes } from '../../navigation/routes';
-import { LooseEnds } from '../doses/components/LooseEnds';
 import {
   attest,
   nameInSentence,
@@ -76,7 +76,7 @@ export function RecordLossScreen({
         confirmLabel: kind.confirmLabel,
         receipt: {
           title: `${units} ${kind.outcome}`,
-          followUp: (changes) => <LooseEnds changes={changes} />,
+          followUp: (changes) => <FollowUpButtons changes={changes} />,
         },
         dirty: form.dirty,
       }}
