@@ -6,7 +6,6 @@ import type {
   WasteOwedQuery,
 } from '@vialtrail/core/contract/history';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
 
 import type { Caller } from '../auth/access';
 import type { Queryable } from '../db/connection';
@@ -23,8 +22,10 @@ import { doses, items, searchable } from './tables';
 
 const newestFirst = keyset({ at: doses.at, id: doses.id }, 'desc');
 const oldestFirst = keyset({ at: doses.at, id: doses.id });
-// The item that a returned fill becomes has the id of the fill.
-const returnedItems = alias(items, 'returned_items');
+// A returned fill becomes an item with the fill's id. A subquery plans faster than one more join.
+const isReturned = sql<boolean>`exists (
+  select from ${items} returned
+  where returned.id = ${doses.id} and returned.company_id = ${doses.companyId})`;
 
 function selectNamedDoses(db: Queryable) {
   return (
@@ -40,17 +41,13 @@ function selectNamedDoses(db: Queryable) {
         lotNo: items.lotNo,
         bagSeal: items.bagSeal,
         victimTag: victims.tag,
-        returned: sql<boolean>`${returnedItems.id} is not null`,
+        returned: isReturned,
       })
       .from(doses)
       .innerJoin(items, eq(items.id, doses.itemId))
       .innerJoin(staff, eq(staff.id, doses.staffId))
       .innerJoin(units, eq(units.id, doses.unitId))
       .innerJoin(drugs, eq(drugs.id, doses.drugId))
-      .leftJoin(
-        returnedItems,
-        and(eq(returnedItems.id, doses.id), eq(returnedItems.companyId, doses.companyId)),
-      )
       // A dose may arrive before its victim does, so its victim's id has never been checked.
       .leftJoin(
         victims,
