@@ -43,8 +43,12 @@ export function stateAmount(hearing: Hearing, dose: Dose, amount: number): void 
 
 type DoseEntry = EntryOf<'administered' | 'dispensed'>;
 
-function startDose(hearing: Hearing, entry: DoseEntry, item: Item): Dose {
-  const { facts, draft, signing } = hearing;
+function startDose(
+  { facts, draft, signing }: Hearing,
+  entry: DoseEntry,
+  item: Item,
+  unitId: string,
+): Dose {
   const { amountPerUnit } = draft.drugOf(item);
   // A fill leaves in whole units, with nothing drawn up.
   const wholeUnits =
@@ -55,7 +59,7 @@ function startDose(hearing: Hearing, entry: DoseEntry, item: Item): Dose {
     actionId: signing.actionId,
     itemId: item.id,
     drugId: item.drugId,
-    unitId: getHolderAtSigning(hearing, entry, item).unitId,
+    unitId,
     staffId: signing.actorId,
     victimId: entry.victimId ?? null,
     fromDoseId: entry.doseId ?? null,
@@ -81,7 +85,8 @@ export function giveDose(hearing: Hearing, entry: DoseEntry): void {
 
   const item = draft.item(itemId);
   if (doseId) namedDose(hearing, item, doseId);
-  const dose = startDose(hearing, entry, item);
+  const holder = getHolderAtSigning(hearing, entry, item);
+  const dose = startDose(hearing, entry, item, holder.unitId);
   if (amount !== undefined) stateAmount(hearing, dose, amount);
   if (dose.fillKey && facts.fills.get(dose.fillKey)?.some((known) => isSameFill(known, dose))) {
     hearing.object('fill_repeated', itemId);
@@ -89,7 +94,6 @@ export function giveDose(hearing: Hearing, entry: DoseEntry): void {
   restate(dose, facts.company.policy);
   draft.doses.set(dose.id, dose);
 
-  const holder = getHolderAtSigning(hearing, entry, item);
   const isOwnStock =
     isHolderOnEntry(holder, entry) && hearing.concerns(holder.custodianId, holder.unitId);
   const flags = {
