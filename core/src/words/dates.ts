@@ -53,10 +53,15 @@ export function exactTimeText(instant: string, timeZone: string): string {
   return `${dateText(dateIn(timeZone, instant), 'long')}, ${written('exactTime', timeZone, instant)}`;
 }
 
+/** Omits the year if `date` and `today` share it. */
+function getDateStyle(date: string, today: string): DateStyle {
+  return date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium';
+}
+
 /** "Jan 6, 3:42 PM", with the year if it is not this one */
 export function stampText(instant: string, timeZone: string, now: string): string {
-  const thisYear = dateIn(timeZone, instant).slice(0, 4) === dateIn(timeZone, now).slice(0, 4);
-  return dateTimeText(instant, timeZone, thisYear ? 'short' : 'medium');
+  const style = getDateStyle(dateIn(timeZone, instant), dateIn(timeZone, now));
+  return dateTimeText(instant, timeZone, style);
 }
 
 /** "today 7:04 AM", "yesterday 7:11 AM", "Jan 4, 9:10 AM" */
@@ -72,7 +77,7 @@ export function whenText(instant: string, timeZone: string, now: string): string
 export function formatDay(date: string, today: string): string {
   if (date === today) return 'Today';
   if (date === addDays(today, -1)) return 'Yesterday';
-  return dateText(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
+  return dateText(date, getDateStyle(date, today));
 }
 
 /** "5 minutes", "26 hours", "3 days" */
