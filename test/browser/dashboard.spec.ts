@@ -1,5 +1,6 @@
 import { dose, equip } from '../../server/test/support/custody';
 
+import { expectRowsInOrder } from './support/lists';
 import { openSignedIn } from './support/tablet';
 import { expect, test } from './support/test';
 
@@ -39,7 +40,7 @@ test('a large delivery floods neither the feed nor an inventory that a flow cove
   await record(Array.from({ length: 150 }, () => receipt()));
 
   await openSignedIn(page, admin);
-  await expect(page.getByRole('button', { name: / received/ })).toHaveText([
+  await expectRowsInOrder(page.getByRole('button', { name: / received/ }), [
     /Many items/,
     /7 vials/,
   ]);

@@ -12,6 +12,7 @@ import {
   clickContinue,
   signAs,
 } from './steps/witnessing';
+import { expectRowsInOrder } from './support/lists';
 import { capturePrintedPage, signIn } from './support/tablet';
 import { expect, test } from './support/test';
 
@@ -147,7 +148,7 @@ test('a hospital’s week', async ({ page, agency }) => {
   await test.step('a recalled lot is traced, and what is left goes back', async () => {
     await openInCustody(page, 'Recall');
     await page.getByRole('searchbox').fill('h-77');
-    await expect(page.getByRole('checkbox')).toHaveText([
+    await expectRowsInOrder(page.getByRole('checkbox'), [
       /Emergency/,
       /ICU/,
       /Pharmacy vault/,

@@ -5,6 +5,7 @@ import { addDays } from '@vialtrail/core/time';
 
 import { arrangeCustody, equip, handOver, waste } from '../../server/test/support/custody';
 
+import { expectRowsInOrder } from './support/lists';
 import { openSignedIn, SIZES, typeCode } from './support/tablet';
 import { expect, test } from './support/test';
 
@@ -121,7 +122,7 @@ test("an abandoned count's alert opens it on the item's timeline", async ({
   await tap(page, /^Alerts/);
   await page.getByRole('button', { name: /^A count was left.*Today/ }).click();
 
-  await expect(page.getByRole('article')).toHaveText([
+  await expectRowsInOrder(page.getByRole('article'), [
     /Count left unfinished.*Morgan Medic.*expected 10, counted 8/,
     /10 vials received/,
   ]);
@@ -147,12 +148,12 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
       const tile = page.getByRole('button', { name: 'Expiring in 30 days: 1' });
       await expect(tile).toContainText('First on January 7');
       await page.getByRole('tab', { name: 'Inventory' }).click();
-      await expect(itemRows(page)).toHaveText([/Expires Jan 7/, /In stock/]);
+      await expectRowsInOrder(itemRows(page), [/Expires Jan 7/, /In stock/]);
       await tap(page, /S-2/);
       await expect(page.getByText('Nov 30, 2027', { exact: true })).toBeVisible();
 
       await page.clock.setFixedTime('2027-01-08T06:00:00Z');
-      await expect(itemRows(page)).toHaveText([/Past expiry/, /In stock/]);
+      await expectRowsInOrder(itemRows(page), [/Past expiry/, /In stock/]);
       await page.getByRole('tab', { name: 'Dashboard' }).click();
       await expect(tile).toContainText('1 past expiry');
     });
