@@ -84,6 +84,16 @@ test('items are filtered, searched and paged', async () => {
   }
 });
 
+test("`receivedUntil` ends at the company's midnight", async () => {
+  await agency.receive({ bagSeal: 'BEFORE-MIDNIGHT' });
+  server.clock.set('2027-01-08T06:00:00Z');
+  await agency.receive({ bagSeal: 'AT-MIDNIGHT' });
+
+  const items = await all('/items?receivedUntil=2027-01-07');
+
+  expect(items).toMatchObject([{ bagSeal: 'BEFORE-MIDNIGHT' }]);
+});
+
 test("events are filtered by person, dose, flag and the company's days, newest first", async () => {
   const { admin, medic, partner } = agency;
   const [doseId, victimId] = [randomUUID(), randomUUID()];

@@ -15,6 +15,7 @@ const DELIVERY = {
   orderNo: '',
   orderedQty: {},
   reference: '',
+  fillDate: '',
   toUnitId: 'safe',
   toStaffId: 'admin',
 };

@@ -5,7 +5,13 @@ import { arrangeAgency } from '../../server/test/support/agency';
 import { balancesOf, readRegister } from './steps/books';
 import { setClocks } from './steps/clocks';
 import { openInCustody } from './steps/kits';
-import { chooseLot, enterLot, enterPack } from './steps/receiving';
+import {
+  chooseLot,
+  continueUntilVisible,
+  enterLot,
+  enterPack,
+  enterReturn,
+} from './steps/receiving';
 import { openRecord, readPrintedRecord, takeInventory } from './steps/records';
 import { confirmExpiries, printLabels, sendAway, startCount } from './steps/stock';
 import {
@@ -189,12 +195,8 @@ test('a week at a pharmacy', async ({ page, server }) => {
     await enterPack(page, OXYCODONE_NDC);
     await enterLot(page, 'R1', '2033-01-31');
     await enterBottle(page, 30);
-    await page.getByRole('radio', { name: 'Return to stock' }).click();
-    await field(page, 'Rx number').fill('604212');
-    await expect(async () => {
-      await clickContinue(page);
-      await expect(page.getByText('This fill is on the record.')).toBeVisible({ timeout: 500 });
-    }).toPass({ timeout: 15_000 });
+    await enterReturn(page, '604212', '2031-01-02');
+    await continueUntilVisible(page, page.getByText('This fill is on the record.'));
     await button(page, 'Close').click();
     await button(page, 'Leave').click();
   });

@@ -1,7 +1,14 @@
 import { waste } from '../../server/test/support/custody';
 
 import { test } from './steps/equipped';
-import { chooseLot, enterLot, enterPack, sealBags } from './steps/receiving';
+import {
+  chooseLot,
+  continueUntilVisible,
+  enterLot,
+  enterPack,
+  enterReturn,
+  sealBags,
+} from './steps/receiving';
 import { button, choose, closeReceipt, field, clickContinue, signAs } from './steps/witnessing';
 import { capturePrintedPage, openSignedIn } from './support/tablet';
 import { expect } from './support/test';
@@ -196,4 +203,43 @@ test('rescanning a pack of another size replaces the prefilled quantity', async 
   await enterPack(page, `(01)${trayGtin}(17)680331(10)A1905`);
 
   await expect(field(page, 'Quantity in container 1')).toHaveValue('25');
+});
+
+test.describe('a return to stock', () => {
+  test.use({ companyFields: { setup: 'pharmacy' } });
+
+  test.beforeEach(async ({ page, custody }) => {
+    await custody.receive({ source: 'opening_balance' }, { at: '2025-03-04T18:00:00Z' });
+    await openSignedIn(page, custody.admin);
+    await button(page, 'Receive').click();
+    await chooseLot(page, 'Fentanyl', 'RETURNED', '2098-01-31');
+    await field(page, 'Quantity in container 1').fill('3');
+    await clickContinue(page);
+  });
+
+  test("is refused for an unrecorded fill dated on its drug's first receipt", async ({ page }) => {
+    const refusal = page.getByText('Your records of this drug had begun by then.');
+
+    await enterReturn(page, '604300', '2025-03-04');
+    await continueUntilVisible(page, refusal);
+
+    await expect(page.getByRole('img', { name: 'Signature pad' })).toBeHidden();
+  });
+
+  test("is recorded for a fill dated before its drug's first receipt", async ({
+    page,
+    custody,
+  }) => {
+    await enterReturn(page, '604300', '2025-03-03');
+    await continueUntilVisible(page, page.getByRole('img', { name: 'Signature pad' }));
+    await signAs(page, custody.admin, 'Receive stock');
+    await closeReceipt(page);
+
+    const { rows } = await custody.admin.read('/custody-events');
+    expect(rows[0]).toMatchObject({
+      qty: 3,
+      note: 'Filled Mar 3, 2025',
+      details: { source: 'return_to_stock', reference: '604300' },
+    });
+  });
 });

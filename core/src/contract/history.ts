@@ -17,6 +17,7 @@ export const itemQuery = pageQuery.extend({
   state: z.enum(ITEM_STATES).optional(),
   onHand: z.stringbool().optional().describe('Whether anything is left of it'),
   expiresBefore: calendarDate.optional().describe('Also orders the list, earliest expiry first'),
+  receivedUntil: calendarDate.optional().describe('A company date, itself included'),
   lotNo: lotNo.optional(),
   search: text(LIMITS.name).optional().describe("Part of a seal, a lot number or a drug's name"),
 });

@@ -1,9 +1,12 @@
 import type { Page } from '@vialtrail/core/contract/common';
 import type { ItemQuery } from '@vialtrail/core/contract/history';
 import type { Item } from '@vialtrail/core/contract/stock';
+import { addDays } from '@vialtrail/core/time';
+import { instantAt } from '@vialtrail/core/wallClock';
 import { and, eq, ilike, inArray, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Caller } from '../auth/access';
+import { companyById } from '../company/queries';
 import type { Queryable } from '../db/connection';
 import { containsText, equalIfGiven, escapeLike, whether } from '../db/filters';
 import { type Keyset, keyset } from '../db/paging';
@@ -43,12 +46,17 @@ async function matches(db: Queryable, companyId: string, search: string): Promis
   );
 }
 
+async function isReceivedUntil(db: Queryable, companyId: string, date: string): Promise<SQL> {
+  const { timeZone } = await companyById(db, companyId);
+  return lt(items.receivedAt, instantAt(timeZone, addDays(date, 1)));
+}
+
 export async function listItems(
   db: Queryable,
   caller: Caller,
   query: ItemQuery,
 ): Promise<Page<Item>> {
-  const { expiresBefore, search, cursor, limit } = query;
+  const { expiresBefore, receivedUntil, search, cursor, limit } = query;
   const order: Keyset<'expiry' | 'receivedAt' | 'id'> = expiresBefore
     ? earliestExpiryFirst
     : newestFirst;
@@ -62,6 +70,7 @@ export async function listItems(
         whether(query.onHand, isOnHand),
         isOfLot(query.lotNo),
         expiresBefore ? lt(items.expiry, expiresBefore) : undefined,
+        receivedUntil ? await isReceivedUntil(db, caller.companyId, receivedUntil) : undefined,
         search ? await matches(db, caller.companyId, search) : undefined,
         order.after(cursor),
       ),

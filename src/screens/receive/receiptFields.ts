@@ -4,6 +4,7 @@ import type { Item } from '@vialtrail/core/contract/stock';
 import { isOwnLabel, ownLabel } from '@vialtrail/core/custody/seals';
 import { LIMITS } from '@vialtrail/core/limits';
 import type { ReceiptSource } from '@vialtrail/core/vocabulary';
+import { dateText } from '@vialtrail/core/words/dates';
 import { naturalOrder } from '@vialtrail/core/words/search';
 
 import { numberAfter, numberRange } from './numberRange';
@@ -56,6 +57,7 @@ export interface Delivery {
   /** By drug id, because one order line can arrive as several lots. */
   orderedQty: Record<string, number | null>;
   reference: string;
+  fillDate: string;
   toUnitId: string | null;
   toStaffId: string;
 }
@@ -111,8 +113,9 @@ export function buildReceiptEntries(
   delivery: Delivery,
   idFor: (key: string) => string,
 ): Entry[] {
-  const { source, vendorId, orderNo, reference, toUnitId, toStaffId } = delivery;
+  const { source, vendorId, orderNo, reference, fillDate, toUnitId, toStaffId } = delivery;
   if (!toUnitId) return [];
+  const isReturn = source === 'return_to_stock';
 
   return lines.flatMap((line) => {
     const { drug, lot, packing } = line;
@@ -138,7 +141,8 @@ export function buildReceiptEntries(
         source,
         vendorId: hasSupplier(source) ? vendorId : null,
         orderNo: (hasSupplier(source) && orderNo.trim()) || undefined,
-        reference: (source === 'return_to_stock' && reference.trim()) || undefined,
+        reference: (isReturn && reference.trim()) || undefined,
+        note: isReturn && fillDate ? `Filled ${dateText(fillDate)}` : undefined,
         shortBy: (index === 0 && shortBy) || undefined,
       };
     });

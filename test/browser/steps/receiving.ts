@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { typeCode } from '../support/tablet';
+import { expect } from '../support/test';
 
 import { button, currentStep, enterSeal, field, clickContinue } from './witnessing';
 
@@ -26,4 +27,18 @@ export async function sealBags(page: Page, bags: Record<string, number>, submitL
     await field(page, `Quantity in ${seal}`).fill(String(qty));
   }
   await button(page, submitLabel).click();
+}
+
+export async function enterReturn(page: Page, reference: string, fillDate: string) {
+  await page.getByRole('radio', { name: 'Return to stock' }).click();
+  await field(page, 'Rx number').fill(reference);
+  await currentStep(page).getByLabel('Fill date').fill(fillDate);
+}
+
+/** A return's step refuses Continue while its lookups are in flight, so this retries. */
+export async function continueUntilVisible(page: Page, outcome: Locator) {
+  await expect(async () => {
+    if (!(await outcome.isVisible())) await clickContinue(page);
+    await expect(outcome).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
 }

@@ -3,6 +3,7 @@ import type { Capability, ReceiptSource } from '@vialtrail/core/vocabulary';
 import { choicesOf, paperworkLabels, RECEIPT_SOURCE_LABELS } from '@vialtrail/core/words/labels';
 import { type ReactElement, useState } from 'react';
 
+import { DateField } from '../../../components/capture/DateField';
 import { sortedBy } from '../../../components/directory/sortedBy';
 import { UnitSheet } from '../../../components/directory/UnitSheet';
 import { VendorSheet } from '../../../components/directory/VendorSheet';
@@ -16,7 +17,7 @@ import {
 import { useHolderChoices } from '../../../hooks/ledger/useHolderChoices';
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { FormStep } from '../../witnessing';
-import { useReturnReferenceError } from '../hooks/useReturnReferenceError';
+import { useReturnErrors } from '../hooks/useReturnErrors';
 import {
   type Delivery,
   getDistinctDrugs,
@@ -44,7 +45,7 @@ export function DeliveryStep({ form, lines }: Props): ReactElement {
   const [adding, setAdding] = useState<'vendor' | 'unit' | null>(null);
   const { source, vendorId, orderedQty, toUnitId } = form.values;
   const drugs = getDistinctDrugs(lines);
-  const referenceError = useReturnReferenceError(form.values, drugs);
+  const returnErrors = useReturnErrors(form.values, drugs);
   const orderedDrugs = source === 'vendor' ? drugs : [];
   const onlyOrderedDrug = orderedDrugs.length === 1 ? orderedDrugs[0] : undefined;
   const hasScheduleTwo = drugs.some(({ schedule }) => schedule === 'II');
@@ -70,7 +71,7 @@ export function DeliveryStep({ form, lines }: Props): ReactElement {
           orderedQty:
             orderedDrugs.some(({ id }) => !isValidOrderedQty(orderedQty[id])) &&
             'Check this figure',
-          reference: referenceError,
+          ...returnErrors,
           toUnitId: !toUnitId && 'Choose where it is kept',
         })
       }
@@ -112,12 +113,18 @@ export function DeliveryStep({ form, lines }: Props): ReactElement {
         </>
       )}
       {source === 'return_to_stock' && (
-        <TextField
-          label={paperworkLabels(company.policy.words).reference}
-          hint="For a fill from before your records here began."
-          maxLength={LIMITS.name}
-          {...form.field('reference')}
-        />
+        <FieldRow>
+          <TextField
+            label={paperworkLabels(company.policy.words).reference}
+            maxLength={LIMITS.name}
+            {...form.field('reference')}
+          />
+          <DateField
+            label="Fill date"
+            hint="For a fill from before your records here began."
+            {...form.field('fillDate')}
+          />
+        </FieldRow>
       )}
       <FieldRow>
         <Select

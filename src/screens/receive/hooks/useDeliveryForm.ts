@@ -27,6 +27,7 @@ export function useDeliveryForm(defaults: Partial<Delivery>): DeliveryForm {
     source: defaults.source ?? 'vendor',
     orderedQty: {},
     reference: '',
+    fillDate: '',
   });
 
   return {
