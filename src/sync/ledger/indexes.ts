@@ -23,3 +23,4 @@ export const kitsBySeal = indexBy<Kit>((kit) => kit.seal && sealKey(kit.seal));
 export const staffByBadge = indexBy<BadgedStaff>((person) => badgeKey(person.badge));
 export const discrepanciesByItem = indexBy<Discrepancy>((discrepancy) => discrepancy.itemId);
 export const dosesByFill = indexBy<Dose>((dose) => dose.fillKey);
+export const dosesByVictim = indexBy<Dose>((dose) => dose.victimId);
