@@ -9,7 +9,7 @@ interface Props {
   /** What is counted, such as "vials". */
   suffix: string;
   placeholder?: string;
-  malformedValue?: number;
+  malformedValue: 0 | null;
   autoFocus?: boolean;
   value: number | null;
   onChange: (value: number | null) => void;

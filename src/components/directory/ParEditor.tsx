@@ -40,6 +40,7 @@ export function ParEditor({ value: par, onChange, error }: Props): ReactElement 
                     autoFocus={line.qty === 0}
                     label={drugLabel(drug)}
                     suffix={formNoun(drug.form, line.qty)}
+                    malformedValue={null}
                     value={line.qty || null}
                     onChange={(qty) =>
                       onChange(

@@ -30,8 +30,6 @@ type ScrollViewInstance = ScrollView & { getInnerViewRef: () => HostInstance | n
 /** Registers a field that shows an error, and returns the function that unregisters it. */
 const RegisterInvalidFieldContext = createContext<((field: View) => () => void) | null>(null);
 
-export const ScrollToFirstErrorContext = createContext<(() => void) | null>(null);
-
 /** A ref for a field's view. The enclosing `FormScrollView` scrolls to it when `error` is set. */
 export function useScrollToError(error: string | null | undefined): RefObject<View | null> {
   const registerInvalidField = use(RegisterInvalidFieldContext);
@@ -103,7 +101,7 @@ export function FormScrollView({ ref, children, ...props }: Props): ReactElement
       onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
     >
       <RegisterInvalidFieldContext value={registerInvalidField}>
-        <ScrollToFirstErrorContext value={scrollToFirstError}>{children}</ScrollToFirstErrorContext>
+        {children}
       </RegisterInvalidFieldContext>
     </ScrollView>
   );

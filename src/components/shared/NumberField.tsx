@@ -1,6 +1,7 @@
-import { type ReactElement, use, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
-import { ScrollToFirstErrorContext } from './FormScrollView';
+import { useScrollToError } from './FormScrollView';
 import { TextField, type TextFieldProps } from './TextField';
 
 const WHOLE = /^\d*$/;
@@ -8,12 +9,12 @@ const WHOLE = /^\d*$/;
 const DECIMAL = /^\d*(\.\d{0,3}|,\d{0,2})?$/;
 
 interface Props extends Omit<TextFieldProps, 'value' | 'onChange'> {
-  /** Null while the field is empty or does not hold a number. */
+  /** Null while the field is empty. */
   value: number | null;
   onChange: (value: number | null) => void;
   decimal?: boolean;
-  /** Reported instead of null for malformed text, where null has a meaning such as "all of it". */
-  malformedValue?: number;
+  /** Reported for malformed text. It must be a value that the form refuses: 0 where null is valid. */
+  malformedValue: 0 | null;
 }
 
 export function NumberField({
@@ -22,12 +23,13 @@ export function NumberField({
   decimal,
   malformedValue,
   error,
+  style,
   ...rest
 }: Props): ReactElement {
   const [typed, setTyped] = useState('');
   const isWellFormed = (text: string): boolean => (decimal ? DECIMAL : WHOLE).test(text.trim());
   const numberIn = (text: string): number | null => {
-    if (!isWellFormed(text)) return malformedValue ?? null;
+    if (!isWellFormed(text)) return malformedValue;
     return /\d/.test(text) ? Number(text.replace(',', '.')) : null;
   };
   const text = numberIn(typed) === value ? typed : String(value ?? '');
@@ -36,22 +38,21 @@ export function NumberField({
     : 'Enter a whole number';
 
   // Malformed text already shows its own message, so `error` would not trigger the field's scroll.
-  const scrollToFirstError = use(ScrollToFirstErrorContext);
-  useEffect(() => {
-    if (error) scrollToFirstError?.();
-  }, [error, scrollToFirstError]);
+  const fieldRef = useScrollToError(error);
 
   return (
-    <TextField
-      inputMode={decimal ? 'decimal' : 'numeric'}
-      maxLength={13}
-      {...rest}
-      value={text}
-      error={isWellFormed(text) ? error : advice}
-      onChange={(next) => {
-        setTyped(next);
-        onChange(numberIn(next));
-      }}
-    />
+    <View ref={fieldRef} style={style}>
+      <TextField
+        inputMode={decimal ? 'decimal' : 'numeric'}
+        maxLength={13}
+        {...rest}
+        value={text}
+        error={isWellFormed(text) ? error : advice}
+        onChange={(next) => {
+          setTyped(next);
+          onChange(numberIn(next));
+        }}
+      />
+    </View>
   );
 }

@@ -95,6 +95,7 @@ export function CompanyScreen({
           <Card heading="Doses">
             <NumberField
               label="A remainder must be wasted within"
+              malformedValue={null}
               suffix="hours"
               {...field('wasteDueHours')}
             />

@@ -45,6 +45,7 @@ export function FindingsStep({ draft, effect }: Props): ReactElement {
             <NumberField
               key={recount.key}
               label={`Recount of ${recount.item.bagSeal}`}
+              malformedValue={null}
               suffix={formNoun(drugs.get(recount.item.drugId)?.form ?? 'unit')}
               value={recount.qty}
               error={lacksCount(recount) ? form.errors.counts : undefined}

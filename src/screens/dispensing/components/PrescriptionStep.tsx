@@ -56,9 +56,15 @@ export function PrescriptionStep({
           maxLength={LIMITS.name}
           {...form.field('reference')}
         />
-        <NumberField label="Quantity" suffix={formNoun(drugForm)} {...form.field('qty')} />
+        <NumberField
+          label="Quantity"
+          malformedValue={null}
+          suffix={formNoun(drugForm)}
+          {...form.field('qty')}
+        />
         <NumberField
           label="Fill number"
+          malformedValue={null}
           hint="0 for the first, 1 for a first refill."
           maxLength={3}
           selectTextOnFocus

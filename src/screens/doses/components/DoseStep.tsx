@@ -58,6 +58,7 @@ export function DoseStep({ draft, drug, item }: Props): ReactElement {
         <NumberField
           autoFocus
           label="Amount given"
+          malformedValue={null}
           suffix={formNoun(drug.form)}
           {...measure.field('given')}
         />

@@ -61,7 +61,12 @@ export function LossStep({ form, item, drugForm }: Props): ReactElement {
         />
       ) : (
         <FieldRow>
-          <NumberField label="Quantity" suffix={formNoun(drugForm)} {...form.field('qty')} />
+          <NumberField
+            label="Quantity"
+            malformedValue={null}
+            suffix={formNoun(drugForm)}
+            {...form.field('qty')}
+          />
           {type === 'wasted' && (
             <TextField
               label="Method"

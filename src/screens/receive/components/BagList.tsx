@@ -26,6 +26,7 @@ export function BagList({ value: bags, onChange, error, drugForm }: Props): Reac
             key={bag.key}
             style={wide ? styles.half : styles.whole}
             label={`Quantity in ${name}`}
+            malformedValue={null}
             suffix={formNoun(drugForm)}
             value={bag.qty}
             error={error && validateBagQty(bag)}

@@ -36,7 +36,13 @@ export function PartStep({ form, unsealed, drugForm }: Props): ReactElement {
         })
       }
     >
-      <NumberField autoFocus label="Quantity" suffix={formNoun(drugForm)} {...form.field('qty')} />
+      <NumberField
+        autoFocus
+        label="Quantity"
+        malformedValue={null}
+        suffix={formNoun(drugForm)}
+        {...form.field('qty')}
+      />
       <ChoiceChips label="Kept" options={WAYS} {...form.field('unsealed')} value={unsealed} />
     </FormStep>
   );
