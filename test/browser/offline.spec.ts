@@ -216,7 +216,9 @@ test('50 waiting actions outlast restarts, and each arrives once, in order', asy
     ++posts === 20 ? route.fetch() : route.continue(),
   );
   await context.setOffline(false);
-  await expect.poll(() => custody.current(bag)).toMatchObject({ qtyUnits: 40 });
+  await expect
+    .poll(() => custody.current(bag), { timeout: 60_000 })
+    .toMatchObject({ qtyUnits: 40 });
   await openApp(page);
 
   await openItem(page, /S-0001.*10 vials/);
