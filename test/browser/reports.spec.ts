@@ -7,7 +7,7 @@ import { arrangeCustody, breakage, dose, waste } from '../../server/test/support
 
 import { setClocks } from './steps/clocks';
 import { openRecord, readPrintedRecord, takeInventory } from './steps/records';
-import { captureSharedFile, openSignedIn } from './support/tablet';
+import { captureSharedFile, openSignedIn, SIZES } from './support/tablet';
 import { expect, test } from './support/test';
 
 test.use({ ownServer: true });
@@ -95,4 +95,19 @@ test('a report menu that overflows offers to scroll to its last report', async (
   await page.getByRole('button', { name: 'More reports' }).click();
 
   await expect(page.getByRole('button', { name: 'Destruction record' })).toBeInViewport();
+});
+
+test('the default report keeps its open sheet when the window narrows', async ({
+  page,
+  agency,
+}) => {
+  await openSignedIn(page, agency.admin);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await page.getByRole('radio', { name: 'Dates' }).click();
+  await page.getByLabel('First day').fill('2025-03-04');
+
+  await page.setViewportSize(SIZES.phone);
+
+  await expect(page.getByLabel('All reports')).toBeAttached();
+  await expect(page.getByLabel('First day')).toHaveValue('2025-03-04');
 });

@@ -1,6 +1,6 @@
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useIsWide } from '../../../components/shared';
 import type { ReportsRoutes } from '../../../navigation/routes';
@@ -26,9 +26,14 @@ export function useOpenReport(): OpenReport {
   const wide = useIsWide();
   const chosen = [...ACTIVITY_REPORTS, ...FEDERAL_RECORDS].find(({ key }) => key === report);
   const inventory = chosen === INVENTORIES && inventoryId ? { inventoryId } : undefined;
+  const isDefault = wide && !chosen;
+  // Stores the default, so that it stays open when a rotation makes the window narrow.
+  useEffect(() => {
+    if (isDefault) navigation.setParams({ report: USAGE.key });
+  }, [isDefault, navigation]);
 
   return {
-    listing: chosen ?? (wide ? USAGE : undefined),
+    listing: isDefault ? USAGE : chosen,
     stored: date ? { date } : inventory,
     open(listing, stored) {
       setInventoryId(stored?.inventoryId);
