@@ -42,6 +42,9 @@ export const sizes = {
   wide: 768,
 } as const;
 
+/** The largest font scale that fits the standard layouts. Above it, panes and rows rearrange. */
+export const MAX_STANDARD_FONT_SCALE = 1.35;
+
 const base: TextStyle = { color: palette.ink, fontVariant: ['tabular-nums'] };
 
 export const textStyles = {

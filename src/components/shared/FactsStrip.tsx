@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space, surfaces, type Tone } from '../../theme/theme';
 
@@ -14,8 +14,15 @@ export interface Fact {
 
 const LONG_VALUE_LENGTH = 32;
 const COLUMN_COUNT = 4;
+const CELL_WIDTHS = { narrow: 108, regular: 124, wide: 280 };
+
+function getCellWidth(value: Fact['value'], factCount: number): number {
+  if ((value?.length ?? 0) > LONG_VALUE_LENGTH) return CELL_WIDTHS.wide;
+  return factCount === 3 ? CELL_WIDTHS.narrow : CELL_WIDTHS.regular;
+}
 
 export function FactsStrip({ facts }: { facts: readonly Fact[] }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const visibleFacts = facts.filter((fact) => fact.value);
   // Zero-height cells fill the last row, so that its facts align with the columns above.
   const fillerCount = visibleFacts.length > COLUMN_COUNT ? COLUMN_COUNT - 1 : 0;
@@ -28,8 +35,7 @@ export function FactsStrip({ facts }: { facts: readonly Fact[] }): ReactElement 
           style={[
             styles.cell,
             styles.fact,
-            visibleFacts.length === 3 && styles.narrowFact,
-            (value?.length ?? 0) > LONG_VALUE_LENGTH && styles.wideFact,
+            { flexBasis: getCellWidth(value, visibleFacts.length) * fontScale },
           ]}
         >
           <Text variant="caps">{label}</Text>
@@ -39,7 +45,7 @@ export function FactsStrip({ facts }: { facts: readonly Fact[] }): ReactElement 
         </View>
       ))}
       {Array.from({ length: fillerCount }, (_, index) => (
-        <View key={index} style={styles.cell} />
+        <View key={index} style={[styles.cell, { flexBasis: CELL_WIDTHS.regular * fontScale }]} />
       ))}
     </View>
   );
@@ -53,8 +59,6 @@ const styles = StyleSheet.create({
     columnGap: space.gap,
     paddingVertical: space.gap / 2,
   },
-  cell: { flexBasis: 124, flexGrow: 1, flexShrink: 1 },
+  cell: { flexGrow: 1, flexShrink: 1 },
   fact: { gap: 2, paddingVertical: space.gap / 2 },
-  narrowFact: { flexBasis: 108 },
-  wideFact: { flexBasis: 280 },
 });

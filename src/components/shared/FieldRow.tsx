@@ -1,15 +1,19 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space } from '../../theme/theme';
 
+const FIELD_WIDTH = 200;
+
 /** Fields side by side where there is room, and stacked where there is not. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const cellStyle = [styles.cell, { flexBasis: FIELD_WIDTH * fontScale }];
   return (
     <View style={styles.row}>
       {Children.map(
         children,
-        (child) => isValidElement(child) && <View style={styles.cell}>{child}</View>,
+        (child) => isValidElement(child) && <View style={cellStyle}>{child}</View>,
       )}
     </View>
   );
@@ -17,5 +21,5 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  cell: { flexBasis: 200, flexGrow: 1, flexShrink: 1 },
+  cell: { flexGrow: 1, flexShrink: 1 },
 });

@@ -87,7 +87,7 @@ export function Page({
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="caption" numberOfLines={2}>
+                  <Text variant="caption" maxFontSizeMultiplier={1.3} numberOfLines={2}>
                     {subtitle}
                   </Text>
                 ) : null}

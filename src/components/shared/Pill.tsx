@@ -17,7 +17,7 @@ export const Pill = memo(function Pill({ label, tone = 'neutral', icon }: PillPr
     <View style={styles.hug}>
       <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
         {icon && <Icon name={icon} size={12} color={tones[tone].ink} />}
-        <Text variant="tag" tone={tone} style={styles.label}>
+        <Text variant="tag" tone={tone} maxFontSizeMultiplier={1.5} style={styles.label}>
           {label}
         </Text>
       </View>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { palette, space, surfaces, type Tone } from '../../theme/theme';
+import { MAX_STANDARD_FONT_SCALE, palette, space, surfaces, type Tone } from '../../theme/theme';
 
 import { Icon, type IconName, IconNode } from './Icon';
 import { Pill, type PillProps } from './Pill';
@@ -45,13 +45,15 @@ export function Row({
   onPress,
   children,
 }: RowProps): ReactElement {
-  // In a narrow row, a pill on its own drops under the words so as not to squeeze them.
+  const { fontScale } = useWindowDimensions();
   const lonePill = pill && !value && !meta;
+  // In a narrow row, the right column then wraps below the title instead of squeezing it.
+  const canWrap = Boolean(lonePill) || fontScale > MAX_STANDARD_FONT_SCALE;
   const content = (
     <>
       {leading ? <View aria-hidden>{leading}</View> : icon && <IconNode icon={icon} tone={tone} />}
-      <View style={[styles.line, lonePill && styles.wrapping]}>
-        <View style={[styles.words, lonePill && styles.unsqueezed]}>
+      <View style={[styles.line, canWrap && styles.wrapping]}>
+        <View style={[styles.words, canWrap && styles.unsqueezed]}>
           <Text variant="strong">{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
           {children}

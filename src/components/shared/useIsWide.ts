@@ -1,7 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-import { sizes } from '../../theme/theme';
+import { MAX_STANDARD_FONT_SCALE, sizes } from '../../theme/theme';
 
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= sizes.wide;
+  const { width, fontScale } = useWindowDimensions();
+  return width >= sizes.wide * Math.max(1, fontScale / MAX_STANDARD_FONT_SCALE);
 }

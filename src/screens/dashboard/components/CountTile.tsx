@@ -37,7 +37,7 @@ export function CountTile({ label, count, detail, icon, tone, place }: Props): R
       <Text variant="figure" maxFontSizeMultiplier={1.3}>
         {numberText(count)}
       </Text>
-      <Text variant="caption" numberOfLines={2}>
+      <Text variant="caption" maxFontSizeMultiplier={1.3} numberOfLines={2}>
         {detail}
       </Text>
     </Pressable>

@@ -6,6 +6,7 @@ import {
 import { drugLabel, listText } from '@vialtrail/core/words/phrases';
 import { naturalOrder } from '@vialtrail/core/words/search';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { sortTableByName } from '../../../components/directory/sortedBy';
 import { Chip, type Choice, ChoiceSheet, Inline, Notice } from '../../../components/shared';
@@ -50,7 +51,7 @@ const byLabel = (a: Choice<string>, b: Choice<string>): number => naturalOrder(a
 
 export function ScheduleFilter({ schedule, setSchedule }: ReportChoices): ReactElement {
   return (
-    <Inline role="radiogroup" aria-label="Schedules">
+    <Inline role="radiogroup" aria-label="Schedules" style={styles.schedules}>
       {SCHEDULE_GROUPS.map((group) => (
         <Chip
           key={group}
@@ -129,3 +130,7 @@ export function RegistrantNotice({ location, locations }: ReportChoices): ReactE
     />
   );
 }
+
+const styles = StyleSheet.create({
+  schedules: { flexShrink: 1 },
+});

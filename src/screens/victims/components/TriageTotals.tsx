@@ -30,7 +30,7 @@ export function TriageTotals(): ReactElement {
                 {TRIAGE_LABELS[triage]}
               </Text>
               {wide && (
-                <Text variant="caption" tone={tone}>
+                <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.3}>
                   {TRIAGE_MEANINGS[triage]}
                 </Text>
               )}

@@ -59,7 +59,7 @@ export function SignerIdentity({ role, person, draft, onPhoto, photoError }: Pro
         >
           {person.name}
         </Text>
-        <Text variant="caption" numberOfLines={2}>
+        <Text variant="caption" maxFontSizeMultiplier={1.5} numberOfLines={2}>
           {dotted(ROLE_LABELS[person.role], units.get(person.unitId ?? '')?.name)}
         </Text>
         <Pill {...proofOf(draft)} />

@@ -68,7 +68,7 @@ export function StepRail({ steps, current, levels, compact }: Props): ReactEleme
               {step.title}
             </Text>
             {summary ? (
-              <Text variant="caption" numberOfLines={isDense ? 1 : 2}>
+              <Text variant="caption" maxFontSizeMultiplier={1.3} numberOfLines={isDense ? 1 : 2}>
                 {summary}
               </Text>
             ) : null}
