@@ -210,6 +210,7 @@ test.describe('a return to stock', () => {
 
   test.beforeEach(async ({ page, custody }) => {
     await custody.receive({ source: 'opening_balance' }, { at: '2025-03-04T18:00:00Z' });
+    await custody.addDrug({ name: 'Ketamine', packageBarcode: GTIN });
     await openSignedIn(page, custody.admin);
     await button(page, 'Receive').click();
     await chooseLot(page, 'Fentanyl', 'RETURNED', '2098-01-31');
@@ -241,5 +242,16 @@ test.describe('a return to stock', () => {
       note: 'Filled Mar 3, 2025',
       details: { source: 'return_to_stock', reference: '604300' },
     });
+  });
+
+  test('is validated again after a rescan changes its drug', async ({ page }) => {
+    await enterReturn(page, '604300', '2025-03-03');
+    await continueUntilVisible(page, page.getByRole('img', { name: 'Signature pad' }));
+
+    await button(page, /^Step: Scan the pack/).click();
+    await enterPack(page, `(01)${GTIN}(17)680331(10)A1905`);
+    await clickContinue(page);
+
+    await expect(field(page, 'Rx number')).toHaveValue('604300');
   });
 });

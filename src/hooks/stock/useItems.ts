@@ -14,7 +14,7 @@ export function useItems(filters: Partial<ItemQuery>, enabled = true): Paged<Ite
     queryKey: ['items', 'list', filters],
     fetchPage: (cursor) => fetchItems({ ...filters, cursor }),
     enabled,
-    meta: { persist: !filters.search && !filters.lotNo },
+    meta: { persist: !filters.search && !filters.lotNo && !filters.receivedUntil },
   });
 }
 

@@ -73,6 +73,8 @@ export function useReceiptLines(flow: Flow): ReceiptLines {
       packingForm.reset({ ...packing, unsealed });
       flow.pass('pack');
       flow.reopen('packing');
+      // The delivery step validates a return to stock against the drug.
+      if (lot.drugId !== drug?.id) flow.reopen('delivery');
       const hasWarning =
         isPastExpiry(lot.expiry, today) ||
         findRecall(drugs.get(lot.drugId ?? ''), lot.lotNo) !== undefined;

@@ -30,14 +30,14 @@ function useFillDateError(fillDate: string, drugId: string | undefined): string 
   if (!fillDate) return 'Choose the date on its label';
   if (fillDate > today) return 'This date is in the future';
   if (earlierItems.rows.length > 0)
-    return 'Your records of this drug had begun by then. Import or record the fill, then return it from Fills.';
+    return 'Your records of this drug had begun by then. Import or record the fill, then return it from Fills. If the balance already leaves it out, shelve it and count the drug.';
   return getLookupError(earlierItems);
 }
 
 /**
  * Validates a return to stock, which must be of a fill that predates its drug's first receipt.
- * A later fill is either still in the balance, or recorded and returnable from the Fills screen.
- * Receiving it would add its quantity twice.
+ * A later fill may still be in the balance, or be returnable from the Fills screen, so receiving
+ * it could add its quantity twice.
  */
 export function useReturnErrors(delivery: Delivery, drugs: Drug[]): ReturnErrors {
   const isReturn = delivery.source === 'return_to_stock';
