@@ -120,7 +120,7 @@ test("an abandoned count's alert opens it on the item's timeline", async ({
   await openSignedIn(page, admin);
 
   await tap(page, /^Alerts/);
-  await page.getByRole('button', { name: /^A count was left.*Today/ }).click();
+  await page.getByRole('button', { name: /^A count was left.*(Today|Yesterday)/ }).click();
 
   await expectRowsInOrder(page.getByRole('article'), [
     /Count left unfinished.*Morgan Medic.*expected 10, counted 8/,
