@@ -69,6 +69,14 @@ export const textStyles = {
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof textStyles;
 
+/**
+ * For a child of a wrapping row: it grows from `width`, and the row wraps when that does not fit.
+ * It has no `flexShrink`, because Yoga then gives a row's only flexible child a basis of 0.
+ */
+export function createWrappingCellStyle(width: number): ViewStyle {
+  return { flexGrow: 1, maxWidth: '100%', width };
+}
+
 export const surfaces = {
   card: {
     backgroundColor: palette.card,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ReportRequest } from '../../hooks/reports/useReport';
 import { useCsvExport, usePdfExport } from '../../hooks/reports/useReportExport';
-import { space } from '../../theme/theme';
+import { createWrappingCellStyle, space } from '../../theme/theme';
 import { Button, IconButton, Inline, Notice, Stack, Text, useIsWide } from '../shared';
 
 export interface ReportHeadingProps {
@@ -66,5 +66,5 @@ export function ReportHeading({
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.inset, paddingTop: space.inset },
-  words: { flexBasis: 140, flexGrow: 1, flexShrink: 1 },
+  words: createWrappingCellStyle(140),
 });

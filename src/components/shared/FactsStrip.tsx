@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { space, surfaces, type Tone } from '../../theme/theme';
+import { createWrappingCellStyle, space, surfaces, type Tone } from '../../theme/theme';
 
 import { Text } from './Text';
 
@@ -33,9 +33,8 @@ export function FactsStrip({ facts }: { facts: readonly Fact[] }): ReactElement 
           key={label}
           accessible
           style={[
-            styles.cell,
             styles.fact,
-            { flexBasis: getCellWidth(value, visibleFacts.length) * fontScale },
+            createWrappingCellStyle(getCellWidth(value, visibleFacts.length) * fontScale),
           ]}
         >
           <Text variant="caps">{label}</Text>
@@ -45,7 +44,7 @@ export function FactsStrip({ facts }: { facts: readonly Fact[] }): ReactElement 
         </View>
       ))}
       {Array.from({ length: fillerCount }, (_, index) => (
-        <View key={index} style={[styles.cell, { flexBasis: CELL_WIDTHS.regular * fontScale }]} />
+        <View key={index} style={createWrappingCellStyle(CELL_WIDTHS.regular * fontScale)} />
       ))}
     </View>
   );
@@ -59,6 +58,5 @@ const styles = StyleSheet.create({
     columnGap: space.gap,
     paddingVertical: space.gap / 2,
   },
-  cell: { flexGrow: 1, flexShrink: 1 },
   fact: { gap: 2, paddingVertical: space.gap / 2 },
 });

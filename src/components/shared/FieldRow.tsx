@@ -1,14 +1,14 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { space } from '../../theme/theme';
+import { createWrappingCellStyle, space } from '../../theme/theme';
 
 const FIELD_WIDTH = 200;
 
 /** Fields side by side where there is room, and stacked where there is not. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const cellStyle = [styles.cell, { flexBasis: FIELD_WIDTH * fontScale }];
+  const cellStyle = createWrappingCellStyle(FIELD_WIDTH * fontScale);
   return (
     <View style={styles.row}>
       {Children.map(
@@ -21,5 +21,4 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  cell: { flexGrow: 1, flexShrink: 1 },
 });

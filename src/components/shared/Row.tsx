@@ -1,7 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MAX_STANDARD_FONT_SCALE, palette, space, surfaces, type Tone } from '../../theme/theme';
+import {
+  createWrappingCellStyle,
+  MAX_STANDARD_FONT_SCALE,
+  palette,
+  space,
+  surfaces,
+  type Tone,
+} from '../../theme/theme';
 
 import { Icon, type IconName, IconNode } from './Icon';
 import { Pill, type PillProps } from './Pill';
@@ -53,13 +60,13 @@ export function Row({
     <>
       {leading ? <View aria-hidden>{leading}</View> : icon && <IconNode icon={icon} tone={tone} />}
       <View style={[styles.line, canWrap && styles.wrapping]}>
-        <View style={[styles.words, canWrap && styles.unsqueezed]}>
+        <View style={[styles.words, canWrap ? styles.wrappingCell : styles.fill]}>
           <Text variant="strong">{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
           {children}
         </View>
         {value || meta || pill ? (
-          <View style={lonePill ? styles.pill : styles.figures}>
+          <View style={[styles.figures, canWrap && styles.wrappingFigures]}>
             {value ? (
               <Text variant="strong" style={styles.right}>
                 {value}
@@ -126,10 +133,11 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: palette.page },
   line: { alignItems: 'center', columnGap: space.gap, flex: 1, flexDirection: 'row' },
   wrapping: { flexWrap: 'wrap', rowGap: space.xs },
-  words: { flexBasis: 0, flexGrow: 1, flexShrink: 1, gap: 1 },
-  unsqueezed: { flexBasis: 164 },
-  pill: { maxWidth: '100%' },
+  words: { gap: 1 },
+  fill: { flex: 1 },
+  wrappingCell: createWrappingCellStyle(164),
   figures: { alignItems: 'flex-end', gap: 1, maxWidth: '48%' },
+  wrappingFigures: { maxWidth: '100%' },
   right: { textAlign: 'right' },
   trailing: {
     alignItems: 'center',

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLedger } from '../../hooks/ledger/useLedger';
-import { palette, space, surfaces } from '../../theme/theme';
+import { createWrappingCellStyle, palette, space, surfaces } from '../../theme/theme';
 import { Inline, Sheet, Stack, Text } from '../shared';
 
 import { EvidencePicture } from './EvidencePicture';
@@ -104,6 +104,6 @@ function Portrait({
 
 const styles = StyleSheet.create({
   section: { borderTopColor: palette.line, borderTopWidth: 1, paddingTop: space.md },
-  who: { flexBasis: 180, flexGrow: 1, flexShrink: 1 },
+  who: createWrappingCellStyle(180),
   portrait: { alignItems: 'center' },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Inline, SectionHeading, Text } from '../../../components/shared';
 import { EvidencePicture } from '../../../components/stock/EvidencePicture';
 import { useLedger } from '../../../hooks/ledger/useLedger';
+import { createWrappingCellStyle } from '../../../theme/theme';
 import { workHeadline } from '../../outbox/parcelWords';
 
 function SignedBy({ signer }: { signer: Signer }): ReactElement {
@@ -51,5 +52,5 @@ export function HeldSigners({ action }: { action: Action }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  words: { flexBasis: 160, flexGrow: 1, flexShrink: 1 },
+  words: createWrappingCellStyle(160),
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Inline, Stack, Text } from '../../../components/shared';
-import { palette, space } from '../../../theme/theme';
+import { createWrappingCellStyle, palette, space } from '../../../theme/theme';
 
 interface Props {
   title: string;
@@ -31,5 +31,5 @@ export function ListHeader({ title, subtitle, actions, children }: Props): React
 
 const styles = StyleSheet.create({
   header: { borderBottomColor: palette.line, borderBottomWidth: 1, padding: space.inset },
-  titles: { flexBasis: 180, flexGrow: 1, flexShrink: 1 },
+  titles: createWrappingCellStyle(180),
 });

@@ -5,7 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { Inline, Stack, Text } from '../../../components/shared';
 import { useLedger } from '../../../hooks/ledger/useLedger';
-import { radii, space, surfaces } from '../../../theme/theme';
+import { createWrappingCellStyle, radii, space, surfaces } from '../../../theme/theme';
 import type { BadgeHolder } from '../badgePage';
 
 const QR_SIZE = 208;
@@ -57,5 +57,5 @@ export function BadgeCard({ person, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { ...surfaces.well, justifyContent: 'center' },
   qr: { ...surfaces.card, borderRadius: radii.control },
-  words: { flexBasis: 220, flexGrow: 1, flexShrink: 1 },
+  words: createWrappingCellStyle(220),
 });

@@ -22,6 +22,7 @@ import {
 import { useLedger } from '../../../hooks/ledger/useLedger';
 import { useNow } from '../../../hooks/useNow';
 import { useCloseVictim, useVictim, useVictims } from '../../../hooks/victims/useVictims';
+import { createWrappingCellStyle } from '../../../theme/theme';
 import { useVictimDoses } from '../hooks/useVictimDoses';
 import { TRIAGE_TONES } from '../triageTones';
 
@@ -96,6 +97,6 @@ export function VictimDetail({ victimId }: { victimId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  words: { flexBasis: 220, flexGrow: 1, flexShrink: 1 },
+  words: createWrappingCellStyle(220),
   tag: { flexShrink: 1, maxWidth: '100%' },
 });
