@@ -1,4 +1,4 @@
-import { DAY_MS } from './time';
+import { addDays, DAY_MS } from './time';
 
 // Building a formatter costs far more than using one.
 const formats = new Map<string, Intl.DateTimeFormat>();
@@ -35,4 +35,9 @@ export function instantAt(timeZone: string, date: string, time = '00:00'): strin
   const holds = (offset: number): boolean => offsetAt(shown - offset) === offset;
   const hasChanged = before !== after && !holds(before) && holds(after);
   return new Date(shown - (hasChanged ? after : before)).toISOString();
+}
+
+/** The exclusive end of `date` in `timeZone`: the first instant of the next day. */
+export function getDayEnd(timeZone: string, date: string): string {
+  return instantAt(timeZone, addDays(date, 1));
 }

@@ -1,8 +1,8 @@
 import type { Page } from '@vialtrail/core/contract/common';
 import type { CustodyEvent } from '@vialtrail/core/contract/events';
 import type { EventQuery } from '@vialtrail/core/contract/history';
-import { addDays, toInstant } from '@vialtrail/core/time';
-import { instantAt } from '@vialtrail/core/wallClock';
+import { toInstant } from '@vialtrail/core/time';
+import { getDayEnd, instantAt } from '@vialtrail/core/wallClock';
 import { and, arrayContains, eq, gte, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { companyById } from '../company/queries';
@@ -21,12 +21,11 @@ const chainOrder = keyset({ seq: events.seq }, 'desc');
 async function within(db: Queryable, companyId: string, { from, to }: EventQuery): Promise<SQL[]> {
   if (!from && !to) return [];
   const { timeZone } = await companyById(db, companyId);
-  const startOf = (date: string): string => instantAt(timeZone, date);
   const isDate = (bound: string): boolean => !bound.includes('T');
   const at = events.effectiveAt;
   const bounds: SQL[] = [];
-  if (from) bounds.push(gte(at, isDate(from) ? startOf(from) : toInstant(from)));
-  if (to) bounds.push(isDate(to) ? lt(at, startOf(addDays(to, 1))) : lte(at, toInstant(to)));
+  if (from) bounds.push(gte(at, isDate(from) ? instantAt(timeZone, from) : toInstant(from)));
+  if (to) bounds.push(isDate(to) ? lt(at, getDayEnd(timeZone, to)) : lte(at, toInstant(to)));
   return bounds;
 }
 

@@ -1,6 +1,5 @@
 import type { DailyReport } from '@vialtrail/core/contract/reports';
-import { addDays } from '@vialtrail/core/time';
-import { instantAt } from '@vialtrail/core/wallClock';
+import { getDayEnd, instantAt } from '@vialtrail/core/wallClock';
 import { and, arrayContains, between, eq, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import { events } from '../custody/tables';
@@ -52,7 +51,7 @@ export async function storeDailyReport(
   const extent: Extent = {
     companyId: company.id,
     startsAt: previous?.endsAt ?? instantAt(company.timeZone, made.date),
-    endsAt: instantAt(company.timeZone, addDays(made.date, 1)),
+    endsAt: getDayEnd(company.timeZone, made.date),
     afterPosition: previous?.throughPosition ?? 0,
     throughPosition: made.throughPosition,
   };

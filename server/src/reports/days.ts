@@ -1,6 +1,5 @@
 import { type DateRange, datesOf } from '@vialtrail/core/records/ranges';
-import { addDays } from '@vialtrail/core/time';
-import { instantAt } from '@vialtrail/core/wallClock';
+import { getDayEnd, instantAt } from '@vialtrail/core/wallClock';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 // Days are cut here and not with AT TIME ZONE: PostgreSQL's list of zones differs from Node's.
@@ -12,7 +11,7 @@ export interface Period {
 }
 
 export function periodOf(timeZone: string, { from, to }: DateRange): Period {
-  return { startsAt: instantAt(timeZone, from), endsAt: instantAt(timeZone, addDays(to, 1)) };
+  return { startsAt: instantAt(timeZone, from), endsAt: getDayEnd(timeZone, to) };
 }
 
 export function during(instant: SQLWrapper, { startsAt, endsAt }: Period): SQL {

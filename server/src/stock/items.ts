@@ -1,8 +1,7 @@
 import type { Page } from '@vialtrail/core/contract/common';
 import type { ItemQuery } from '@vialtrail/core/contract/history';
 import type { Item } from '@vialtrail/core/contract/stock';
-import { addDays } from '@vialtrail/core/time';
-import { instantAt } from '@vialtrail/core/wallClock';
+import { getDayEnd } from '@vialtrail/core/wallClock';
 import { and, eq, ilike, inArray, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Caller } from '../auth/access';
@@ -48,7 +47,7 @@ async function matches(db: Queryable, companyId: string, search: string): Promis
 
 async function isReceivedUntil(db: Queryable, companyId: string, date: string): Promise<SQL> {
   const { timeZone } = await companyById(db, companyId);
-  return lt(items.receivedAt, instantAt(timeZone, addDays(date, 1)));
+  return lt(items.receivedAt, getDayEnd(timeZone, date));
 }
 
 export async function listItems(
