@@ -108,9 +108,11 @@ export const pharmacy: Sample = {
       for (const turn of [0, 1])
         plan(daysAgo, 1 + turn * 1.5, () => dispense(org, org.admin, 604_260 - daysAgo * 2 + turn));
     }
-    for (const place of [SAFE, SHELVES])
-      plan(HISTORY_DAYS, 1, () => count(org, place, [org.admin]));
-    plan(HISTORY_DAYS, 1.5, () => org.api.post('/inventories', { moment: 'opening' }));
+    // An inventory needs counts from the same date, and midnight can fall between two steps.
+    plan(HISTORY_DAYS, 1, async () => {
+      for (const unitName of [SAFE, SHELVES]) await count(org, unitName, [org.admin]);
+      await org.api.post('/inventories', { moment: 'opening' });
+    });
     plan(7, 0, () =>
       org.record([org.admin], [{ type: 'expired', ...on(org.itemIn(SAFE, SLOW_SELLER)) }]),
     );
